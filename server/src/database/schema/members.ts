@@ -1,0 +1,120 @@
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, check, date, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '../../domain/languages.js';
+import { EXTERNAL_PAYMENT_METHODS } from '../../domain/money.js';
+import { amount, WITH_TIME_ZONE } from './columns.js';
+import { staff } from './staff.js';
+import { stores } from './stores.js';
+
+export const MEMBER_SOURCES = ['self', 'staff', 'import'] as const;
+export const POINT_TRANSACTION_KINDS = ['order', 'refund', 'reward', 'adjustment', 'opening'] as const;
+export const BALANCE_TRANSACTION_KINDS = [
+  'top_up',
+  'bonus',
+  'top_up_void',
+  'bonus_void',
+  'payout',
+  'payment',
+  'refund',
+  'adjustment',
+  'opening',
+] as const;
+
+export const members = pgTable(
+  'members',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    /** E.164. Empty once the member is deleted, as is `name`. */
+    phone: text().notNull(),
+    name: text().notNull(),
+    /** MM-DD. The year is not collected. */
+    birthday: text(),
+    points: amount().notNull().default(0),
+    balance: amount().notNull().default(0),
+    notificationsEnabled: boolean().notNull(),
+    pushToken: text()
+      .notNull()
+      .default(sql`gen_random_uuid()::text`),
+    language: text({ enum: LANGUAGES }).notNull().default('en'),
+    memberPinHash: text(),
+    source: text({ enum: MEMBER_SOURCES }).notNull(),
+    registeredAt: timestamp(WITH_TIME_ZONE).notNull(),
+    registeredBusinessDate: date().notNull(),
+    lastVisitAt: timestamp(WITH_TIME_ZONE),
+    deletedAt: timestamp(WITH_TIME_ZONE),
+  },
+  (table) => [
+    uniqueIndex('members_phone_unique')
+      .on(table.storeId, table.phone)
+      .where(sql`${table.deletedAt} is null`),
+    index('members_registered_index').on(table.storeId, table.registeredBusinessDate),
+    check('members_points_check', sql`${table.points} >= 0`),
+    check('members_balance_check', sql`${table.balance} >= 0`),
+  ],
+);
+
+/** A member's session on one device. Signing out deletes the row. */
+export const memberDevices = pgTable(
+  'member_devices',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    tokenHash: text().notNull().unique('member_devices_token_hash_unique'),
+    verified: boolean().notNull(),
+    /** The name typed at sign-in, which an unverified device sees in place of the stored one. */
+    typedName: text().notNull(),
+    /** The short-lived code on the member's screen, which staff scan or type. */
+    codeHash: text().unique('member_devices_code_hash_unique'),
+    codeExpiresAt: timestamp(WITH_TIME_ZONE),
+    createdAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index('member_devices_member_index').on(table.memberId)],
+);
+
+const transactionColumns = {
+  id: uuid().primaryKey().defaultRandom(),
+  sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+  storeId: uuid()
+    .notNull()
+    .references(() => stores.id),
+  memberId: uuid()
+    .notNull()
+    .references(() => members.id),
+  /** Signed change. */
+  amount: amount().notNull(),
+  reason: text().notNull().default(''),
+  orderId: uuid(),
+  staffId: uuid().references(() => staff.id),
+  createdAt: timestamp(WITH_TIME_ZONE).notNull(),
+};
+
+export const pointTransactions = pgTable(
+  'point_transactions',
+  { ...transactionColumns, kind: text({ enum: POINT_TRANSACTION_KINDS }).notNull() },
+  (table) => [index('point_transactions_member_index').on(table.memberId, table.sequenceNumber)],
+);
+
+export const balanceTransactions = pgTable(
+  'balance_transactions',
+  {
+    ...transactionColumns,
+    kind: text({ enum: BALANCE_TRANSACTION_KINDS }).notNull(),
+    paymentMethod: text({ enum: EXTERNAL_PAYMENT_METHODS }),
+    /** The top-up to which a bonus or a void belongs. */
+    topUpId: uuid(),
+  },
+  (table) => [
+    index('balance_transactions_member_index').on(table.memberId, table.sequenceNumber),
+    index('balance_transactions_store_index').on(table.storeId),
+  ],
+);
+
+export type MemberRow = typeof members.$inferSelect;
+export type MemberDeviceRow = typeof memberDevices.$inferSelect;
+export type PointTransactionRow = typeof pointTransactions.$inferSelect;
+export type BalanceTransactionRow = typeof balanceTransactions.$inferSelect;

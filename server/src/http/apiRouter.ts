@@ -1,0 +1,93 @@
+import { Router, type Request, type Response } from 'express';
+import type { z } from 'zod';
+import type { AppContext } from '../context.js';
+import { DomainError } from '../domain/errors/DomainError.js';
+import { LANGUAGES } from '../domain/languages.js';
+import { publishChange } from '../modules/changes/publishChange.js';
+import { authorizeRequest } from './authentication.js';
+import type { AccessRule, CallerOf } from './callers.js';
+import { RawResponse, type Route, type RouteRequest } from './defineRoute.js';
+import { readIdempotencyScope } from './idempotency.js';
+import { readJsonBody, readMultipartBody } from './requestBody.js';
+
+export const API_BASE_PATH = '/api/v1';
+
+function validateInput(schema: z.ZodType | undefined, input: unknown, location: string): unknown {
+  const result = schema?.safeParse(input);
+  if (result?.error) {
+    const issues = result.error.issues
+      .slice(0, 20)
+      .map(({ path, message }) => ({ path: [location, ...path].join('.'), message }));
+    throw new DomainError('VALIDATION_FAILED', issues.map(({ path, message }) => `${path}: ${message}`).join('; '), {
+      issues,
+    });
+  }
+  return result?.data;
+}
+
+function createRouteRequest(
+  context: AppContext,
+  route: Route,
+  caller: CallerOf<AccessRule>,
+  request: Request,
+): RouteRequest<AccessRule, unknown, unknown, unknown> {
+  return {
+    context,
+    caller,
+    params: validateInput(route.paramsSchema, request.params, 'params'),
+    query: validateInput(route.querySchema, request.query, 'query'),
+    body: validateInput(route.bodySchema, request.body, 'body'),
+    get language() {
+      const acceptedLanguage = request.acceptsLanguages(...LANGUAGES);
+      return LANGUAGES.find((language) => language === acceptedLanguage) ?? 'en';
+    },
+    get ipAddress() {
+      return request.ip ?? '';
+    },
+    get idempotencyScope() {
+      return readIdempotencyScope(request, route, caller, [this.params, this.query, this.body]);
+    },
+    get file() {
+      if (!request.file) {
+        throw new DomainError('REQUEST_MALFORMED', 'multipart body has no part named "file"');
+      }
+      return request.file.buffer;
+    },
+  };
+}
+
+function sendResult(response: Response, route: Route, result: unknown): void {
+  response.set('Cache-Control', 'private, no-cache');
+  if (result instanceof RawResponse) {
+    response
+      .type(route.responseContentType ?? 'application/json')
+      .set(result.headers)
+      .send(result.body);
+  } else if (route.responseSchema) {
+    response.json(result);
+  } else {
+    response.status(204).end();
+  }
+}
+
+export function createApiRouter(context: AppContext, routes: Route[]): Router {
+  const router = Router();
+  for (const route of routes) {
+    router[route.method](route.path, async (request, response) => {
+      response.locals.operationId = route.operationId;
+      // Access is checked before the body is read, so a refused caller cannot make the server buffer an upload.
+      const caller = await authorizeRequest(context, route.accessRule, request.headers.authorization);
+      if (route.maxFileBytes !== undefined) {
+        await readMultipartBody(request, response, route.maxFileBytes);
+      } else if (route.bodySchema) {
+        await readJsonBody(request, response);
+      }
+      const result = await route.handle(createRouteRequest(context, route, caller, request));
+      if (route.method !== 'get' && route.tags.length > 0 && caller && 'store' in caller) {
+        publishChange(context, { storeId: caller.store.id, tags: route.tags });
+      }
+      sendResult(response, route, result);
+    });
+  }
+  return router;
+}

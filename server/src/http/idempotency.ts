@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Request } from 'express';
+import type { AppContext } from '../context.js';
+import { getOnlyRow } from '../database/queryHelpers.js';
+import { idempotencyKeys } from '../database/schema/index.js';
+import { runTransaction, type Transaction } from '../database/transaction.js';
+import { DomainError } from '../domain/errors/DomainError.js';
+import { hashSecret } from '../domain/secrets.js';
+import type { AccessRule, CallerOf } from './callers.js';
+import { tokenSchema } from './schemas.js';
+
+export interface IdempotencyScope {
+  callerId: string;
+  operationId: string;
+  key: string;
+  requestHash: string;
+}
+
+function getCallerId(caller: NonNullable<CallerOf<AccessRule>>): string {
+  if ('member' in caller) {
+    return caller.device.id;
+  }
+  return 'user' in caller ? caller.user.id : caller.staff.id;
+}
+
+export function readIdempotencyScope(
+  request: Request,
+  { operationId, idempotent }: { operationId: string; idempotent?: true },
+  caller: CallerOf<AccessRule>,
+  validatedInput: unknown,
+): IdempotencyScope {
+  if (!idempotent || !caller) {
+    throw new Error(`route ${operationId} reads idempotencyScope but is public or does not set idempotent`);
+  }
+  const key = tokenSchema.safeParse(request.get('Idempotency-Key')).data;
+  if (key === undefined) {
+    throw new DomainError(
+      'IDEMPOTENCY_KEY_INVALID',
+      'header Idempotency-Key must be 1 to 100 letters, digits, "-" or "_"',
+    );
+  }
+  const requestHash = hashSecret(JSON.stringify([validatedInput, request.file && hashSecret(request.file.buffer)]));
+  return { callerId: getCallerId(caller), operationId, key, requestHash };
+}
+
+/**
+ * Runs `operation` at most once per key, in the transaction that stores the key, and returns the `resourceId`
+ * of that one run. The operation uses `resourceId` as the id of the record that it creates.
+ */
+export function runIdempotent(
+  context: AppContext,
+  scope: IdempotencyScope,
+  operation: (transaction: Transaction, resourceId: string) => Promise<unknown>,
+): Promise<string> {
+  return runTransaction(context.database, async (transaction) => {
+    const resourceId = randomUUID();
+    // A concurrent request with the same key blocks on this insert until the first one commits or rolls back.
+    const { rowCount } = await transaction
+      .insert(idempotencyKeys)
+      .values({ ...scope, resourceId, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      await operation(transaction, resourceId);
+      return resourceId;
+    }
+    const storedKey = getOnlyRow(
+      await transaction
+        .select()
+        .from(idempotencyKeys)
+        .where(
+          and(
+            eq(idempotencyKeys.callerId, scope.callerId),
+            eq(idempotencyKeys.operationId, scope.operationId),
+            eq(idempotencyKeys.key, scope.key),
+          ),
+        ),
+    );
+    if (storedKey.requestHash !== scope.requestHash) {
+      throw new DomainError('IDEMPOTENCY_KEY_REUSED', `Idempotency-Key ${scope.key} was used with a different request`);
+    }
+    return storedKey.resourceId;
+  });
+}

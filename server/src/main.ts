@@ -1,0 +1,20 @@
+import { systemClock } from './adapters/clock.js';
+import { createSmtpEmailSender } from './adapters/emailSender.js';
+import { createApp } from './app.js';
+import { readServerConfiguration, readSmtpConfiguration } from './configuration.js';
+import { createContext } from './context.js';
+import { createLogger } from './logger.js';
+import { runEntryPoint, stopOnSignal } from './process.js';
+import { startServer } from './server.js';
+
+runEntryPoint(async () => {
+  const context = createContext({
+    configuration: readServerConfiguration(process.env),
+    clock: systemClock,
+    logger: createLogger('info'),
+    emailSender: createSmtpEmailSender(readSmtpConfiguration(process.env)),
+    pushSender: null,
+  });
+  const server = await startServer(context, createApp(context));
+  stopOnSignal(server.stop);
+});

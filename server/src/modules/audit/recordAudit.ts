@@ -1,0 +1,28 @@
+import type { AppContext } from '../../context.js';
+import type { Transaction } from '../../database/transaction.js';
+import type { AuditAction, AuditValues } from '../../domain/audit.js';
+import type { StaffCaller } from '../../http/callers.js';
+import { insertAuditEntry } from './audit.repository.js';
+
+export interface AuditRecord {
+  action: AuditAction;
+  targetId: string;
+  oldValues?: AuditValues;
+  newValues?: AuditValues;
+  reason?: string;
+}
+
+/** Writes the audit entry in the same transaction as the change that it describes. */
+export async function recordAudit(
+  context: AppContext,
+  transaction: Transaction,
+  caller: StaffCaller,
+  record: AuditRecord,
+): Promise<void> {
+  await insertAuditEntry(transaction, {
+    ...record,
+    storeId: caller.store.id,
+    staffId: caller.staff.id,
+    createdAt: context.clock.now(),
+  });
+}

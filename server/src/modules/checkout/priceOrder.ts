@@ -1,0 +1,87 @@
+import type { AppContext } from '../../context.js';
+import type { Executor } from '../../database/connection.js';
+import type { CouponRow, StoreRow } from '../../database/schema/index.js';
+import { getDeliveryEligibility, type DeliveryEligibility } from '../../domain/delivery.js';
+import { DomainError } from '../../domain/errors/DomainError.js';
+import { canAccessRewards } from '../../domain/memberAccess.js';
+import { calculatePoints } from '../../domain/money.js';
+import { calculateTotals, priceLines, type OrderTotals, type PricedLine } from '../../domain/pricing.js';
+import type { MemberCaller, StaffCaller } from '../../http/callers.js';
+import { getMember } from '../members/members.repository.js';
+import { listItemsByIds } from '../menu/menu.repository.js';
+import { lockCoupon } from '../orders/orderCoupons.repository.js';
+import { getStoreBySlug } from '../stores/stores.repository.js';
+import type { Quote, QuoteInput } from './checkout.schemas.js';
+
+export interface PricedOrder {
+  lines: PricedLine[];
+  coupon: CouponRow | null;
+  totals: OrderTotals;
+  delivery: DeliveryEligibility | null;
+}
+
+async function getUsableCoupon(
+  executor: Executor,
+  { memberId, couponId }: QuoteInput,
+  now: Date,
+): Promise<CouponRow | null> {
+  if (couponId === undefined) {
+    return null;
+  }
+  if (memberId === undefined) {
+    throw new DomainError('NOT_FOUND', `coupon ${couponId} was not found, because the order has no memberId`);
+  }
+  const coupon = await lockCoupon(executor, memberId, couponId);
+  if (coupon.expiresAt <= now) {
+    throw new DomainError('COUPON_EXPIRED', `coupon ${couponId} expired at ${coupon.expiresAt.toISOString()}`);
+  }
+  if (coupon.status !== 'issued') {
+    throw new DomainError('COUPON_UNAVAILABLE', `coupon ${couponId} has status ${coupon.status}`);
+  }
+  return coupon;
+}
+
+/** The one pricing path, for quotes and for orders. `input.memberId` must belong to `store`. */
+export async function priceOrder(
+  executor: Executor,
+  store: StoreRow,
+  input: QuoteInput,
+  now: Date,
+): Promise<PricedOrder> {
+  const items = await listItemsByIds(
+    executor,
+    store.id,
+    input.lines.map((line) => line.itemId),
+  );
+  const lines = priceLines(input.lines, items);
+  const coupon = await getUsableCoupon(executor, input, now);
+  const isDelivery = input.mode === 'delivery';
+  const totals = calculateTotals(lines, coupon, isDelivery ? store.deliveryFee : 0);
+  const delivery = isDelivery ? getDeliveryEligibility(store, input.deliveryCoordinates, totals.subtotal) : null;
+  return { lines, coupon, totals, delivery };
+}
+
+export function requireCouponAccess(caller: MemberCaller, couponId: string | undefined): void {
+  if (couponId !== undefined && !canAccessRewards(caller)) {
+    throw new DomainError('DEVICE_NOT_VERIFIED', `device ${caller.device.id} must be verified to use a coupon`);
+  }
+}
+
+async function getQuote(context: AppContext, store: StoreRow, input: QuoteInput): Promise<Quote> {
+  const { totals, delivery } = await priceOrder(context.database, store, input, context.clock.now());
+  return { ...totals, points: calculatePoints(totals.total, store.currencyDigits), delivery };
+}
+
+export async function quoteGuestOrder(context: AppContext, storeSlug: string, input: QuoteInput): Promise<Quote> {
+  return getQuote(context, await getStoreBySlug(context.database, storeSlug), input);
+}
+
+export async function quoteMemberOrder(context: AppContext, caller: MemberCaller, input: QuoteInput): Promise<Quote> {
+  requireCouponAccess(caller, input.couponId);
+  return getQuote(context, caller.store, { ...input, memberId: caller.member.id });
+}
+
+export async function quoteManualOrder(context: AppContext, { store }: StaffCaller, input: QuoteInput): Promise<Quote> {
+  const member = input.memberId === undefined ? undefined : await getMember(context.database, store.id, input.memberId);
+  return getQuote(context, store, { ...input, memberId: member?.id });
+}

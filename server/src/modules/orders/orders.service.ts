@@ -1,0 +1,31 @@
+import type { AppContext } from '../../context.js';
+import type { Executor } from '../../database/connection.js';
+import { getBusinessDate } from '../../domain/calendar.js';
+import type { StaffCaller } from '../../http/callers.js';
+import { toMemberSummary } from '../members/members.mappers.js';
+import { getMember } from '../members/members.repository.js';
+import { toOrder } from './orders.mappers.js';
+import { getOrder, listBoardOrders, listOrderEvents } from './orders.repository.js';
+import type { OrderBoard, OrderDetail } from './orders.schemas.js';
+
+export async function listOrders(context: AppContext, { store, role }: StaffCaller): Promise<OrderBoard> {
+  const businessDate = getBusinessDate(context.clock.now(), store);
+  const orders = await listBoardOrders(context.database, store.id, businessDate);
+  return { businessDate, orders: orders.map((order) => toOrder(order, role.permissions)) };
+}
+
+export async function getOrderDetail(
+  executor: Executor,
+  { store, role }: StaffCaller,
+  orderId: string,
+): Promise<OrderDetail> {
+  const order = await getOrder(executor, store.id, orderId);
+  // A deleted member has an empty name.
+  const member =
+    order.memberId !== null && order.memberName !== '' ? await getMember(executor, store.id, order.memberId) : null;
+  return {
+    ...toOrder(order, role.permissions),
+    member: member && toMemberSummary(member, role.permissions),
+    events: await listOrderEvents(executor, orderId),
+  };
+}

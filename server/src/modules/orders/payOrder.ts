@@ -1,0 +1,75 @@
+import type { AppContext } from '../../context.js';
+import type { OrderRow } from '../../database/schema/index.js';
+import { DomainError } from '../../domain/errors/DomainError.js';
+import type { PaymentMethod } from '../../domain/money.js';
+import { STATUS_SEQUENCES } from '../../domain/orderStatus.js';
+import type { StaffCaller } from '../../http/callers.js';
+import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
+import { insertPayment } from '../ledger/ledger.repository.js';
+import { applyOrderChange, createOrderAction, getActionColumns, type OrderAction } from './orderAction.js';
+import { lockOrder } from './orders.repository.js';
+import type { OrderDetail, PaymentInput } from './orders.schemas.js';
+import { getOrderDetail } from './orders.service.js';
+import { settleOrderIfDue } from './settleOrder.js';
+
+export async function applyPayment(action: OrderAction, order: OrderRow, paymentMethod: PaymentMethod): Promise<void> {
+  if (!STATUS_SEQUENCES[order.mode].includes(order.status)) {
+    throw new DomainError('ORDER_NOT_PAYABLE', `order ${order.id} has status ${order.status}`);
+  }
+  if (order.paid) {
+    throw new DomainError('ORDER_ALREADY_PAID', `order ${order.id} is already paid`);
+  }
+  const paidOrder = await applyOrderChange(
+    action,
+    order.id,
+    { paid: true, paymentMethod },
+    { type: 'paid', amount: order.total, paymentMethod },
+  );
+  await insertPayment(action.transaction, {
+    ...getActionColumns(action, order.id),
+    kind: 'order',
+    paymentMethod,
+    amount: order.total,
+  });
+  await settleOrderIfDue(action, paidOrder);
+}
+
+/** Returns `amount` by the order's original method. An order that totals 0 has no method and nothing to return. */
+export async function returnPayment(
+  action: OrderAction,
+  order: OrderRow,
+  amount: number,
+  reason: string | undefined,
+): Promise<void> {
+  const { paymentMethod } = order;
+  if (paymentMethod === null) {
+    return;
+  }
+  await applyOrderChange(
+    action,
+    order.id,
+    { refundedTotal: order.refundedTotal + amount },
+    { type: 'refunded', amount, paymentMethod, reason },
+  );
+  await insertPayment(action.transaction, {
+    ...getActionColumns(action, order.id),
+    kind: 'order_refund',
+    paymentMethod,
+    amount: -amount,
+  });
+}
+
+export async function recordPayment(
+  context: AppContext,
+  caller: StaffCaller,
+  orderId: string,
+  input: PaymentInput,
+  idempotencyScope: IdempotencyScope,
+): Promise<OrderDetail> {
+  await runIdempotent(context, idempotencyScope, async (transaction) => {
+    const order = await lockOrder(transaction, caller.store.id, orderId);
+    const action = createOrderAction(context, transaction, caller.store, caller.staff.id, input.occurredAt);
+    await applyPayment(action, order, input.paymentMethod);
+  });
+  return getOrderDetail(context.database, caller, orderId);
+}

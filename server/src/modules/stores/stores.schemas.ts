@@ -1,0 +1,99 @@
+import { isSupportedCountry } from 'libphonenumber-js';
+import { z } from 'zod';
+import {
+  amountSchema,
+  coordinatesSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  orderModeSchema,
+  phoneInputSchema,
+  timeSchema,
+} from '../../http/schemas.js';
+
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const openingIntervalSchema = z
+  .strictObject({
+    weekday: z.int().min(1).max(7).describe('1 is Monday'),
+    startTime: timeSchema,
+    endTime: timeSchema.describe('At or before startTime, it falls on the next date'),
+  })
+  .meta({ id: 'OpeningInterval' });
+
+export const storeSetupSchema = z.object({
+  name: nameSchema,
+  address: createTextSchema(200).min(1),
+  phone: phoneInputSchema,
+  timeZone: z.string().max(60).refine(isTimeZone, 'must be an IANA time zone'),
+  countryCode: z.string().refine((code): boolean => isSupportedCountry(code), 'must be an ISO 3166-1 alpha-2 code'),
+  currencyCode: z.string().refine((code) => CURRENCY_CODES.has(code), 'must be an ISO 4217 code'),
+  openingHours: z.array(openingIntervalSchema).min(1).max(28),
+  businessDayStartTime: timeSchema,
+  coordinates: coordinatesSchema.nullable(),
+  radiusKm: z.number().min(0.1).max(100),
+});
+
+export const createStoreInputSchema = storeSetupSchema.extend({ ownerName: nameSchema });
+
+const availabilitySchema = z
+  .object({
+    state: z.enum(['open', 'paused', 'closed']),
+    closesAt: instantSchema.nullable().describe('Null while closed, and while open around the clock'),
+    nextOpensAt: instantSchema.nullable(),
+    pausedUntil: instantSchema.nullable(),
+  })
+  .meta({ id: 'Availability' });
+
+const publicStoreSchema = storeSetupSchema.omit({ businessDayStartTime: true }).extend({
+  slug: z.string(),
+  currencyDigits: z.int(),
+  modes: z.array(orderModeSchema),
+  deliveryFee: amountSchema,
+  minOrderSubtotal: amountSchema,
+  preparationMinutes: z.int(),
+  availability: availabilitySchema,
+});
+
+export const storeSchema = publicStoreSchema
+  .extend({
+    id: idSchema,
+    memberPageUrl: z.string(),
+    businessDate: dateSchema.describe('The current businessDate'),
+    businessDayStartTime: timeSchema,
+    closedDates: z.array(dateSchema),
+    seatCapacity: z.int().nullable(),
+    autoAccept: z.boolean(),
+    voiceEnabled: z.boolean(),
+    voiceRepeatCount: z.int(),
+  })
+  .meta({ id: 'Store' });
+
+export const storefrontSchema = publicStoreSchema
+  .extend({
+    orderSlots: z.array(instantSchema),
+    pinnedAnnouncement: z.string().nullable(),
+    mapArchiveUrl: z.string().nullable(),
+  })
+  .meta({ id: 'Storefront' });
+
+export const setupProgressSchema = z
+  .object({ hasItems: z.boolean(), hasSharedQr: z.boolean() })
+  .meta({ id: 'SetupProgress' });
+
+export type CreateStoreInput = z.output<typeof createStoreInputSchema>;
+export type PublicStore = z.output<typeof publicStoreSchema>;
+export type Store = z.output<typeof storeSchema>;
+export type Storefront = z.output<typeof storefrontSchema>;
+export type SetupProgress = z.output<typeof setupProgressSchema>;

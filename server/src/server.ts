@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { closeContext, type AppContext } from './context.js';
+import { withConnection } from './database/connection.js';
+import { startJobRunner } from './jobs/runner.js';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+export interface RunningServer {
+  port: number;
+  stop(): Promise<void>;
+}
+
+/** Listens for requests. Stopping lets those in flight finish, for at most SHUTDOWN_TIMEOUT_MS. */
+export async function startHttpServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
+  const httpServer = createServer(app).listen(context.configuration.port, context.configuration.listenAddress);
+  await once(httpServer, 'listening');
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(httpServer.close(), 'close');
+      clearTimeout(timeout);
+    },
+  };
+}
+
+/** Starts the HTTP server and the scheduled jobs. */
+export async function startServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
+  await withConnection(context.configuration.databaseUrl, (client) => client.query('select 1'));
+  const jobRunner = await startJobRunner(context);
+  const httpServer = await startHttpServer(context, app);
+  context.logger.info({ port: httpServer.port }, 'server started');
+  return {
+    port: httpServer.port,
+    async stop() {
+      await Promise.all([httpServer.stop(), jobRunner.stop()]);
+      await closeContext(context);
+      context.logger.info('server stopped');
+    },
+  };
+}
