@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.dishbell.staff';
+const BRAND_COLOR = '#0A6FC0';
+const SPLASH_COLOR = '#1B2A4A';
+const CAMERA_REASON = 'Dishbell uses the camera to photograph dishes and to scan member and invite codes.';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Dishbell',
+  slug: 'dishbell',
+  scheme: 'dishbell',
+  version: '1.0.0',
+  icon: './assets/images/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: BRAND_COLOR },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 112, backgroundColor: SPLASH_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'zh-Hans'] }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Dishbell uses the photos that you pick as pictures of your dishes.',
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          "Dishbell uses your location once, to set the centre of your store's delivery area.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/staff' },
+  extra: { hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined },
+};
+
+export default config;

@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAllowedTabs } from '@/src/features/navigation/hooks/useAllowedTabs';
+import { OrdersBoardScreen } from '@/src/features/orders/components/OrdersBoardScreen';
+
+export default function OrdersRoute(): ReactNode {
+  const [firstTab] = useAllowedTabs();
+  return firstTab && firstTab.href !== '/' ? <Redirect href={firstTab.href} /> : <OrdersBoardScreen />;
+}

@@ -1,0 +1,29 @@
+import { TextInput } from 'react-native';
+import type { Adapters } from '../adapters';
+import { DateTimeInput } from './DateTimeInput';
+import { subscribeToDismissKey } from './dismissKey';
+import { createUploadBody, printHtml, saveFile } from './files';
+import { getNotificationPermission, requestNotificationPermission } from './notifications';
+
+const TOKEN_KEY = 'dishbell.staff.token';
+const DEVELOPMENT_SERVER_PORT = 4000;
+
+export const browserAdapters: Adapters = {
+  // The server serves the built app itself; during development Metro does.
+  serverUrl: __DEV__ ? `http://${location.hostname}:${DEVELOPMENT_SERVER_PORT}` : location.origin,
+  tokenStorage: {
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  SheetTextInput: TextInput,
+  DateTimeInput,
+  DeliveryMap: null,
+  CodeScanner: null,
+  saveFile,
+  createUploadBody,
+  printHtml,
+  getNotificationPermission,
+  requestNotificationPermission,
+  subscribeToDismissKey,
+};

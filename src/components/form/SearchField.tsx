@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  autoFocus?: boolean;
+  onChangeText(text: string): void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      isLabelHidden
+      icon="magnify"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={80}
+      trailing={
+        props.value !== '' && (
+          <IconButton icon="close-circle" label={t('common.clear')} onPress={() => props.onChangeText('')} />
+        )
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
+import { createStyles, radius, shadows, spacing } from '../../theme';
+import { Button, type ButtonProps } from '../Button';
+import { ActionBar } from './ActionBar';
+import { Header, type HeaderProps } from './Header';
+
+interface ScreenProps extends HeaderProps {
+  /** Fixed under the header, such as a ChipBar. */
+  toolbar?: ReactNode;
+  /** A floating button on a phone, and a header button in the wide layout. */
+  primaryAction?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  /** Buttons fixed at the bottom. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  toolbar,
+  primaryAction,
+  footer,
+  children,
+  headerActions,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  // The tab bar already clears the home bar under a root screen.
+  const floatingPosition = {
+    right: spacing.lg + insets.right,
+    bottom: spacing.lg + (headerProps.isRoot ? 0 : insets.bottom),
+  };
+  return (
+    // Android draws edge to edge and does not resize for the keyboard, so both platforms need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header
+        {...headerProps}
+        headerActions={
+          <>
+            {headerActions}
+            {primaryAction && isWide && (
+              <Button icon="plus" variant="text" style={styles.headerButton} {...primaryAction} />
+            )}
+          </>
+        }
+      />
+      <View style={[styles.content, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {toolbar}
+        {children}
+        {primaryAction && !isWide && (
+          <Button icon="plus" style={[styles.floatingButton, floatingPosition]} {...primaryAction} />
+        )}
+      </View>
+      {footer ? <ActionBar>{footer}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flex: 1 },
+  headerButton: { minHeight: 44, backgroundColor: colors.card },
+  floatingButton: {
+    position: 'absolute',
+    minHeight: 52,
+    paddingHorizontal: 20,
+    borderRadius: radius.pill,
+    boxShadow: shadows.floating,
+  },
+}));

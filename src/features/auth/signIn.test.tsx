@@ -1,0 +1,50 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createRefusal, mockApi } from '@/src/test/mockApi';
+import { renderApp } from '@/src/test/renderApp';
+
+async function submitEmail(email) {
+  await userEvent.paste(await screen.findByLabelText('Email'), email);
+  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+async function submitCode(code) {
+  await userEvent.paste(await screen.findByLabelText('6-digit code'), code);
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+it('shows an error under an incomplete email', async () => {
+  await renderApp('/', { token: null });
+
+  await submitEmail('sam@');
+
+  expect(await screen.findByText('Enter your email, like you@example.com')).toBeOnTheScreen();
+});
+
+it('stores the token after a correct code', async () => {
+  mockApi({ sendSignInCode: null, signIn: { token: 'new-token' } });
+  const { adapters } = await renderApp('/', { token: null });
+
+  await submitEmail('sam@example.com');
+  await submitCode('123456');
+  await screen.findByText('No orders yet today');
+
+  expect(await adapters.tokenStorage.readToken()).toBe('new-token');
+});
+
+it('shows a refused code under the field', async () => {
+  mockApi({ sendSignInCode: null, signIn: createRefusal(422, 'SIGN_IN_CODE_INVALID') });
+  await renderApp('/', { token: null });
+
+  await submitEmail('sam@example.com');
+  await submitCode('000000');
+
+  expect(await screen.findByText("That code isn't right. Check the latest email.")).toBeOnTheScreen();
+});
+
+it('returns to sign-in after a 401', async () => {
+  mockApi({ listOrders: createRefusal(401, 'UNAUTHENTICATED') });
+
+  await renderApp('/');
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});

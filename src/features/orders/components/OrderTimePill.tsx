@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '@/src/components/Pill';
+import { useCurrentTime } from '@/src/hooks/useCurrentTime';
+import { useFormatters } from '@/src/hooks/useFormatters';
+import { useMembership } from '@/src/hooks/useMembership';
+import type { LocalOrder } from '@/src/hooks/useOrders';
+
+const MINUTE_MS = 60_000;
+const REFRESH_INTERVAL_MS = 15_000;
+
+export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useMembership();
+  const { formatTime, formatRelativeDate } = useFormatters();
+  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
+  const countMinutesSince = (instant: string): number =>
+    Math.max(0, Math.floor((currentTime - Date.parse(instant)) / MINUTE_MS));
+  const lateMinutes = order.status === 'pending' || order.status === 'accepted' ? countMinutesSince(order.dueAt) : 0;
+
+  if (order.isWaitingToSync) {
+    return <Pill icon="cloud-upload-outline" tone="warning" label={t('orders.waitingToSync')} />;
+  }
+  if (order.businessDate !== store.businessDate) {
+    return (
+      <Pill
+        icon="calendar-clock"
+        tone={lateMinutes > 0 ? 'error' : 'primary'}
+        label={`${formatRelativeDate(order.businessDate)} ${formatTime(order.dueAt)}`}
+      />
+    );
+  }
+  if (lateMinutes > 0) {
+    return <Pill icon="clock-outline" tone="error" label={t('orders.minutesLate', { minutes: lateMinutes })} />;
+  }
+  if (order.scheduledFor !== null) {
+    return <Pill icon="calendar-clock" tone="primary" label={formatTime(order.scheduledFor)} />;
+  }
+  return <Pill icon="clock-outline" label={t('orders.minutes', { minutes: countMinutesSince(order.createdAt) })} />;
+}

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** The current timestamp, refreshed every `intervalMs`. */
+export function useCurrentTime(intervalMs: number): number {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+  useEffect(() => {
+    const interval = setInterval(() => setCurrentTime(Date.now()), intervalMs);
+    return () => clearInterval(interval);
+  }, [intervalMs]);
+  return currentTime;
+}

@@ -1,0 +1,14 @@
+import { auth, authErrors } from './auth';
+import { common, commonErrors } from './common';
+import { orders, ordersErrors } from './orders';
+
+export const es = {
+  auth,
+  common,
+  orders,
+  errors: {
+    ...authErrors,
+    ...commonErrors,
+    ...ordersErrors,
+  },
+};

@@ -1,0 +1,67 @@
+import type * as en from '../en/orders';
+
+export const orders: typeof en.orders = {
+  newOrder: 'Nuevo pedido',
+  emptyTitle: 'Aún no hay pedidos hoy',
+  emptyMessage: 'Los pedidos nuevos aparecen aquí con un sonido.',
+  groups: {
+    new: 'Nuevos',
+    scheduled: 'Programados',
+    preparing: 'En preparación',
+    ready: 'Listos',
+    outForDelivery: 'En camino',
+    unpaid: 'Sin pagar',
+  },
+  paid: 'Pagado',
+  unpaid: 'Sin pagar',
+  waitingToSync: 'Por sincronizar',
+  minutes: '{{minutes}} min',
+  minutesLate: '{{minutes}} min tarde',
+  nextSteps: { accepted: 'Aceptar', ready: 'Listo', out_for_delivery: 'Sale a reparto', completed: 'Completar' },
+  reject: 'Rechazar',
+  call: 'Llamar',
+  callNumber: 'Llamar el número',
+  callAgain: 'Llamar de nuevo',
+  repeat: 'Repetir',
+  recordPayment: 'Registrar pago',
+  payLater: 'Pagar después',
+  notPaidTitle: 'El pedido {{number}} no está pagado',
+  notPaidMessage: 'Faltan {{amount}}. Con Pagar después, el pedido se completa y queda en Sin pagar.',
+  payment: {
+    due: 'A pagar por el pedido {{number}}',
+    cashReceived: 'Efectivo recibido',
+    exact: 'Exacto',
+    change: 'Cambio',
+    tooLittle: 'Escribe al menos {{amount}}',
+    confirm: 'Confirmar {{amount}}',
+    recorded: 'Pago registrado',
+    recordedWithChange: 'Pago registrado. Devuelve {{amount}} de cambio.',
+  },
+  end: {
+    rejected: { title: '¿Rechazar el pedido {{number}}?', confirm: 'Rechazar pedido' },
+    cancelled: { title: '¿Cancelar el pedido {{number}}?', confirm: 'Cancelar pedido' },
+    message: 'El cliente verá el motivo. No se puede deshacer.',
+    soldOut: 'Agotado',
+    tooBusy: 'Mucho trabajo',
+    customerAsked: 'Lo pidió el cliente',
+  },
+  refundInstructions: {
+    cash: 'Devuelve {{amount}} en efectivo.',
+    card: 'Reembolsa {{amount}} en tu terminal de tarjetas.',
+    transfer: 'Transfiere {{amount}} al cliente.',
+    balance: '{{amount}} vuelve al saldo del socio.',
+  },
+  checklist: {
+    title: 'Prepárate para abrir',
+    progress: '{{done}} de {{total}}',
+    createStore: 'Crea tu local',
+    addItem: 'Añade tu primer plato',
+    shareQr: 'Comparte el QR de tu local',
+  },
+};
+
+export const ordersErrors: typeof en.ordersErrors = {
+  ORDER_STATUS_CONFLICT: 'Este pedido cambió en otro dispositivo.',
+  ORDER_ALREADY_PAID: 'Este pedido ya está pagado.',
+  ORDER_NOT_PAYABLE: 'Este pedido está cerrado y no admite pagos.',
+};

@@ -1,0 +1,67 @@
+import type * as en from '../en/orders';
+
+export const orders: typeof en.orders = {
+  newOrder: '新建订单',
+  emptyTitle: '今天还没有订单',
+  emptyMessage: '新订单会显示在这里并播放提示音。',
+  groups: {
+    new: '新订单',
+    scheduled: '已预约',
+    preparing: '制作中',
+    ready: '已备好',
+    outForDelivery: '配送中',
+    unpaid: '未付款',
+  },
+  paid: '已付款',
+  unpaid: '未付款',
+  waitingToSync: '等待同步',
+  minutes: '{{minutes}} 分钟',
+  minutesLate: '超时 {{minutes}} 分钟',
+  nextSteps: { accepted: '接单', ready: '出餐', out_for_delivery: '开始配送', completed: '完成' },
+  reject: '拒单',
+  call: '叫号',
+  callNumber: '语音叫号',
+  callAgain: '再叫一次',
+  repeat: '重复',
+  recordPayment: '收款',
+  payLater: '稍后付款',
+  notPaidTitle: '订单 {{number}} 尚未付款',
+  notPaidMessage: '应收 {{amount}}。选择“稍后付款”后，订单将完成并列入“未付款”。',
+  payment: {
+    due: '订单 {{number}} 应收',
+    cashReceived: '实收现金',
+    exact: '正好',
+    change: '找零',
+    tooLittle: '请至少输入 {{amount}}',
+    confirm: '确认收款 {{amount}}',
+    recorded: '已收款',
+    recordedWithChange: '已收款，请找零 {{amount}}。',
+  },
+  end: {
+    rejected: { title: '拒绝订单 {{number}}？', confirm: '拒绝订单' },
+    cancelled: { title: '取消订单 {{number}}？', confirm: '取消订单' },
+    message: '顾客会看到您填写的原因，此操作无法撤销。',
+    soldOut: '已售罄',
+    tooBusy: '太忙了',
+    customerAsked: '顾客要求',
+  },
+  refundInstructions: {
+    cash: '请退还现金 {{amount}}。',
+    card: '请在刷卡机上退款 {{amount}}。',
+    transfer: '请向顾客转账退还 {{amount}}。',
+    balance: '{{amount}} 将退回会员余额。',
+  },
+  checklist: {
+    title: '开业准备',
+    progress: '{{done}} / {{total}}',
+    createStore: '创建门店',
+    addItem: '添加第一道菜',
+    shareQr: '分享门店二维码',
+  },
+};
+
+export const ordersErrors: typeof en.ordersErrors = {
+  ORDER_STATUS_CONFLICT: '此订单已在其他设备上更改。',
+  ORDER_ALREADY_PAID: '此订单已付款。',
+  ORDER_NOT_PAYABLE: '此订单已关闭，无法收款。',
+};
