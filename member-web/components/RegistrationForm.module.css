@@ -1,0 +1,22 @@
+.form {
+  display: grid;
+  gap: var(--space-md);
+}
+.message,
+.consent {
+  font-size: 14px;
+  line-height: 20px;
+  color: var(--color-text-secondary);
+}
+.consent {
+  display: flex;
+  gap: var(--space-md);
+  min-height: 44px;
+  cursor: pointer;
+}
+.consent input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  margin: 0;
+}

@@ -1,0 +1,5 @@
+import { useAppSelector } from '../state/reduxStore';
+
+export function useIsSignedIn(): boolean {
+  return useAppSelector((state) => state.session.token !== null);
+}

@@ -1,0 +1,40 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  loading: 'Loading',
+  save: 'Save',
+  showMore: 'Show more',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  tryAgain: 'Try again',
+  language: 'Language',
+  increase: 'Increase {{name}}',
+  decrease: 'Decrease {{name}}',
+  loadFailed: "Couldn't load this",
+  unknownError: 'Something went wrong. Please try again.',
+  storeNotFoundTitle: "We can't find this store",
+  storeNotFoundMessage: 'Check the link, or scan the QR code again.',
+  tabs: { menu: 'Menu', book: 'Book', account: 'My account' },
+  registration: {
+    title: 'Join {{storeName}}',
+    message: 'Already a member? The same phone number signs you in.',
+    phone: 'Phone',
+    name: 'Name',
+    consent:
+      'I agree that {{storeName}} keeps my name and phone, and sends me notices about orders and offers. I can turn notices off.',
+    submit: 'Continue',
+    nameRequired: 'Enter your name',
+    consentRequired: 'Tick the box to continue',
+  },
+};
+
+export const commonErrors = {
+  UNREACHABLE: "Can't reach the store, try again",
+  INTERNAL_ERROR: "Can't reach the store, try again",
+  UNAUTHENTICATED: 'Please sign in again.',
+  NOT_FOUND: "This isn't available.",
+  PHONE_INVALID: 'Enter a complete phone number',
+  RATE_LIMITED: 'Too many tries. Wait a while, then try again.',
+  IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt went through. Check it before you try again.',
+};

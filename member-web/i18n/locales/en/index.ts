@@ -1,0 +1,8 @@
+import { common, commonErrors } from './common';
+
+export const en = {
+  common,
+  errors: {
+    ...commonErrors,
+  },
+};

@@ -1,0 +1,8 @@
+import { common, commonErrors } from './common';
+
+export const zh = {
+  common,
+  errors: {
+    ...commonErrors,
+  },
+};

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <link rel="icon" href="/favicon.png" />
+    <title>Dishbell</title>
+  </head>
+  <body>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
