@@ -1,51 +1,87 @@
-import { baseApi as api } from './baseApi';
-export const addTagTypes = ['Orders', 'Marketing', 'Menu', 'Store'] as const;
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "Orders",
+  "Marketing",
+  "DiningTables",
+  "Store",
+  "Menu",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      quoteGuestOrder: build.query<QuoteGuestOrderApiResponse, QuoteGuestOrderApiArg>({
+      quoteGuestOrder: build.query<
+        QuoteGuestOrderApiResponse,
+        QuoteGuestOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/quotes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        providesTags: ['Menu', 'Store', 'Marketing'],
+        providesTags: ["Menu", "Store", "Marketing"],
       }),
-      quoteMemberOrder: build.query<QuoteMemberOrderApiResponse, QuoteMemberOrderApiArg>({
+      quoteMemberOrder: build.query<
+        QuoteMemberOrderApiResponse,
+        QuoteMemberOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/member/quotes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        providesTags: ['Menu', 'Store', 'Marketing'],
+        providesTags: ["Menu", "Store", "Marketing"],
       }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: (queryArg) => ({
           url: `/member/orders`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Orders', 'Marketing'],
+        invalidatesTags: ["Orders", "Marketing"],
       }),
-      listMemberOrders: build.query<ListMemberOrdersApiResponse, ListMemberOrdersApiArg>({
+      listMemberOrders: build.query<
+        ListMemberOrdersApiResponse,
+        ListMemberOrdersApiArg
+      >({
         query: (queryArg) => ({
           url: `/member/orders`,
           params: {
             offset: queryArg.offset,
           },
         }),
-        providesTags: ['Orders'],
+        providesTags: ["Orders"],
       }),
-      registerMember: build.mutation<RegisterMemberApiResponse, RegisterMemberApiArg>({
+      getDiningTableByToken: build.query<
+        GetDiningTableByTokenApiResponse,
+        GetDiningTableByTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/dining-tables/${encodeURIComponent(String(queryArg.diningTableToken))}`,
+        }),
+        providesTags: ["DiningTables"],
+      }),
+      getNumberDisplay: build.query<
+        GetNumberDisplayApiResponse,
+        GetNumberDisplayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/display/${encodeURIComponent(String(queryArg.displayToken))}`,
+        }),
+        providesTags: ["Orders", "Store"],
+      }),
+      registerMember: build.mutation<
+        RegisterMemberApiResponse,
+        RegisterMemberApiArg
+      >({
         query: (queryArg) => ({
           url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/members`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -54,30 +90,38 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/menu`,
         }),
-        providesTags: ['Menu'],
+        providesTags: ["Menu"],
       }),
-      getMemberOrder: build.query<GetMemberOrderApiResponse, GetMemberOrderApiArg>({
+      getMemberOrder: build.query<
+        GetMemberOrderApiResponse,
+        GetMemberOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/member/orders/${encodeURIComponent(String(queryArg.orderId))}`,
         }),
-        providesTags: ['Orders'],
+        providesTags: ["Orders"],
       }),
-      cancelMemberOrder: build.mutation<CancelMemberOrderApiResponse, CancelMemberOrderApiArg>({
+      cancelMemberOrder: build.mutation<
+        CancelMemberOrderApiResponse,
+        CancelMemberOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/member/orders/${encodeURIComponent(String(queryArg.orderId))}/cancellation`,
-          method: 'POST',
+          method: "POST",
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Orders', 'Marketing'],
+        invalidatesTags: ["Orders", "Marketing"],
       }),
-      getStorefront: build.query<GetStorefrontApiResponse, GetStorefrontApiArg>({
-        query: (queryArg) => ({
-          url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}`,
-        }),
-        providesTags: ['Store'],
-      }),
+      getStorefront: build.query<GetStorefrontApiResponse, GetStorefrontApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}`,
+          }),
+          providesTags: ["Store"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -102,7 +146,7 @@ export type QuoteMemberOrderApiArg = {
 };
 export type CreateOrderApiResponse = /** status 200 Success */ MemberOrder;
 export type CreateOrderApiArg = {
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
     mode: OrderMode;
     lines: RequestedLine[];
@@ -128,6 +172,18 @@ export type ListMemberOrdersApiResponse = /** status 200 Success */ {
 export type ListMemberOrdersApiArg = {
   offset?: number;
 };
+export type GetDiningTableByTokenApiResponse =
+  /** status 200 Success */ PublicDiningTable;
+export type GetDiningTableByTokenApiArg = {
+  storeSlug: string;
+  diningTableToken: string;
+};
+export type GetNumberDisplayApiResponse =
+  /** status 200 Success */ NumberDisplay;
+export type GetNumberDisplayApiArg = {
+  storeSlug: string;
+  displayToken: string;
+};
 export type RegisterMemberApiResponse = /** status 200 Success */ {
   token: string;
 };
@@ -147,10 +203,11 @@ export type GetMemberOrderApiResponse = /** status 200 Success */ MemberOrder;
 export type GetMemberOrderApiArg = {
   orderId: string;
 };
-export type CancelMemberOrderApiResponse = /** status 200 Success */ MemberOrder;
+export type CancelMemberOrderApiResponse =
+  /** status 200 Success */ MemberOrder;
 export type CancelMemberOrderApiArg = {
   orderId: string;
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
 };
 export type GetStorefrontApiResponse = /** status 200 Success */ Storefront;
 export type GetStorefrontApiArg = {
@@ -172,9 +229,16 @@ export type Quote = {
     isBelowMinimum: boolean;
   } | null;
 };
-export type OrderMode = 'pickup' | 'delivery' | 'dine_in';
+export type OrderMode = "pickup" | "delivery" | "dine_in";
 export type OrderStatus =
-  'pending' | 'accepted' | 'ready' | 'out_for_delivery' | 'completed' | 'cancelled' | 'rejected' | 'written_off';
+  | "pending"
+  | "accepted"
+  | "ready"
+  | "out_for_delivery"
+  | "completed"
+  | "cancelled"
+  | "rejected"
+  | "written_off";
 export type Coordinates = {
   latitude: number;
   longitude: number;
@@ -200,7 +264,7 @@ export type OrderLine = {
   quantity: number;
   note: string;
 };
-export type PaymentMethod = 'cash' | 'card' | 'transfer' | 'balance';
+export type PaymentMethod = "cash" | "card" | "transfer" | "balance";
 export type MemberSummary = {
   id: string;
   name: string;
@@ -211,7 +275,7 @@ export type MemberSummary = {
   lastVisitAt: string | null;
 };
 export type OrderEvent = {
-  type: 'created' | 'status_changed' | 'paid' | 'refunded';
+  type: "created" | "status_changed" | "paid" | "refunded";
   status: OrderStatus;
   amount: number | null;
   paymentMethod: PaymentMethod | null;
@@ -252,11 +316,13 @@ export type OrderDetail = {
   /** Null for a walk-in; empty for a deleted member */
   memberName: string | null;
   member: MemberSummary | null;
+  /** If true, a balance payment needs no proof of identity */
+  isFromVerifiedDevice: boolean;
   events: OrderEvent[];
 };
 export type ApiError =
   | {
-      code: 'VALIDATION_FAILED';
+      code: "VALIDATION_FAILED";
       message: string;
       details: {
         issues: {
@@ -266,126 +332,194 @@ export type ApiError =
       };
     }
   | {
-      code: 'REQUEST_MALFORMED';
+      code: "REQUEST_MALFORMED";
       message: string;
     }
   | {
-      code: 'IDEMPOTENCY_KEY_INVALID';
+      code: "IDEMPOTENCY_KEY_INVALID";
       message: string;
     }
   | {
-      code: 'UNAUTHENTICATED';
+      code: "UNAUTHENTICATED";
       message: string;
     }
   | {
-      code: 'FORBIDDEN';
+      code: "FORBIDDEN";
       message: string;
     }
   | {
-      code: 'STORE_REQUIRED';
+      code: "STORE_REQUIRED";
       message: string;
     }
   | {
-      code: 'NOT_FOUND';
+      code: "NOT_FOUND";
       message: string;
     }
   | {
-      code: 'IDEMPOTENCY_KEY_REUSED';
+      code: "IDEMPOTENCY_KEY_REUSED";
       message: string;
     }
   | {
-      code: 'PAYLOAD_TOO_LARGE';
+      code: "PAYLOAD_TOO_LARGE";
       message: string;
     }
   | {
-      code: 'AMOUNT_TOO_LARGE';
+      code: "AMOUNT_TOO_LARGE";
       message: string;
     }
   | {
-      code: 'PHONE_INVALID';
+      code: "PHONE_INVALID";
       message: string;
     }
   | {
-      code: 'SIGN_IN_CODE_INVALID';
+      code: "SIGN_IN_CODE_INVALID";
       message: string;
     }
   | {
-      code: 'SIGN_IN_CODE_EXPIRED';
+      code: "SIGN_IN_CODE_EXPIRED";
       message: string;
     }
   | {
-      code: 'RATE_LIMITED';
+      code: "RATE_LIMITED";
       message: string;
       details: {
         retryAfterSeconds: number;
       };
     }
   | {
-      code: 'INTERNAL_ERROR';
+      code: "INTERNAL_ERROR";
       message: string;
     }
   | {
-      code: 'EMAIL_UNAVAILABLE';
+      code: "EMAIL_UNAVAILABLE";
       message: string;
     }
   | {
-      code: 'BALANCE_INSUFFICIENT';
+      code: "DAY_ALREADY_CLOSED";
       message: string;
     }
   | {
-      code: 'POINTS_INSUFFICIENT';
+      code: "EXPECTED_CASH_CHANGED";
+      message: string;
+      details: {
+        expectedCash: number;
+      };
+    }
+  | {
+      code: "BUSINESS_DATE_IN_FUTURE";
       message: string;
     }
   | {
-      code: 'DEVICE_NOT_VERIFIED';
+      code: "LEDGER_FIELD_READ_ONLY";
       message: string;
     }
   | {
-      code: 'ORDER_STATUS_CONFLICT';
+      code: "LEDGER_REASON_REQUIRED";
+      message: string;
+    }
+  | {
+      code: "PERIOD_INVALID";
+      message: string;
+    }
+  | {
+      code: "BALANCE_INSUFFICIENT";
+      message: string;
+    }
+  | {
+      code: "POINTS_INSUFFICIENT";
+      message: string;
+    }
+  | {
+      code: "DEVICE_NOT_VERIFIED";
+      message: string;
+    }
+  | {
+      code: "CATEGORY_LIMIT_REACHED";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "ITEM_LIMIT_REACHED";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "PHOTO_INVALID";
+      message: string;
+    }
+  | {
+      code: "ORDER_STATUS_CONFLICT";
       message: string;
       details: {
         order: OrderDetail;
       };
     }
   | {
-      code: 'ORDER_ALREADY_PAID';
+      code: "ORDER_ALREADY_PAID";
       message: string;
     }
   | {
-      code: 'ORDER_NOT_PAYABLE';
+      code: "ORDER_NOT_PAYABLE";
       message: string;
     }
   | {
-      code: 'TOTAL_CHANGED';
+      code: "ORDER_NOT_REFUNDABLE";
+      message: string;
+    }
+  | {
+      code: "ORDER_MEMBER_MISSING";
+      message: string;
+    }
+  | {
+      code: "REFUND_TOO_LARGE";
+      message: string;
+      details: {
+        refundableAmount: number;
+      };
+    }
+  | {
+      code: "PAYER_NOT_VERIFIED";
+      message: string;
+    }
+  | {
+      code: "PAYER_CODE_INVALID";
+      message: string;
+    }
+  | {
+      code: "TOTAL_CHANGED";
       message: string;
       details: {
         total: number;
       };
     }
   | {
-      code: 'LINES_UNAVAILABLE';
+      code: "LINES_UNAVAILABLE";
       message: string;
       details: {
         lineIndexes: number[];
       };
     }
   | {
-      code: 'COUPON_UNAVAILABLE';
+      code: "COUPON_UNAVAILABLE";
       message: string;
     }
   | {
-      code: 'COUPON_EXPIRED';
+      code: "COUPON_EXPIRED";
       message: string;
     }
   | {
-      code: 'COUPON_MIN_SPEND';
+      code: "COUPON_MIN_SPEND";
       message: string;
       details: {
         minSpend: number;
       };
     }
   | {
-      code: 'OPTION_SELECTION_INVALID';
+      code: "OPTION_SELECTION_INVALID";
       message: string;
       details: {
         lineIndex: number;
@@ -393,45 +527,92 @@ export type ApiError =
       };
     }
   | {
-      code: 'ORDER_TRANSITION_INVALID';
+      code: "ORDER_TRANSITION_INVALID";
       message: string;
     }
   | {
-      code: 'ORDER_TIME_UNAVAILABLE';
+      code: "ORDER_TIME_UNAVAILABLE";
       message: string;
       details: {
         nextSlot: string | null;
       };
     }
   | {
-      code: 'MODE_UNAVAILABLE';
+      code: "MODE_UNAVAILABLE";
       message: string;
     }
   | {
-      code: 'DINING_TABLE_TOKEN_INVALID';
+      code: "DINING_TABLE_TOKEN_INVALID";
       message: string;
     }
   | {
-      code: 'OUTSIDE_DELIVERY_AREA';
+      code: "OUTSIDE_DELIVERY_AREA";
       message: string;
     }
   | {
-      code: 'BELOW_MIN_ORDER_SUBTOTAL';
+      code: "BELOW_MIN_ORDER_SUBTOTAL";
       message: string;
       details: {
         minOrderSubtotal: number;
       };
     }
   | {
-      code: 'ALREADY_IN_STORE';
+      code: "ROLE_EXCEEDS_CALLER";
       message: string;
     }
   | {
-      code: 'OPENING_HOURS_OVERLAP';
+      code: "OWNER_ROLE_IMMUTABLE";
+      message: string;
+    }
+  | {
+      code: "LAST_OWNER";
+      message: string;
+    }
+  | {
+      code: "ROLE_IN_USE";
+      message: string;
+    }
+  | {
+      code: "ROLE_NAME_TAKEN";
+      message: string;
+    }
+  | {
+      code: "INVITE_ALREADY_USED";
+      message: string;
+    }
+  | {
+      code: "INVITE_INVALID";
+      message: string;
+    }
+  | {
+      code: "ALREADY_IN_STORE";
+      message: string;
+    }
+  | {
+      code: "CURRENCY_LOCKED";
+      message: string;
+    }
+  | {
+      code: "DINING_TABLE_LABEL_IN_USE";
+      message: string;
+    }
+  | {
+      code: "DINING_TABLE_LIMIT_REACHED";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "OPENING_HOURS_OVERLAP";
       message: string;
       details: {
         weekday: number;
       };
+    }
+  | {
+      code: "STORE_COORDINATES_REQUIRED";
+      message: string;
     };
 export type RequestedLine = {
   itemId: string;
@@ -469,6 +650,15 @@ export type MemberOrder = {
   createdAt: string;
   /** Earned when the order is paid and completed */
   points: number;
+};
+export type PublicDiningTable = {
+  label: string;
+};
+export type NumberDisplay = {
+  /** Earliest due first */
+  preparingNumbers: number[];
+  /** Most recently changed first */
+  readyNumbers: number[];
 };
 export type Category = {
   id: string;
@@ -515,7 +705,7 @@ export type OpeningInterval = {
   endTime: string;
 };
 export type Availability = {
-  state: 'open' | 'paused' | 'closed';
+  state: "open" | "paused" | "closed";
   /** Null while closed, and while open around the clock */
   closesAt: string | null;
   nextOpensAt: string | null;
@@ -552,6 +742,10 @@ export const {
   useCreateOrderMutation,
   useListMemberOrdersQuery,
   useLazyListMemberOrdersQuery,
+  useGetDiningTableByTokenQuery,
+  useLazyGetDiningTableByTokenQuery,
+  useGetNumberDisplayQuery,
+  useLazyGetNumberDisplayQuery,
   useRegisterMemberMutation,
   useGetMenuQuery,
   useLazyGetMenuQuery,

@@ -1,15 +1,41 @@
-import { baseApi as api } from './baseApi';
-export const addTagTypes = ['Store', 'Staff', 'Orders', 'Members', 'Marketing', 'Menu', 'Ledger'] as const;
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "Audit",
+  "Store",
+  "Staff",
+  "Orders",
+  "Members",
+  "Marketing",
+  "Ledger",
+  "DiningTables",
+  "Menu",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      sendSignInCode: build.mutation<SendSignInCodeApiResponse, SendSignInCodeApiArg>({
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-entries`,
+          params: {
+            offset: queryArg.offset,
+            topic: queryArg.topic,
+          },
+        }),
+        providesTags: ["Audit"],
+      }),
+      sendSignInCode: build.mutation<
+        SendSignInCodeApiResponse,
+        SendSignInCodeApiArg
+      >({
         query: (queryArg) => ({
           url: `/sign-in-codes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -17,148 +43,615 @@ const injectedRtkApi = api
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/session`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
       }),
       getSession: build.query<GetSessionApiResponse, GetSessionApiArg>({
         query: () => ({ url: `/session` }),
-        providesTags: ['Store', 'Staff'],
+        providesTags: ["Store", "Staff"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/session`, method: 'DELETE' }),
+        query: () => ({ url: `/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
-      quoteManualOrder: build.query<QuoteManualOrderApiResponse, QuoteManualOrderApiArg>({
+      quoteManualOrder: build.query<
+        QuoteManualOrderApiResponse,
+        QuoteManualOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/quotes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        providesTags: ['Menu', 'Store', 'Marketing'],
+        providesTags: ["Menu", "Store", "Marketing"],
       }),
-      createManualOrder: build.mutation<CreateManualOrderApiResponse, CreateManualOrderApiArg>({
+      createManualOrder: build.mutation<
+        CreateManualOrderApiResponse,
+        CreateManualOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/orders`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Orders', 'Members', 'Marketing'],
+        invalidatesTags: ["Orders", "Members", "Marketing"],
       }),
       listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
         query: () => ({ url: `/orders` }),
-        providesTags: ['Orders'],
+        providesTags: ["Orders"],
       }),
-      searchMembers: build.query<SearchMembersApiResponse, SearchMembersApiArg>({
+      getDaySummary: build.query<GetDaySummaryApiResponse, GetDaySummaryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/day-summary`,
+            params: {
+              businessDate: queryArg.businessDate,
+            },
+          }),
+          providesTags: ["Ledger", "Orders"],
+        },
+      ),
+      listDayClosings: build.query<
+        ListDayClosingsApiResponse,
+        ListDayClosingsApiArg
+      >({
         query: (queryArg) => ({
-          url: `/members`,
+          url: `/day-closings`,
           params: {
             offset: queryArg.offset,
           },
         }),
-        providesTags: ['Members'],
+        providesTags: ["Ledger"],
       }),
+      createDayClosing: build.mutation<
+        CreateDayClosingApiResponse,
+        CreateDayClosingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/day-closings`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Ledger", "Audit"],
+      }),
+      listDiningTables: build.query<
+        ListDiningTablesApiResponse,
+        ListDiningTablesApiArg
+      >({
+        query: () => ({ url: `/dining-tables` }),
+        providesTags: ["DiningTables"],
+      }),
+      createDiningTable: build.mutation<
+        CreateDiningTableApiResponse,
+        CreateDiningTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dining-tables`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["DiningTables"],
+      }),
+      createDiningTableRange: build.mutation<
+        CreateDiningTableRangeApiResponse,
+        CreateDiningTableRangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dining-table-ranges`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["DiningTables"],
+      }),
+      renameDiningTable: build.mutation<
+        RenameDiningTableApiResponse,
+        RenameDiningTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dining-tables/${encodeURIComponent(String(queryArg.diningTableId))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["DiningTables"],
+      }),
+      deleteDiningTable: build.mutation<
+        DeleteDiningTableApiResponse,
+        DeleteDiningTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dining-tables/${encodeURIComponent(String(queryArg.diningTableId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["DiningTables"],
+      }),
+      replaceDiningTableToken: build.mutation<
+        ReplaceDiningTableTokenApiResponse,
+        ReplaceDiningTableTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dining-tables/${encodeURIComponent(String(queryArg.diningTableId))}/token`,
+          method: "POST",
+        }),
+        invalidatesTags: ["DiningTables", "Audit"],
+      }),
+      listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+        query: () => ({ url: `/invites` }),
+        providesTags: ["Staff"],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Staff", "Audit"],
+        },
+      ),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${encodeURIComponent(String(queryArg.inviteId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Staff", "Audit"],
+        },
+      ),
+      redeemInvite: build.mutation<RedeemInviteApiResponse, RedeemInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invite-redemptions`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Staff"],
+        },
+      ),
+      listLedgerEntries: build.query<
+        ListLedgerEntriesApiResponse,
+        ListLedgerEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ledger-entries`,
+          params: {
+            periodType: queryArg.periodType,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            kind: queryArg.kind,
+            category: queryArg.category,
+            paymentMethod: queryArg.paymentMethod,
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Ledger"],
+      }),
+      createLedgerEntry: build.mutation<
+        CreateLedgerEntryApiResponse,
+        CreateLedgerEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ledger-entries`,
+          method: "POST",
+          body: queryArg.ledgerEntryInput,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Ledger", "Audit"],
+      }),
+      updateLedgerEntry: build.mutation<
+        UpdateLedgerEntryApiResponse,
+        UpdateLedgerEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ledger-entries/${encodeURIComponent(String(queryArg.ledgerEntryId))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Ledger", "Audit"],
+      }),
+      deleteLedgerEntry: build.mutation<
+        DeleteLedgerEntryApiResponse,
+        DeleteLedgerEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ledger-entries/${encodeURIComponent(String(queryArg.ledgerEntryId))}`,
+          method: "DELETE",
+          params: {
+            reason: queryArg.reason,
+          },
+        }),
+        invalidatesTags: ["Ledger", "Audit"],
+      }),
+      searchMembers: build.query<SearchMembersApiResponse, SearchMembersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members`,
+            params: {
+              offset: queryArg.offset,
+            },
+          }),
+          providesTags: ["Members"],
+        },
+      ),
       getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
         query: (queryArg) => ({
           url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
         }),
-        providesTags: ['Members'],
+        providesTags: ["Members"],
       }),
       getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
         query: (queryArg) => ({
           url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/menu`,
         }),
-        providesTags: ['Menu'],
+        providesTags: ["Menu"],
       }),
-      getEditableMenu: build.query<GetEditableMenuApiResponse, GetEditableMenuApiArg>({
+      getEditableMenu: build.query<
+        GetEditableMenuApiResponse,
+        GetEditableMenuApiArg
+      >({
         query: () => ({ url: `/menu` }),
-        providesTags: ['Menu'],
+        providesTags: ["Menu"],
       }),
-      createCategory: build.mutation<CreateCategoryApiResponse, CreateCategoryApiArg>({
+      createCategory: build.mutation<
+        CreateCategoryApiResponse,
+        CreateCategoryApiArg
+      >({
         query: (queryArg) => ({
           url: `/categories`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Menu'],
+        invalidatesTags: ["Menu"],
       }),
+      renameCategory: build.mutation<
+        RenameCategoryApiResponse,
+        RenameCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Menu"],
+      }),
+      deleteCategory: build.mutation<
+        DeleteCategoryApiResponse,
+        DeleteCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Menu"],
+      }),
+      moveCategory: build.mutation<MoveCategoryApiResponse, MoveCategoryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}/position`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Menu"],
+        },
+      ),
       createItem: build.mutation<CreateItemApiResponse, CreateItemApiArg>({
         query: (queryArg) => ({
           url: `/items`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Menu'],
+        invalidatesTags: ["Menu"],
       }),
-      setItemSoldOut: build.mutation<SetItemSoldOutApiResponse, SetItemSoldOutApiArg>({
+      setItemSoldOut: build.mutation<
+        SetItemSoldOutApiResponse,
+        SetItemSoldOutApiArg
+      >({
         query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.itemId))}/sold-out`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Menu'],
+        invalidatesTags: ["Menu"],
+      }),
+      updateItem: build.mutation<UpdateItemApiResponse, UpdateItemApiArg>({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Menu"],
+      }),
+      deleteItem: build.mutation<DeleteItemApiResponse, DeleteItemApiArg>({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Menu"],
+      }),
+      moveItem: build.mutation<MoveItemApiResponse, MoveItemApiArg>({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.itemId))}/position`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Menu"],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
         }),
-        providesTags: ['Orders', 'Members'],
+        providesTags: ["Orders", "Members"],
       }),
-      updateOrderStatus: build.mutation<UpdateOrderStatusApiResponse, UpdateOrderStatusApiArg>({
+      updateOrderStatus: build.mutation<
+        UpdateOrderStatusApiResponse,
+        UpdateOrderStatusApiArg
+      >({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/status`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Orders', 'Members', 'Ledger'],
+        invalidatesTags: ["Orders", "Members", "Ledger", "Marketing"],
       }),
-      recordPayment: build.mutation<RecordPaymentApiResponse, RecordPaymentApiArg>({
+      recordPayment: build.mutation<
+        RecordPaymentApiResponse,
+        RecordPaymentApiArg
+      >({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/payment`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Orders', 'Members', 'Ledger'],
+        invalidatesTags: ["Orders", "Members", "Ledger"],
+      }),
+      payOrderByBalance: build.mutation<
+        PayOrderByBalanceApiResponse,
+        PayOrderByBalanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/balance-payment`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Orders", "Members", "Ledger", "Audit"],
+      }),
+      refundOrder: build.mutation<RefundOrderApiResponse, RefundOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/refunds`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Orders", "Members", "Ledger", "Marketing", "Audit"],
+      }),
+      writeOffOrder: build.mutation<
+        WriteOffOrderApiResponse,
+        WriteOffOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/write-off`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Orders", "Ledger", "Marketing", "Audit"],
+      }),
+      payTableBill: build.mutation<PayTableBillApiResponse, PayTableBillApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/dining-tables/${encodeURIComponent(String(queryArg.diningTableId))}/payments`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Orders", "Members", "Ledger"],
+        },
+      ),
+      searchOrders: build.query<SearchOrdersApiResponse, SearchOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/order-search`,
+          params: {
+            offset: queryArg.offset,
+            text: queryArg.text,
+            memberId: queryArg.memberId,
+          },
+        }),
+        providesTags: ["Orders"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoId))}/${encodeURIComponent(String(queryArg.size))}`,
+        }),
+        providesTags: ["Menu"],
+      }),
+      setItemPhoto: build.mutation<SetItemPhotoApiResponse, SetItemPhotoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/items/${encodeURIComponent(String(queryArg.itemId))}/photo`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Menu"],
+        },
+      ),
+      deleteItemPhoto: build.mutation<
+        DeleteItemPhotoApiResponse,
+        DeleteItemPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.itemId))}/photo`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Menu"],
+      }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/report`,
+          params: {
+            periodType: queryArg.periodType,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["Ledger"],
+      }),
+      listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
+        query: () => ({ url: `/roles` }),
+        providesTags: ["Staff"],
+      }),
+      createRole: build.mutation<CreateRoleApiResponse, CreateRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Staff", "Audit"],
+      }),
+      updateRole: build.mutation<UpdateRoleApiResponse, UpdateRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles/${encodeURIComponent(String(queryArg.roleId))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Staff", "Audit"],
+      }),
+      deleteRole: build.mutation<DeleteRoleApiResponse, DeleteRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles/${encodeURIComponent(String(queryArg.roleId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Staff", "Audit"],
+      }),
+      listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+        query: () => ({ url: `/staff` }),
+        providesTags: ["Staff"],
+      }),
+      updateStaff: build.mutation<UpdateStaffApiResponse, UpdateStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${encodeURIComponent(String(queryArg.staffId))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Staff", "Audit"],
       }),
       createStore: build.mutation<CreateStoreApiResponse, CreateStoreApiArg>({
         query: (queryArg) => ({
           url: `/store`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['Store'],
+        invalidatesTags: ["Store"],
       }),
-      getSetupProgress: build.query<GetSetupProgressApiResponse, GetSetupProgressApiArg>({
+      updateStore: build.mutation<UpdateStoreApiResponse, UpdateStoreApiArg>({
+        query: (queryArg) => ({
+          url: `/store`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Store", "Audit"],
+      }),
+      setStorePause: build.mutation<
+        SetStorePauseApiResponse,
+        SetStorePauseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/store/pause`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Store"],
+      }),
+      getCurrencyLock: build.query<
+        GetCurrencyLockApiResponse,
+        GetCurrencyLockApiArg
+      >({
+        query: () => ({ url: `/store/currency-lock` }),
+        providesTags: ["Orders", "Ledger", "Members"],
+      }),
+      getDisplayLink: build.query<
+        GetDisplayLinkApiResponse,
+        GetDisplayLinkApiArg
+      >({
+        query: () => ({ url: `/store/display-link` }),
+        providesTags: ["Store"],
+      }),
+      replaceDisplayToken: build.mutation<
+        ReplaceDisplayTokenApiResponse,
+        ReplaceDisplayTokenApiArg
+      >({
+        query: () => ({ url: `/store/display-token`, method: "POST" }),
+        invalidatesTags: ["Store", "Audit"],
+      }),
+      getSetupProgress: build.query<
+        GetSetupProgressApiResponse,
+        GetSetupProgressApiArg
+      >({
         query: () => ({ url: `/store/setup-progress` }),
-        providesTags: ['Store', 'Menu'],
+        providesTags: ["Store", "Menu"],
       }),
-      markQrShared: build.mutation<MarkQrSharedApiResponse, MarkQrSharedApiArg>({
-        query: () => ({ url: `/store/qr-shared`, method: 'PUT' }),
-        invalidatesTags: ['Store'],
-      }),
+      markQrShared: build.mutation<MarkQrSharedApiResponse, MarkQrSharedApiArg>(
+        {
+          query: () => ({ url: `/store/qr-shared`, method: "PUT" }),
+          invalidatesTags: ["Store"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as staffApi };
+export type ListAuditEntriesApiResponse = /** status 200 Success */ {
+  entries: AuditEntry[];
+  nextOffset: number | null;
+};
+export type ListAuditEntriesApiArg = {
+  offset?: number;
+  topic?: AuditTopic;
+};
 export type SendSignInCodeApiResponse = unknown;
 export type SendSignInCodeApiArg = {
   body: {
@@ -188,9 +681,10 @@ export type QuoteManualOrderApiArg = {
     memberId?: string;
   };
 };
-export type CreateManualOrderApiResponse = /** status 200 Success */ OrderDetail;
+export type CreateManualOrderApiResponse =
+  /** status 200 Success */ OrderDetail;
 export type CreateManualOrderApiArg = {
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
     mode: OrderMode;
     lines: RequestedLine[];
@@ -212,6 +706,128 @@ export type CreateManualOrderApiArg = {
 };
 export type ListOrdersApiResponse = /** status 200 Success */ OrderBoard;
 export type ListOrdersApiArg = void;
+export type GetDaySummaryApiResponse = /** status 200 Success */ DaySummary;
+export type GetDaySummaryApiArg = {
+  /** Defaults to today, or to yesterday while that needs closing and today has no payments or cash expenses */
+  businessDate?: string;
+};
+export type ListDayClosingsApiResponse = /** status 200 Success */ {
+  entries: DayClosing[];
+  nextOffset: number | null;
+};
+export type ListDayClosingsApiArg = {
+  offset?: number;
+};
+export type CreateDayClosingApiResponse = /** status 200 Success */ DayClosing;
+export type CreateDayClosingApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    businessDate: string;
+    /** In the currency's minor unit */
+    openingCash: number;
+    /** In the currency's minor unit */
+    countedCash: number;
+    /** The amount that the client showed. The request is refused if the server's differs */
+    expectedCash: number;
+    note?: string;
+  };
+};
+export type ListDiningTablesApiResponse =
+  /** status 200 Success */ DiningTable[];
+export type ListDiningTablesApiArg = void;
+export type CreateDiningTableApiResponse =
+  /** status 200 Success */ DiningTable;
+export type CreateDiningTableApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    label: string;
+  };
+};
+export type CreateDiningTableRangeApiResponse = unknown;
+export type CreateDiningTableRangeApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    firstNumber: number;
+    lastNumber: number;
+  };
+};
+export type RenameDiningTableApiResponse =
+  /** status 200 Success */ DiningTable;
+export type RenameDiningTableApiArg = {
+  diningTableId: string;
+  body: {
+    label: string;
+  };
+};
+export type DeleteDiningTableApiResponse = unknown;
+export type DeleteDiningTableApiArg = {
+  diningTableId: string;
+};
+export type ReplaceDiningTableTokenApiResponse =
+  /** status 200 Success */ DiningTable;
+export type ReplaceDiningTableTokenApiArg = {
+  diningTableId: string;
+};
+export type ListInvitesApiResponse = /** status 200 Success */ Invite[];
+export type ListInvitesApiArg = void;
+export type CreateInviteApiResponse = /** status 200 Success */ InviteCode;
+export type CreateInviteApiArg = {
+  body: {
+    roleId: string;
+  };
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  inviteId: string;
+};
+export type RedeemInviteApiResponse = unknown;
+export type RedeemInviteApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    /** Letter case, spaces and hyphens are ignored */
+    code: string;
+    displayName: string;
+  };
+};
+export type ListLedgerEntriesApiResponse = /** status 200 Success */ LedgerPage;
+export type ListLedgerEntriesApiArg = {
+  periodType?: PeriodType;
+  /** The first date of a custom period, or any date inside another. Defaults to today */
+  startDate?: string;
+  /** The last date of a custom period. Defaults to today */
+  endDate?: string;
+  kind?: LedgerKind;
+  category?: LedgerCategory;
+  paymentMethod?: PaymentMethod;
+  offset?: number;
+};
+export type CreateLedgerEntryApiResponse =
+  /** status 200 Success */ LedgerEntry;
+export type CreateLedgerEntryApiArg = {
+  "Idempotency-Key": string;
+  ledgerEntryInput: LedgerEntryInput;
+};
+export type UpdateLedgerEntryApiResponse =
+  /** status 200 Success */ LedgerEntry;
+export type UpdateLedgerEntryApiArg = {
+  ledgerEntryId: string;
+  body: {
+    /** The absolute value; a negative entry stays negative */
+    amount?: number;
+    category?: ExpenseCategory;
+    paymentMethod?: ExternalPaymentMethod;
+    note?: string;
+    businessDate?: string;
+    /** Required for an automatic entry */
+    reason?: string;
+  };
+};
+export type DeleteLedgerEntryApiResponse = unknown;
+export type DeleteLedgerEntryApiArg = {
+  ledgerEntryId: string;
+  /** Required for an automatic entry */
+  reason?: string;
+};
 export type SearchMembersApiResponse = /** status 200 Success */ {
   entries: MemberSummary[];
   nextOffset: number | null;
@@ -231,14 +847,33 @@ export type GetEditableMenuApiResponse = /** status 200 Success */ EditableMenu;
 export type GetEditableMenuApiArg = void;
 export type CreateCategoryApiResponse = /** status 200 Success */ Category;
 export type CreateCategoryApiArg = {
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
     name: string;
   };
 };
+export type RenameCategoryApiResponse = /** status 200 Success */ Category;
+export type RenameCategoryApiArg = {
+  categoryId: string;
+  body: {
+    name: string;
+  };
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  categoryId: string;
+};
+export type MoveCategoryApiResponse = unknown;
+export type MoveCategoryApiArg = {
+  categoryId: string;
+  body: {
+    /** Zero-based. An index past the end means last */
+    index: number;
+  };
+};
 export type CreateItemApiResponse = /** status 200 Success */ EditableItem;
 export type CreateItemApiArg = {
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
     categoryId: string;
     name: string;
@@ -258,16 +893,50 @@ export type SetItemSoldOutApiArg = {
     soldOut: boolean;
   };
 };
+export type UpdateItemApiResponse = /** status 200 Success */ EditableItem;
+export type UpdateItemApiArg = {
+  itemId: string;
+  body: {
+    categoryId?: string;
+    name?: string;
+    /** In the currency's minor unit */
+    price?: number;
+    cost?: number | null;
+    description?: string;
+    allergens?: string;
+    optionGroups?: OptionGroup[];
+    soldOut?: boolean;
+  };
+};
+export type DeleteItemApiResponse = unknown;
+export type DeleteItemApiArg = {
+  itemId: string;
+};
+export type MoveItemApiResponse = unknown;
+export type MoveItemApiArg = {
+  itemId: string;
+  body: {
+    /** Zero-based. An index past the end means last */
+    index: number;
+  };
+};
 export type GetOrderApiResponse = /** status 200 Success */ OrderDetail;
 export type GetOrderApiArg = {
   orderId: string;
 };
-export type UpdateOrderStatusApiResponse = /** status 200 Success */ OrderDetail;
+export type UpdateOrderStatusApiResponse =
+  /** status 200 Success */ OrderDetail;
 export type UpdateOrderStatusApiArg = {
   orderId: string;
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
-    status: 'accepted' | 'ready' | 'out_for_delivery' | 'completed' | 'cancelled' | 'rejected';
+    status:
+      | "accepted"
+      | "ready"
+      | "out_for_delivery"
+      | "completed"
+      | "cancelled"
+      | "rejected";
     expectedStatus: OrderStatus;
     reason?: string;
     /** When a queued action happened; capped at the server's time */
@@ -277,16 +946,123 @@ export type UpdateOrderStatusApiArg = {
 export type RecordPaymentApiResponse = /** status 200 Success */ OrderDetail;
 export type RecordPaymentApiArg = {
   orderId: string;
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
     paymentMethod: ExternalPaymentMethod;
     /** When a queued action happened; capped at the server's time */
     occurredAt?: string;
   };
 };
+export type PayOrderByBalanceApiResponse =
+  /** status 200 Success */ OrderDetail;
+export type PayOrderByBalanceApiArg = {
+  orderId: string;
+  "Idempotency-Key": string;
+  body: {
+    /** The code on the member's verified device */
+    memberCode?: string;
+    /** Replaces memberCode; requires members.view and is audited */
+    isIdentityConfirmed?: boolean;
+  };
+};
+export type RefundOrderApiResponse = /** status 200 Success */ OrderDetail;
+export type RefundOrderApiArg = {
+  orderId: string;
+  "Idempotency-Key": string;
+  body: {
+    /** In the currency's minor unit */
+    amount: number;
+    reason: string;
+  };
+};
+export type WriteOffOrderApiResponse = /** status 200 Success */ OrderDetail;
+export type WriteOffOrderApiArg = {
+  orderId: string;
+  "Idempotency-Key": string;
+  body: {
+    expectedStatus: OrderStatus;
+    reason: string;
+  };
+};
+export type PayTableBillApiResponse = unknown;
+export type PayTableBillApiArg = {
+  diningTableId: string;
+  "Idempotency-Key": string;
+  body: {
+    orderIds: string[];
+    paymentMethod: ExternalPaymentMethod;
+  };
+};
+export type SearchOrdersApiResponse = /** status 200 Success */ {
+  entries: Order[];
+  nextOffset: number | null;
+};
+export type SearchOrdersApiArg = {
+  offset?: number;
+  /** An order number, or part of a member's name */
+  text?: string;
+  memberId?: string;
+};
+export type GetPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPhotoApiArg = {
+  photoId: string;
+  size: "thumbnail" | "large";
+};
+export type SetItemPhotoApiResponse = /** status 200 Success */ EditableItem;
+export type SetItemPhotoApiArg = {
+  itemId: string;
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteItemPhotoApiResponse = unknown;
+export type DeleteItemPhotoApiArg = {
+  itemId: string;
+};
+export type GetReportApiResponse = /** status 200 Success */ Report;
+export type GetReportApiArg = {
+  periodType?: PeriodType;
+  /** The first date of a custom period, or any date inside another. Defaults to today */
+  startDate?: string;
+  /** The last date of a custom period. Defaults to today */
+  endDate?: string;
+};
+export type ListRolesApiResponse = /** status 200 Success */ Role[];
+export type ListRolesApiArg = void;
+export type CreateRoleApiResponse = /** status 200 Success */ Role;
+export type CreateRoleApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    name: string;
+    permissions: Permission[];
+  };
+};
+export type UpdateRoleApiResponse = /** status 200 Success */ Role;
+export type UpdateRoleApiArg = {
+  roleId: string;
+  body: {
+    name: string;
+    permissions: Permission[];
+  };
+};
+export type DeleteRoleApiResponse = unknown;
+export type DeleteRoleApiArg = {
+  roleId: string;
+};
+export type ListStaffApiResponse = /** status 200 Success */ Staff[];
+export type ListStaffApiArg = void;
+export type UpdateStaffApiResponse = /** status 200 Success */ Staff;
+export type UpdateStaffApiArg = {
+  staffId: string;
+  body: {
+    displayName?: string;
+    roleId?: string;
+    active?: boolean;
+  };
+};
 export type CreateStoreApiResponse = /** status 200 Success */ Store;
 export type CreateStoreApiArg = {
-  'Idempotency-Key': string;
+  "Idempotency-Key": string;
   body: {
     name: string;
     address: string;
@@ -301,13 +1077,104 @@ export type CreateStoreApiArg = {
     ownerName: string;
   };
 };
-export type GetSetupProgressApiResponse = /** status 200 Success */ SetupProgress;
+export type UpdateStoreApiResponse = /** status 200 Success */ Store;
+export type UpdateStoreApiArg = {
+  body: {
+    name?: string;
+    address?: string;
+    phone?: string;
+    timeZone?: string;
+    countryCode?: string;
+    currencyCode?: string;
+    openingHours?: OpeningInterval[];
+    businessDayStartTime?: string;
+    coordinates?: Coordinates | null;
+    radiusKm?: number;
+    closedDates?: string[];
+    modes?: OrderMode[];
+    /** In the currency's minor unit */
+    deliveryFee?: number;
+    /** In the currency's minor unit */
+    minOrderSubtotal?: number;
+    preparationMinutes?: number;
+    /** Null puts no limit on reservations */
+    seatCapacity?: number | null;
+    autoAccept?: boolean;
+    voiceEnabled?: boolean;
+    voiceRepeatCount?: number;
+  };
+};
+export type SetStorePauseApiResponse = /** status 200 Success */ Store;
+export type SetStorePauseApiArg = {
+  body: {
+    /** Null resumes ordering */
+    duration: PauseDuration | null;
+  };
+};
+export type GetCurrencyLockApiResponse = /** status 200 Success */ CurrencyLock;
+export type GetCurrencyLockApiArg = void;
+export type GetDisplayLinkApiResponse = /** status 200 Success */ DisplayLink;
+export type GetDisplayLinkApiArg = void;
+export type ReplaceDisplayTokenApiResponse =
+  /** status 200 Success */ DisplayLink;
+export type ReplaceDisplayTokenApiArg = void;
+export type GetSetupProgressApiResponse =
+  /** status 200 Success */ SetupProgress;
 export type GetSetupProgressApiArg = void;
 export type MarkQrSharedApiResponse = unknown;
 export type MarkQrSharedApiArg = void;
-export type OrderMode = 'pickup' | 'delivery' | 'dine_in';
+export type AuditValues = {
+  [key: string]: string | number | boolean | string[] | null;
+};
+export type AuditEntry = {
+  id: string;
+  action:
+    | "dayClosing.created"
+    | "diningTable.tokenReplaced"
+    | "invite.created"
+    | "invite.revoked"
+    | "ledgerEntry.created"
+    | "ledgerEntry.deleted"
+    | "ledgerEntry.updated"
+    | "member.balanceAdjusted"
+    | "member.balancePaidOut"
+    | "member.created"
+    | "member.deleted"
+    | "member.deviceVerified"
+    | "member.pointsAdjusted"
+    | "member.topUpVoided"
+    | "member.toppedUp"
+    | "member.updated"
+    | "order.identityConfirmed"
+    | "order.refunded"
+    | "order.writtenOff"
+    | "role.created"
+    | "role.deleted"
+    | "role.updated"
+    | "staff.joined"
+    | "staff.updated"
+    | "store.displayTokenReplaced"
+    | "store.membersImported"
+    | "store.menuImported"
+    | "store.updated";
+  staffName: string;
+  /** The target's current name, or an order's number */
+  targetName: string | null;
+  oldValues: AuditValues | null;
+  newValues: AuditValues | null;
+  reason: string | null;
+  createdAt: string;
+};
+export type OrderMode = "pickup" | "delivery" | "dine_in";
 export type OrderStatus =
-  'pending' | 'accepted' | 'ready' | 'out_for_delivery' | 'completed' | 'cancelled' | 'rejected' | 'written_off';
+  | "pending"
+  | "accepted"
+  | "ready"
+  | "out_for_delivery"
+  | "completed"
+  | "cancelled"
+  | "rejected"
+  | "written_off";
 export type Coordinates = {
   latitude: number;
   longitude: number;
@@ -333,7 +1200,7 @@ export type OrderLine = {
   quantity: number;
   note: string;
 };
-export type PaymentMethod = 'cash' | 'card' | 'transfer' | 'balance';
+export type PaymentMethod = "cash" | "card" | "transfer" | "balance";
 export type MemberSummary = {
   id: string;
   name: string;
@@ -344,7 +1211,7 @@ export type MemberSummary = {
   lastVisitAt: string | null;
 };
 export type OrderEvent = {
-  type: 'created' | 'status_changed' | 'paid' | 'refunded';
+  type: "created" | "status_changed" | "paid" | "refunded";
   status: OrderStatus;
   amount: number | null;
   paymentMethod: PaymentMethod | null;
@@ -385,11 +1252,13 @@ export type OrderDetail = {
   /** Null for a walk-in; empty for a deleted member */
   memberName: string | null;
   member: MemberSummary | null;
+  /** If true, a balance payment needs no proof of identity */
+  isFromVerifiedDevice: boolean;
   events: OrderEvent[];
 };
 export type ApiError =
   | {
-      code: 'VALIDATION_FAILED';
+      code: "VALIDATION_FAILED";
       message: string;
       details: {
         issues: {
@@ -399,126 +1268,194 @@ export type ApiError =
       };
     }
   | {
-      code: 'REQUEST_MALFORMED';
+      code: "REQUEST_MALFORMED";
       message: string;
     }
   | {
-      code: 'IDEMPOTENCY_KEY_INVALID';
+      code: "IDEMPOTENCY_KEY_INVALID";
       message: string;
     }
   | {
-      code: 'UNAUTHENTICATED';
+      code: "UNAUTHENTICATED";
       message: string;
     }
   | {
-      code: 'FORBIDDEN';
+      code: "FORBIDDEN";
       message: string;
     }
   | {
-      code: 'STORE_REQUIRED';
+      code: "STORE_REQUIRED";
       message: string;
     }
   | {
-      code: 'NOT_FOUND';
+      code: "NOT_FOUND";
       message: string;
     }
   | {
-      code: 'IDEMPOTENCY_KEY_REUSED';
+      code: "IDEMPOTENCY_KEY_REUSED";
       message: string;
     }
   | {
-      code: 'PAYLOAD_TOO_LARGE';
+      code: "PAYLOAD_TOO_LARGE";
       message: string;
     }
   | {
-      code: 'AMOUNT_TOO_LARGE';
+      code: "AMOUNT_TOO_LARGE";
       message: string;
     }
   | {
-      code: 'PHONE_INVALID';
+      code: "PHONE_INVALID";
       message: string;
     }
   | {
-      code: 'SIGN_IN_CODE_INVALID';
+      code: "SIGN_IN_CODE_INVALID";
       message: string;
     }
   | {
-      code: 'SIGN_IN_CODE_EXPIRED';
+      code: "SIGN_IN_CODE_EXPIRED";
       message: string;
     }
   | {
-      code: 'RATE_LIMITED';
+      code: "RATE_LIMITED";
       message: string;
       details: {
         retryAfterSeconds: number;
       };
     }
   | {
-      code: 'INTERNAL_ERROR';
+      code: "INTERNAL_ERROR";
       message: string;
     }
   | {
-      code: 'EMAIL_UNAVAILABLE';
+      code: "EMAIL_UNAVAILABLE";
       message: string;
     }
   | {
-      code: 'BALANCE_INSUFFICIENT';
+      code: "DAY_ALREADY_CLOSED";
       message: string;
     }
   | {
-      code: 'POINTS_INSUFFICIENT';
+      code: "EXPECTED_CASH_CHANGED";
+      message: string;
+      details: {
+        expectedCash: number;
+      };
+    }
+  | {
+      code: "BUSINESS_DATE_IN_FUTURE";
       message: string;
     }
   | {
-      code: 'DEVICE_NOT_VERIFIED';
+      code: "LEDGER_FIELD_READ_ONLY";
       message: string;
     }
   | {
-      code: 'ORDER_STATUS_CONFLICT';
+      code: "LEDGER_REASON_REQUIRED";
+      message: string;
+    }
+  | {
+      code: "PERIOD_INVALID";
+      message: string;
+    }
+  | {
+      code: "BALANCE_INSUFFICIENT";
+      message: string;
+    }
+  | {
+      code: "POINTS_INSUFFICIENT";
+      message: string;
+    }
+  | {
+      code: "DEVICE_NOT_VERIFIED";
+      message: string;
+    }
+  | {
+      code: "CATEGORY_LIMIT_REACHED";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "ITEM_LIMIT_REACHED";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "PHOTO_INVALID";
+      message: string;
+    }
+  | {
+      code: "ORDER_STATUS_CONFLICT";
       message: string;
       details: {
         order: OrderDetail;
       };
     }
   | {
-      code: 'ORDER_ALREADY_PAID';
+      code: "ORDER_ALREADY_PAID";
       message: string;
     }
   | {
-      code: 'ORDER_NOT_PAYABLE';
+      code: "ORDER_NOT_PAYABLE";
       message: string;
     }
   | {
-      code: 'TOTAL_CHANGED';
+      code: "ORDER_NOT_REFUNDABLE";
+      message: string;
+    }
+  | {
+      code: "ORDER_MEMBER_MISSING";
+      message: string;
+    }
+  | {
+      code: "REFUND_TOO_LARGE";
+      message: string;
+      details: {
+        refundableAmount: number;
+      };
+    }
+  | {
+      code: "PAYER_NOT_VERIFIED";
+      message: string;
+    }
+  | {
+      code: "PAYER_CODE_INVALID";
+      message: string;
+    }
+  | {
+      code: "TOTAL_CHANGED";
       message: string;
       details: {
         total: number;
       };
     }
   | {
-      code: 'LINES_UNAVAILABLE';
+      code: "LINES_UNAVAILABLE";
       message: string;
       details: {
         lineIndexes: number[];
       };
     }
   | {
-      code: 'COUPON_UNAVAILABLE';
+      code: "COUPON_UNAVAILABLE";
       message: string;
     }
   | {
-      code: 'COUPON_EXPIRED';
+      code: "COUPON_EXPIRED";
       message: string;
     }
   | {
-      code: 'COUPON_MIN_SPEND';
+      code: "COUPON_MIN_SPEND";
       message: string;
       details: {
         minSpend: number;
       };
     }
   | {
-      code: 'OPTION_SELECTION_INVALID';
+      code: "OPTION_SELECTION_INVALID";
       message: string;
       details: {
         lineIndex: number;
@@ -526,55 +1463,103 @@ export type ApiError =
       };
     }
   | {
-      code: 'ORDER_TRANSITION_INVALID';
+      code: "ORDER_TRANSITION_INVALID";
       message: string;
     }
   | {
-      code: 'ORDER_TIME_UNAVAILABLE';
+      code: "ORDER_TIME_UNAVAILABLE";
       message: string;
       details: {
         nextSlot: string | null;
       };
     }
   | {
-      code: 'MODE_UNAVAILABLE';
+      code: "MODE_UNAVAILABLE";
       message: string;
     }
   | {
-      code: 'DINING_TABLE_TOKEN_INVALID';
+      code: "DINING_TABLE_TOKEN_INVALID";
       message: string;
     }
   | {
-      code: 'OUTSIDE_DELIVERY_AREA';
+      code: "OUTSIDE_DELIVERY_AREA";
       message: string;
     }
   | {
-      code: 'BELOW_MIN_ORDER_SUBTOTAL';
+      code: "BELOW_MIN_ORDER_SUBTOTAL";
       message: string;
       details: {
         minOrderSubtotal: number;
       };
     }
   | {
-      code: 'ALREADY_IN_STORE';
+      code: "ROLE_EXCEEDS_CALLER";
       message: string;
     }
   | {
-      code: 'OPENING_HOURS_OVERLAP';
+      code: "OWNER_ROLE_IMMUTABLE";
+      message: string;
+    }
+  | {
+      code: "LAST_OWNER";
+      message: string;
+    }
+  | {
+      code: "ROLE_IN_USE";
+      message: string;
+    }
+  | {
+      code: "ROLE_NAME_TAKEN";
+      message: string;
+    }
+  | {
+      code: "INVITE_ALREADY_USED";
+      message: string;
+    }
+  | {
+      code: "INVITE_INVALID";
+      message: string;
+    }
+  | {
+      code: "ALREADY_IN_STORE";
+      message: string;
+    }
+  | {
+      code: "CURRENCY_LOCKED";
+      message: string;
+    }
+  | {
+      code: "DINING_TABLE_LABEL_IN_USE";
+      message: string;
+    }
+  | {
+      code: "DINING_TABLE_LIMIT_REACHED";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "OPENING_HOURS_OVERLAP";
       message: string;
       details: {
         weekday: number;
       };
+    }
+  | {
+      code: "STORE_COORDINATES_REQUIRED";
+      message: string;
     };
+export type AuditTopic = "money" | "members" | "staff" | "settings";
 export type Permission =
-  | 'orders.manage'
-  | 'menu.edit'
-  | 'members.view'
-  | 'members.adjust'
-  | 'marketing.send'
-  | 'accounts.edit'
-  | 'reports.view'
-  | 'staff.manage';
+  | "orders.manage"
+  | "menu.edit"
+  | "members.view"
+  | "members.adjust"
+  | "marketing.send"
+  | "accounts.edit"
+  | "reports.view"
+  | "staff.manage";
 export type OpeningInterval = {
   /** 1 is Monday */
   weekday: number;
@@ -583,7 +1568,7 @@ export type OpeningInterval = {
   endTime: string;
 };
 export type Availability = {
-  state: 'open' | 'paused' | 'closed';
+  state: "open" | "paused" | "closed";
   /** Null while closed, and while open around the clock */
   closesAt: string | null;
   nextOpensAt: string | null;
@@ -696,6 +1681,156 @@ export type OrderBoard = {
   businessDate: string;
   orders: Order[];
 };
+export type DayTotals = {
+  /** Expected cash is the opening cash plus `net` */
+  cash: {
+    payments: number;
+    topUps: number;
+    /** Order refunds, voided top-ups and payouts, as a positive amount */
+    refunds: number;
+    net: number;
+    expenses: number;
+  };
+  paymentTotalsByMethod: {
+    paymentMethod: PaymentMethod;
+    payments: number;
+    topUps: number;
+    /** Order refunds, voided top-ups and payouts, as a positive amount */
+    refunds: number;
+    net: number;
+  }[];
+  paymentTotalsByStaff: {
+    staffId: string;
+    staffName: string;
+    payments: number;
+    topUps: number;
+    /** Order refunds, voided top-ups and payouts, as a positive amount */
+    refunds: number;
+    net: number;
+    cashNet: number;
+  }[];
+  openOrderCount: number;
+  unpaidOrderCount: number;
+  unpaidTotal: number;
+};
+export type DayClosing = {
+  id: string;
+  businessDate: string;
+  openingCash: number;
+  expectedCash: number;
+  countedCash: number;
+  /** countedCash − expectedCash */
+  difference: number;
+  totals: DayTotals;
+  note: string;
+  staffName: string;
+  closedAt: string;
+};
+export type DaySummary = {
+  businessDate: string;
+  today: string;
+  yesterday: string;
+  yesterdayNeedsClosing: boolean;
+  /** Current totals, which can differ from those saved in `closing` */
+  totals: DayTotals;
+  closing: DayClosing | null;
+  previousClosing: DayClosing | null;
+};
+export type DiningTable = {
+  id: string;
+  label: string;
+  /** The text of the table's QR code */
+  url: string;
+};
+export type Role = {
+  id: string;
+  name: string;
+  isOwner: boolean;
+  permissions: Permission[];
+  /** Whether the caller may assign this role and change those who hold it */
+  isManageable: boolean;
+};
+export type Invite = {
+  id: string;
+  role: Role;
+  createdByName: string;
+  expiresAt: string;
+};
+export type InviteCode = {
+  id: string;
+  /** Returned only here */
+  code: string;
+  expiresAt: string;
+};
+export type PeriodType = "day" | "week" | "month" | "custom";
+export type DateRange = {
+  startDate: string;
+  endDate: string;
+};
+export type Period = {
+  periodType: PeriodType;
+  startDate: string;
+  endDate: string;
+  includesToday: boolean;
+  previous: DateRange;
+  next: DateRange | null;
+};
+export type LedgerKind = "income" | "expense";
+export type LedgerCategory =
+  | "sales"
+  | "ingredients"
+  | "wages"
+  | "rent"
+  | "utilities"
+  | "supplies"
+  | "marketing"
+  | "other";
+export type LedgerEntry = {
+  id: string;
+  kind: LedgerKind;
+  /** Every source but `manual` is automatic */
+  source: "order" | "refund" | "top_up_bonus" | "manual";
+  category: LedgerCategory;
+  /** Negative for a refund (income) and for a voided bonus (expense) */
+  amount: number;
+  paymentMethod: PaymentMethod | null;
+  orderId: string | null;
+  orderNumber: number | null;
+  note: string;
+  staffName: string;
+  businessDate: string;
+  occurredAt: string;
+};
+export type LedgerPage = {
+  period: Period;
+  /** Of every page that matches the filters */
+  totals: {
+    income: number;
+    expenses: number;
+    net: number;
+  };
+  entries: LedgerEntry[];
+  nextOffset: number | null;
+};
+export type ExpenseCategory =
+  | "ingredients"
+  | "wages"
+  | "rent"
+  | "utilities"
+  | "supplies"
+  | "marketing"
+  | "other";
+export type ExternalPaymentMethod = "cash" | "card" | "transfer";
+export type LedgerEntryInput = {
+  /** In the currency's minor unit */
+  amount: number;
+  category: ExpenseCategory;
+  paymentMethod: ExternalPaymentMethod;
+  note?: string;
+  /** Defaults to the businessDate of occurredAt */
+  businessDate?: string;
+  occurredAt?: string;
+};
 export type Category = {
   id: string;
   name: string;
@@ -753,12 +1888,118 @@ export type EditableMenu = {
   categories: Category[];
   items: EditableItem[];
 };
-export type ExternalPaymentMethod = 'cash' | 'card' | 'transfer';
+export type ReportTotals = {
+  /** The ledger's income: sales − refunds */
+  revenue: number;
+  /** revenue − itemCosts − expenses */
+  profit: number;
+  /** Orders that became both paid and completed */
+  orderCount: number;
+  newMemberCount: number;
+};
+export type ProfitBreakdown = {
+  sales: number;
+  refunds: number;
+  /** Line costs of settled and written-off orders */
+  itemCosts: number;
+  expenses: number;
+  expensesByCategory: {
+    category: LedgerCategory;
+    amount: number;
+  }[];
+  /** Items with lines that have no unitCost and count at 0 */
+  missingCostItemNames: string[];
+  /** Null unless the period has both item costs and Ingredients expenses */
+  profitWithoutIngredientExpenses: number | null;
+};
+export type Report = {
+  period: Period;
+  totals: ReportTotals;
+  /** The previous period, cut to the same number of days while `period` is in progress */
+  comparison: {
+    startDate: string;
+    endDate: string;
+    totals: ReportTotals;
+  };
+  profitBreakdown: ProfitBreakdown;
+  revenueSeries: {
+    unit: "day" | "week" | "month";
+    points: {
+      startDate: string;
+      endDate: string;
+      revenue: number;
+    }[];
+  };
+  revenueByPaymentMethod: {
+    paymentMethod: PaymentMethod;
+    revenue: number;
+  }[];
+  averageOrderTotal: number;
+  writeOffs: {
+    orderCount: number;
+    total: number;
+  };
+  ordersByMode: {
+    mode: OrderMode;
+    orderCount: number;
+    sales: number;
+  }[];
+  /** 24 local hours from businessDayStartTime, by scheduled time or else time of submit */
+  ordersByHour: {
+    hour: number;
+    orderCount: number;
+  }[];
+  topItems: {
+    itemId: string;
+    name: string;
+    quantity: number;
+    sales: number;
+  }[];
+  couponRedemptions: {
+    title: string;
+    redemptionCount: number;
+    discount: number;
+    sales: number;
+  }[];
+  staffPerformance: {
+    staffId: string;
+    staffName: string;
+    handledOrderCount: number;
+    sales: number;
+  }[];
+  /** Member balances held at the start and end of the period, and the signed changes between them */
+  balances: {
+    opening: number;
+    topUps: number;
+    bonuses: number;
+    payments: number;
+    payouts: number;
+    adjustments: number;
+    closing: number;
+  };
+};
+export type Staff = {
+  id: string;
+  displayName: string;
+  email: string;
+  active: boolean;
+  role: Role;
+};
+export type PauseDuration =
+  "15_minutes" | "30_minutes" | "60_minutes" | "rest_of_day";
+export type CurrencyLock = {
+  isLocked: boolean;
+};
+export type DisplayLink = {
+  url: string;
+};
 export type SetupProgress = {
   hasItems: boolean;
   hasSharedQr: boolean;
 };
 export const {
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useSendSignInCodeMutation,
   useSignInMutation,
   useGetSessionQuery,
@@ -769,6 +2010,28 @@ export const {
   useCreateManualOrderMutation,
   useListOrdersQuery,
   useLazyListOrdersQuery,
+  useGetDaySummaryQuery,
+  useLazyGetDaySummaryQuery,
+  useListDayClosingsQuery,
+  useLazyListDayClosingsQuery,
+  useCreateDayClosingMutation,
+  useListDiningTablesQuery,
+  useLazyListDiningTablesQuery,
+  useCreateDiningTableMutation,
+  useCreateDiningTableRangeMutation,
+  useRenameDiningTableMutation,
+  useDeleteDiningTableMutation,
+  useReplaceDiningTableTokenMutation,
+  useListInvitesQuery,
+  useLazyListInvitesQuery,
+  useCreateInviteMutation,
+  useRevokeInviteMutation,
+  useRedeemInviteMutation,
+  useListLedgerEntriesQuery,
+  useLazyListLedgerEntriesQuery,
+  useCreateLedgerEntryMutation,
+  useUpdateLedgerEntryMutation,
+  useDeleteLedgerEntryMutation,
   useSearchMembersQuery,
   useLazySearchMembersQuery,
   useGetMemberQuery,
@@ -778,13 +2041,46 @@ export const {
   useGetEditableMenuQuery,
   useLazyGetEditableMenuQuery,
   useCreateCategoryMutation,
+  useRenameCategoryMutation,
+  useDeleteCategoryMutation,
+  useMoveCategoryMutation,
   useCreateItemMutation,
   useSetItemSoldOutMutation,
+  useUpdateItemMutation,
+  useDeleteItemMutation,
+  useMoveItemMutation,
   useGetOrderQuery,
   useLazyGetOrderQuery,
   useUpdateOrderStatusMutation,
   useRecordPaymentMutation,
+  usePayOrderByBalanceMutation,
+  useRefundOrderMutation,
+  useWriteOffOrderMutation,
+  usePayTableBillMutation,
+  useSearchOrdersQuery,
+  useLazySearchOrdersQuery,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
+  useSetItemPhotoMutation,
+  useDeleteItemPhotoMutation,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useListRolesQuery,
+  useLazyListRolesQuery,
+  useCreateRoleMutation,
+  useUpdateRoleMutation,
+  useDeleteRoleMutation,
+  useListStaffQuery,
+  useLazyListStaffQuery,
+  useUpdateStaffMutation,
   useCreateStoreMutation,
+  useUpdateStoreMutation,
+  useSetStorePauseMutation,
+  useGetCurrencyLockQuery,
+  useLazyGetCurrencyLockQuery,
+  useGetDisplayLinkQuery,
+  useLazyGetDisplayLinkQuery,
+  useReplaceDisplayTokenMutation,
   useGetSetupProgressQuery,
   useLazyGetSetupProgressQuery,
   useMarkQrSharedMutation,

@@ -34,6 +34,19 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "day_closings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"store_id" uuid NOT NULL,
+	"business_date" date NOT NULL,
+	"opening_cash" bigint NOT NULL,
+	"expected_cash" bigint NOT NULL,
+	"counted_cash" bigint NOT NULL,
+	"totals" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"closed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -382,6 +395,8 @@ CREATE TABLE "stores" (
 );
 --> statement-breakpoint
 ALTER TABLE "user_sessions" ADD CONSTRAINT "user_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_closings" ADD CONSTRAINT "day_closings_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_closings" ADD CONSTRAINT "day_closings_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -426,6 +441,7 @@ ALTER TABLE "staff" ADD CONSTRAINT "staff_store_id_stores_id_fk" FOREIGN KEY ("s
 ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dining_tables" ADD CONSTRAINT "dining_tables_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "day_closings_date_unique" ON "day_closings" USING btree ("store_id","business_date");--> statement-breakpoint
 CREATE INDEX "ledger_entries_date_index" ON "ledger_entries" USING btree ("store_id","business_date","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_order_income_unique" ON "ledger_entries" USING btree ("order_id") WHERE "ledger_entries"."source" = 'order';--> statement-breakpoint
 CREATE INDEX "payments_date_index" ON "payments" USING btree ("store_id","business_date");--> statement-breakpoint
@@ -445,11 +461,14 @@ CREATE INDEX "point_transactions_member_index" ON "point_transactions" USING btr
 CREATE INDEX "categories_store_index" ON "categories" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "items_store_index" ON "items" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "items_category_index" ON "items" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "items_photo_index" ON "items" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "photos_store_index" ON "photos" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "notifications_member_index" ON "notifications" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "order_events_order_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_events_date_index" ON "order_events" USING btree ("store_id","business_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number_unique" ON "orders" USING btree ("store_id","business_date","number");--> statement-breakpoint
 CREATE INDEX "orders_unsettled_index" ON "orders" USING btree ("store_id") WHERE "orders"."settled_business_date" is null and "orders"."status" not in ('cancelled', 'rejected');--> statement-breakpoint
+CREATE INDEX "orders_number_search_index" ON "orders" USING btree ("store_id","number","business_date");--> statement-breakpoint
 CREATE INDEX "orders_settled_index" ON "orders" USING btree ("store_id","settled_business_date");--> statement-breakpoint
 CREATE INDEX "orders_member_index" ON "orders" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "reservations_start_index" ON "reservations" USING btree ("store_id","starts_at");--> statement-breakpoint

@@ -1,20 +1,40 @@
 import type { Route } from './http/defineRoute.js';
+import { auditRoutes } from './modules/audit/audit.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { checkoutRoutes } from './modules/checkout/checkout.routes.js';
+import { dayClosingsRoutes } from './modules/dayClosings/dayClosings.routes.js';
+import { diningTablesRoutes } from './modules/diningTables/diningTables.routes.js';
+import { displayRoutes } from './modules/display/display.routes.js';
+import { invitesRoutes } from './modules/invites/invites.routes.js';
+import { ledgerRoutes } from './modules/ledger/ledger.routes.js';
 import { memberAccountRoutes } from './modules/memberAccount/memberAccount.routes.js';
 import { membersRoutes } from './modules/members/members.routes.js';
 import { menuRoutes } from './modules/menu/menu.routes.js';
 import { memberOrdersRoutes } from './modules/orders/memberOrders.routes.js';
 import { ordersRoutes } from './modules/orders/orders.routes.js';
+import { photosRoutes } from './modules/photos/photos.routes.js';
+import { reportsRoutes } from './modules/reports/reports.routes.js';
+import { rolesRoutes } from './modules/roles/roles.routes.js';
+import { staffRoutes } from './modules/staff/staff.routes.js';
 import { storesRoutes } from './modules/stores/stores.routes.js';
 
 export const routes: Route[] = [
+  ...auditRoutes,
   ...authRoutes,
   ...checkoutRoutes,
+  ...dayClosingsRoutes,
+  ...diningTablesRoutes,
+  ...displayRoutes,
+  ...invitesRoutes,
+  ...ledgerRoutes,
   ...memberAccountRoutes,
   ...membersRoutes,
   ...menuRoutes,
   ...memberOrdersRoutes,
   ...ordersRoutes,
+  ...photosRoutes,
+  ...reportsRoutes,
+  ...rolesRoutes,
+  ...staffRoutes,
   ...storesRoutes,
 ];

@@ -4,6 +4,7 @@ import { stores } from '../../src/database/schema/index.js';
 import { DAY_MS } from '../../src/domain/calendar.js';
 import { FakeClock, FakeEmailSender } from '../fakes.js';
 import type { DemoContext } from './demoContext.js';
+import { seedDiningTables } from './seedDiningTables.js';
 import { seedMembers } from './seedMembers.js';
 import { seedMenu } from './seedMenu.js';
 import { seedStaff } from './seedStaff.js';
@@ -28,4 +29,5 @@ export async function seedDemoStore(appContext: AppContext): Promise<void> {
   const owner = await seedStore(context);
   const demoStore = { owner, items: await seedMenu(context, owner), members: await seedMembers(context) };
   await seedStaff(context, demoStore);
+  await seedDiningTables(context, demoStore);
 }

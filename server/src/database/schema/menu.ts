@@ -16,14 +16,18 @@ export const categories = pgTable(
   (table) => [index('categories_store_index').on(table.storeId)],
 );
 
-export const photos = pgTable('photos', {
-  id: uuid().primaryKey().defaultRandom(),
-  storeId: uuid()
-    .notNull()
-    .references(() => stores.id),
-  thumbnail: bytea().notNull(),
-  large: bytea().notNull(),
-});
+export const photos = pgTable(
+  'photos',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    thumbnail: bytea().notNull(),
+    large: bytea().notNull(),
+  },
+  (table) => [index('photos_store_index').on(table.storeId)],
+);
 
 export const items = pgTable(
   'items',
@@ -45,7 +49,11 @@ export const items = pgTable(
     soldOut: boolean().notNull().default(false),
     sortIndex: integer().notNull(),
   },
-  (table) => [index('items_store_index').on(table.storeId), index('items_category_index').on(table.categoryId)],
+  (table) => [
+    index('items_store_index').on(table.storeId),
+    index('items_category_index').on(table.categoryId),
+    index('items_photo_index').on(table.photoId),
+  ],
 );
 
 export type CategoryRow = typeof categories.$inferSelect;

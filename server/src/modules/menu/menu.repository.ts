@@ -1,7 +1,25 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../database/connection.js';
+import { definePreparedQuery } from '../../database/queryHelpers.js';
 import { categories, items, stores, type CategoryRow, type ItemRow } from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
+
+const getMenuVersionQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ storeId: stores.id, menuVersion: stores.menuVersion })
+    .from(stores)
+    .where(eq(stores.slug, sql.placeholder('slug')))
+    .prepare('get_menu_version'),
+);
+
+export async function getMenuVersion(
+  executor: Executor,
+  slug: string,
+): Promise<{ storeId: string; menuVersion: number }> {
+  const [row] = await getMenuVersionQuery(executor).execute({ slug });
+  return requireFound(row, 'store', slug);
+}
 
 /** Every menu write starts here. The update also locks the store row, which serializes those writes. */
 export async function incrementMenuVersion(executor: Executor, storeId: string): Promise<void> {
@@ -9,6 +27,37 @@ export async function incrementMenuVersion(executor: Executor, storeId: string):
     .update(stores)
     .set({ menuVersion: sql`${stores.menuVersion} + 1` })
     .where(eq(stores.id, storeId));
+}
+
+/** Returns both lists in menu order. One statement reads them, so every item's category is in the result. */
+export async function getMenuRows(
+  executor: Executor,
+  storeId: string,
+): Promise<{ categories: CategoryRow[]; items: ItemRow[] }> {
+  const rows = await executor
+    .select({ category: categories, item: items })
+    .from(categories)
+    .leftJoin(items, eq(items.categoryId, categories.id))
+    .where(eq(categories.storeId, storeId))
+    .orderBy(categories.sortIndex, categories.id, items.sortIndex, items.id);
+  const categoriesById = new Map(rows.map(({ category }) => [category.id, category]));
+  return { categories: [...categoriesById.values()], items: rows.flatMap(({ item }) => item ?? []) };
+}
+
+async function saveSortIndexes(
+  executor: Executor,
+  table: typeof categories | typeof items,
+  orderedIds: string[],
+): Promise<void> {
+  const ids = sql`${sql.param(orderedIds)}::uuid[]`;
+  await executor
+    .update(table)
+    .set({ sortIndex: sql`array_position(${ids}, ${table.id}) - 1` })
+    .where(sql`${table.id} = any(${ids})`);
+}
+
+export function countCategories(executor: Executor, storeId: string): Promise<number> {
+  return executor.$count(categories, eq(categories.storeId, storeId));
 }
 
 export function listCategories(executor: Executor, storeId: string): Promise<CategoryRow[]> {
@@ -32,6 +81,37 @@ export async function appendCategory(executor: Executor, values: Omit<CategoryRo
   await executor.insert(categories).values({ ...values, sortIndex });
 }
 
+export async function renameCategory(
+  executor: Executor,
+  storeId: string,
+  categoryId: string,
+  name: string,
+): Promise<CategoryRow> {
+  const [category] = await executor
+    .update(categories)
+    .set({ name })
+    .where(and(eq(categories.storeId, storeId), eq(categories.id, categoryId)))
+    .returning();
+  return requireFound(category, 'category', categoryId);
+}
+
+export function saveCategoryOrder(executor: Executor, categoryIds: string[]): Promise<void> {
+  return saveSortIndexes(executor, categories, categoryIds);
+}
+
+export async function deleteCategoryWithItems(executor: Executor, categoryId: string): Promise<void> {
+  await executor.delete(items).where(eq(items.categoryId, categoryId));
+  await executor.delete(categories).where(eq(categories.id, categoryId));
+}
+
+export function countItems(executor: Executor, storeId: string): Promise<number> {
+  return executor.$count(items, eq(items.storeId, storeId));
+}
+
+export function listCategoryItems(executor: Executor, categoryId: string): Promise<ItemRow[]> {
+  return executor.select().from(items).where(eq(items.categoryId, categoryId)).orderBy(items.sortIndex, items.id);
+}
+
 export function listItems(executor: Executor, storeId: string): Promise<ItemRow[]> {
   return executor.select().from(items).where(eq(items.storeId, storeId)).orderBy(items.sortIndex, items.id);
 }
@@ -48,19 +128,22 @@ export async function getItem(executor: Executor, storeId: string, itemId: strin
   return requireFound(item, 'item', itemId);
 }
 
+export function selectNextItemSortIndex(storeId: string): SQL {
+  return sql`(select coalesce(max(sort_index), -1) + 1 from ${items} where store_id = ${storeId})`;
+}
+
 export async function appendItem(
   executor: Executor,
   values: Omit<typeof items.$inferInsert, 'sortIndex'>,
 ): Promise<void> {
-  const sortIndex = sql`(select coalesce(max(sort_index), -1) + 1 from ${items} where store_id = ${values.storeId})`;
-  await executor.insert(items).values({ ...values, sortIndex });
+  await executor.insert(items).values({ ...values, sortIndex: selectNextItemSortIndex(values.storeId) });
 }
 
 export async function updateItem(
   executor: Executor,
   storeId: string,
   itemId: string,
-  values: Partial<ItemRow>,
+  values: PgUpdateSetSource<typeof items>,
 ): Promise<ItemRow> {
   const [item] = await executor
     .update(items)
@@ -68,4 +151,12 @@ export async function updateItem(
     .where(and(eq(items.storeId, storeId), eq(items.id, itemId)))
     .returning();
   return requireFound(item, 'item', itemId);
+}
+
+export function saveItemOrder(executor: Executor, itemIds: string[]): Promise<void> {
+  return saveSortIndexes(executor, items, itemIds);
+}
+
+export async function deleteItem(executor: Executor, itemId: string): Promise<void> {
+  await executor.delete(items).where(eq(items.id, itemId));
 }

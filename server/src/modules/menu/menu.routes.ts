@@ -3,15 +3,29 @@ import { storeSlugParamsSchema } from '../../http/schemas.js';
 import { getMenu } from './getMenu.js';
 import {
   categoryInputSchema,
+  categoryParamsSchema,
   categorySchema,
   editableItemSchema,
   editableMenuSchema,
+  itemChangesSchema,
   itemInputSchema,
   itemParamsSchema,
   menuSchema,
+  positionInputSchema,
   soldOutInputSchema,
 } from './menu.schemas.js';
-import { createCategory, createItem, getEditableMenu, setItemSoldOut } from './menu.service.js';
+import {
+  createCategory,
+  createItem,
+  deleteCategory,
+  deleteItem,
+  getEditableMenu,
+  moveCategory,
+  moveItem,
+  renameCategory,
+  setItemSoldOut,
+  updateItem,
+} from './menu.service.js';
 
 export const menuRoutes = [
   defineRoute(
@@ -55,6 +69,45 @@ export const menuRoutes = [
   ),
   defineRoute(
     {
+      method: 'patch',
+      path: '/categories/:categoryId',
+      operationId: 'renameCategory',
+      summary: 'Rename a category',
+      accessRule: ['menu.edit'],
+      tags: ['Menu'],
+      paramsSchema: categoryParamsSchema,
+      bodySchema: categoryInputSchema,
+      responseSchema: categorySchema,
+    },
+    ({ context, caller, params, body }) => renameCategory(context, caller, params.categoryId, body.name),
+  ),
+  defineRoute(
+    {
+      method: 'put',
+      path: '/categories/:categoryId/position',
+      operationId: 'moveCategory',
+      summary: 'Move a category within the menu',
+      accessRule: ['menu.edit'],
+      tags: ['Menu'],
+      paramsSchema: categoryParamsSchema,
+      bodySchema: positionInputSchema,
+    },
+    ({ context, caller, params, body }) => moveCategory(context, caller, params.categoryId, body.index),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/categories/:categoryId',
+      operationId: 'deleteCategory',
+      summary: 'Delete a category with its items',
+      accessRule: ['menu.edit'],
+      tags: ['Menu'],
+      paramsSchema: categoryParamsSchema,
+    },
+    ({ context, caller, params }) => deleteCategory(context, caller, params.categoryId),
+  ),
+  defineRoute(
+    {
       method: 'post',
       path: '/items',
       operationId: 'createItem',
@@ -79,5 +132,44 @@ export const menuRoutes = [
       bodySchema: soldOutInputSchema,
     },
     ({ context, caller, params, body }) => setItemSoldOut(context, caller, params.itemId, body.soldOut),
+  ),
+  defineRoute(
+    {
+      method: 'patch',
+      path: '/items/:itemId',
+      operationId: 'updateItem',
+      summary: 'Change the given fields of an item and keep the others',
+      accessRule: ['menu.edit'],
+      tags: ['Menu'],
+      paramsSchema: itemParamsSchema,
+      bodySchema: itemChangesSchema,
+      responseSchema: editableItemSchema,
+    },
+    ({ context, caller, params, body }) => updateItem(context, caller, params.itemId, body),
+  ),
+  defineRoute(
+    {
+      method: 'put',
+      path: '/items/:itemId/position',
+      operationId: 'moveItem',
+      summary: 'Move an item within its category',
+      accessRule: ['menu.edit'],
+      tags: ['Menu'],
+      paramsSchema: itemParamsSchema,
+      bodySchema: positionInputSchema,
+    },
+    ({ context, caller, params, body }) => moveItem(context, caller, params.itemId, body.index),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/items/:itemId',
+      operationId: 'deleteItem',
+      summary: 'Delete an item',
+      accessRule: ['menu.edit'],
+      tags: ['Menu'],
+      paramsSchema: itemParamsSchema,
+    },
+    ({ context, caller, params }) => deleteItem(context, caller, params.itemId),
   ),
 ];

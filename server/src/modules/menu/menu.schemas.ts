@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { MAX_AMOUNT } from '../../domain/money.js';
 import { amountSchema, createTextSchema, idSchema, nameSchema } from '../../http/schemas.js';
 
+export const MAX_CATEGORY_COUNT = 200;
+export const MAX_ITEM_COUNT = 2000;
+
 const optionChoiceSchema = z
   .strictObject({
     id: idSchema.describe('Chosen by the client and kept across edits, because carts refer to it'),
@@ -38,15 +41,29 @@ export const itemParamsSchema = z.object({ itemId: idSchema });
 
 export const categoryInputSchema = z.object({ name: nameSchema });
 
-export const itemInputSchema = z.object({
+const itemFieldsSchema = z.object({
   categoryId: idSchema,
   name: nameSchema,
   price: amountSchema,
-  cost: amountSchema.nullable().default(null),
-  description: createTextSchema(500).default(''),
-  allergens: createTextSchema(200).default(''),
-  optionGroups: optionGroupsSchema.default([]),
-  soldOut: z.boolean().default(false),
+  cost: amountSchema.nullable(),
+  description: createTextSchema(500),
+  allergens: createTextSchema(200),
+  optionGroups: optionGroupsSchema,
+  soldOut: z.boolean(),
+});
+
+export const itemInputSchema = itemFieldsSchema.extend({
+  cost: itemFieldsSchema.shape.cost.default(null),
+  description: itemFieldsSchema.shape.description.default(''),
+  allergens: itemFieldsSchema.shape.allergens.default(''),
+  optionGroups: itemFieldsSchema.shape.optionGroups.default([]),
+  soldOut: itemFieldsSchema.shape.soldOut.default(false),
+});
+
+export const itemChangesSchema = itemFieldsSchema.partial();
+
+export const positionInputSchema = z.object({
+  index: z.int().min(0).max(MAX_ITEM_COUNT).describe('Zero-based. An index past the end means last'),
 });
 
 export const soldOutInputSchema = z.object({ soldOut: z.boolean() });
@@ -78,6 +95,7 @@ export const editableMenuSchema = z
 
 export type CategoryInput = z.output<typeof categoryInputSchema>;
 export type ItemInput = z.output<typeof itemInputSchema>;
+export type ItemChanges = z.output<typeof itemChangesSchema>;
 export type Category = z.output<typeof categorySchema>;
 export type MenuItem = z.output<typeof menuItemSchema>;
 export type EditableItem = z.output<typeof editableItemSchema>;
