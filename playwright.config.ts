@@ -30,7 +30,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'measurements/**'] },
+    { name: 'measurements', testMatch: 'measurements/**/*.spec.ts', timeout: 300_000 },
     { name: 'screenshots', testMatch: 'screenshots/**/*.spec.ts', timeout: 300_000 },
   ],
   webServer: {

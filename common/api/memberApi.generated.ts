@@ -2,8 +2,13 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Orders",
   "Marketing",
+  "Members",
+  "Notifications",
   "DiningTables",
   "Store",
+  "Reservations",
+  "Ledger",
+  "Audit",
   "Menu",
 ] as const;
 const injectedRtkApi = api
@@ -57,6 +62,42 @@ const injectedRtkApi = api
         }),
         providesTags: ["Orders"],
       }),
+      getOrderSubmission: build.query<
+        GetOrderSubmissionApiResponse,
+        GetOrderSubmissionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/order-submissions/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
+        }),
+        providesTags: ["Orders"],
+      }),
+      listMemberCoupons: build.query<
+        ListMemberCouponsApiResponse,
+        ListMemberCouponsApiArg
+      >({
+        query: () => ({ url: `/member/coupons` }),
+        providesTags: ["Marketing", "Members"],
+      }),
+      getRewardCatalog: build.query<
+        GetRewardCatalogApiResponse,
+        GetRewardCatalogApiArg
+      >({
+        query: () => ({ url: `/member/rewards` }),
+        providesTags: ["Marketing", "Members"],
+      }),
+      redeemReward: build.mutation<RedeemRewardApiResponse, RedeemRewardApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/member/rewards/${encodeURIComponent(String(queryArg.couponTemplateId))}/redemptions`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Marketing", "Members", "Notifications"],
+        },
+      ),
       getDiningTableByToken: build.query<
         GetDiningTableByTokenApiResponse,
         GetDiningTableByTokenApiArg
@@ -86,11 +127,138 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getMemberAccount: build.query<
+        GetMemberAccountApiResponse,
+        GetMemberAccountApiArg
+      >({
+        query: () => ({ url: `/member/account` }),
+        providesTags: ["Members"],
+      }),
+      updateMemberAccount: build.mutation<
+        UpdateMemberAccountApiResponse,
+        UpdateMemberAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/account`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Members"],
+      }),
+      deleteMemberAccount: build.mutation<
+        DeleteMemberAccountApiResponse,
+        DeleteMemberAccountApiArg
+      >({
+        query: () => ({ url: `/member/account`, method: "DELETE" }),
+        invalidatesTags: [
+          "Members",
+          "Orders",
+          "Reservations",
+          "Marketing",
+          "Ledger",
+          "Audit",
+        ],
+      }),
+      listAccountPointTransactions: build.query<
+        ListAccountPointTransactionsApiResponse,
+        ListAccountPointTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/point-transactions`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Members"],
+      }),
+      listAccountBalanceTransactions: build.query<
+        ListAccountBalanceTransactionsApiResponse,
+        ListAccountBalanceTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/balance-transactions`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Members"],
+      }),
+      setMemberPin: build.mutation<SetMemberPinApiResponse, SetMemberPinApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/member/pin`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Members", "Marketing"],
+        },
+      ),
+      verifyDeviceByPin: build.mutation<
+        VerifyDeviceByPinApiResponse,
+        VerifyDeviceByPinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/device/verification`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [
+          "Members",
+          "Orders",
+          "Reservations",
+          "Marketing",
+          "Notifications",
+        ],
+      }),
+      createMemberCode: build.mutation<
+        CreateMemberCodeApiResponse,
+        CreateMemberCodeApiArg
+      >({
+        query: () => ({ url: `/member/device/code`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      signOutMember: build.mutation<
+        SignOutMemberApiResponse,
+        SignOutMemberApiArg
+      >({
+        query: () => ({ url: `/member/device`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
       getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
         query: (queryArg) => ({
           url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/menu`,
         }),
         providesTags: ["Menu"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/notifications`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      getInboxSummary: build.query<
+        GetInboxSummaryApiResponse,
+        GetInboxSummaryApiArg
+      >({
+        query: () => ({ url: `/member/inbox` }),
+        providesTags: ["Notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/inbox/read-marker`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Notifications"],
       }),
       getMemberOrder: build.query<
         GetMemberOrderApiResponse,
@@ -113,6 +281,52 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["Orders", "Marketing"],
+      }),
+      getReservationAvailability: build.query<
+        GetReservationAvailabilityApiResponse,
+        GetReservationAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/reservation-availability`,
+          params: {
+            businessDate: queryArg.businessDate,
+          },
+        }),
+        providesTags: ["Reservations", "Store"],
+      }),
+      listMemberReservations: build.query<
+        ListMemberReservationsApiResponse,
+        ListMemberReservationsApiArg
+      >({
+        query: () => ({ url: `/member/reservations` }),
+        providesTags: ["Reservations", "Members"],
+      }),
+      createReservation: build.mutation<
+        CreateReservationApiResponse,
+        CreateReservationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/reservations`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Reservations"],
+      }),
+      cancelMemberReservation: build.mutation<
+        CancelMemberReservationApiResponse,
+        CancelMemberReservationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member/reservations/${encodeURIComponent(String(queryArg.reservationId))}/cancellation`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Reservations", "Notifications"],
       }),
       getStorefront: build.query<GetStorefrontApiResponse, GetStorefrontApiArg>(
         {
@@ -172,6 +386,26 @@ export type ListMemberOrdersApiResponse = /** status 200 Success */ {
 export type ListMemberOrdersApiArg = {
   offset?: number;
 };
+export type GetOrderSubmissionApiResponse = /** status 200 Success */ {
+  /** Null if no order was made */
+  orderId: string | null;
+};
+export type GetOrderSubmissionApiArg = {
+  idempotencyKey: string;
+};
+export type ListMemberCouponsApiResponse = /** status 200 Success */ Coupon[];
+export type ListMemberCouponsApiArg = void;
+export type GetRewardCatalogApiResponse =
+  /** status 200 Success */ RewardCatalog;
+export type GetRewardCatalogApiArg = void;
+export type RedeemRewardApiResponse = /** status 200 Success */ Coupon;
+export type RedeemRewardApiArg = {
+  couponTemplateId: string;
+  "Idempotency-Key": string;
+  body: {
+    expectedPointsCost: number;
+  };
+};
 export type GetDiningTableByTokenApiResponse =
   /** status 200 Success */ PublicDiningTable;
 export type GetDiningTableByTokenApiArg = {
@@ -195,9 +429,72 @@ export type RegisterMemberApiArg = {
     consent: true;
   };
 };
+export type GetMemberAccountApiResponse =
+  /** status 200 Success */ MemberAccount;
+export type GetMemberAccountApiArg = void;
+export type UpdateMemberAccountApiResponse =
+  /** status 200 Success */ MemberAccount;
+export type UpdateMemberAccountApiArg = {
+  body: {
+    name?: string;
+    birthday?: string | null;
+    language?: Language;
+    notificationsEnabled?: boolean;
+  };
+};
+export type DeleteMemberAccountApiResponse = unknown;
+export type DeleteMemberAccountApiArg = void;
+export type ListAccountPointTransactionsApiResponse =
+  /** status 200 Success */ {
+    entries: AccountPointTransaction[];
+    nextOffset: number | null;
+  };
+export type ListAccountPointTransactionsApiArg = {
+  offset?: number;
+};
+export type ListAccountBalanceTransactionsApiResponse =
+  /** status 200 Success */ {
+    entries: AccountBalanceTransaction[];
+    nextOffset: number | null;
+  };
+export type ListAccountBalanceTransactionsApiArg = {
+  offset?: number;
+};
+export type SetMemberPinApiResponse = unknown;
+export type SetMemberPinApiArg = {
+  body: {
+    memberPin: string;
+  };
+};
+export type VerifyDeviceByPinApiResponse = unknown;
+export type VerifyDeviceByPinApiArg = {
+  body: {
+    memberPin: string;
+  };
+};
+export type CreateMemberCodeApiResponse = /** status 200 Success */ MemberCode;
+export type CreateMemberCodeApiArg = void;
+export type SignOutMemberApiResponse = unknown;
+export type SignOutMemberApiArg = void;
 export type GetMenuApiResponse = /** status 200 Success */ Menu;
 export type GetMenuApiArg = {
   storeSlug: string;
+};
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  entries: InboxNotification[];
+  nextOffset: number | null;
+};
+export type ListNotificationsApiArg = {
+  offset?: number;
+};
+export type GetInboxSummaryApiResponse = /** status 200 Success */ InboxSummary;
+export type GetInboxSummaryApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  body: {
+    /** The highest one that the device has shown; later ones stay unread */
+    maxNotificationId: number;
+  };
 };
 export type GetMemberOrderApiResponse = /** status 200 Success */ MemberOrder;
 export type GetMemberOrderApiArg = {
@@ -207,6 +504,32 @@ export type CancelMemberOrderApiResponse =
   /** status 200 Success */ MemberOrder;
 export type CancelMemberOrderApiArg = {
   orderId: string;
+  "Idempotency-Key": string;
+};
+export type GetReservationAvailabilityApiResponse =
+  /** status 200 Success */ ReservationAvailability;
+export type GetReservationAvailabilityApiArg = {
+  storeSlug: string;
+  /** Defaults to the first date that has slots */
+  businessDate?: string;
+};
+export type ListMemberReservationsApiResponse =
+  /** status 200 Success */ MemberReservation[];
+export type ListMemberReservationsApiArg = void;
+export type CreateReservationApiResponse =
+  /** status 200 Success */ MemberReservation;
+export type CreateReservationApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    startsAt: string;
+    partySize: number;
+    note?: string;
+  };
+};
+export type CancelMemberReservationApiResponse =
+  /** status 200 Success */ MemberReservation;
+export type CancelMemberReservationApiArg = {
+  reservationId: string;
   "Idempotency-Key": string;
 };
 export type GetStorefrontApiResponse = /** status 200 Success */ Storefront;
@@ -422,6 +745,25 @@ export type ApiError =
       message: string;
     }
   | {
+      code: "REWARD_REQUIRES_MEMBER_PIN";
+      message: string;
+    }
+  | {
+      code: "REWARD_COST_CHANGED";
+      message: string;
+      details: {
+        pointsCost: number;
+      };
+    }
+  | {
+      code: "ANNOUNCEMENT_ALREADY_SENT";
+      message: string;
+    }
+  | {
+      code: "SEGMENT_EMPTY";
+      message: string;
+    }
+  | {
       code: "BALANCE_INSUFFICIENT";
       message: string;
     }
@@ -431,6 +773,37 @@ export type ApiError =
     }
   | {
       code: "DEVICE_NOT_VERIFIED";
+      message: string;
+    }
+  | {
+      code: "PHONE_IN_USE";
+      message: string;
+    }
+  | {
+      code: "MEMBER_HAS_BALANCE";
+      message: string;
+    }
+  | {
+      code: "MEMBER_HAS_OPEN_ORDERS";
+      message: string;
+    }
+  | {
+      code: "TOP_UP_ALREADY_RETURNED";
+      message: string;
+    }
+  | {
+      code: "PAYOUT_TOO_LARGE";
+      message: string;
+      details: {
+        maxAmount: number;
+      };
+    }
+  | {
+      code: "MEMBER_CODE_INVALID";
+      message: string;
+    }
+  | {
+      code: "MEMBER_PIN_INVALID";
       message: string;
     }
   | {
@@ -557,6 +930,35 @@ export type ApiError =
       };
     }
   | {
+      code: "RESERVATION_STATUS_CONFLICT";
+      message: string;
+      details: {
+        status:
+          | "pending"
+          | "confirmed"
+          | "declined"
+          | "seated"
+          | "no_show"
+          | "cancelled";
+      };
+    }
+  | {
+      code: "SEATS_UNAVAILABLE";
+      message: string;
+    }
+  | {
+      code: "RESERVATION_TRANSITION_INVALID";
+      message: string;
+    }
+  | {
+      code: "RESERVATION_TIME_UNAVAILABLE";
+      message: string;
+    }
+  | {
+      code: "RESERVATION_TOO_FAR_AHEAD";
+      message: string;
+    }
+  | {
       code: "ROLE_EXCEEDS_CALLER";
       message: string;
     }
@@ -651,6 +1053,39 @@ export type MemberOrder = {
   /** Earned when the order is paid and completed */
   points: number;
 };
+export type CouponType = "amount" | "percent";
+export type CouponStatus = "issued" | "reserved" | "used" | "expired";
+export type Coupon = {
+  id: string;
+  title: string;
+  type: CouponType;
+  /** A percentage, or an amount in the currency's minor unit */
+  value: number;
+  /** In the currency's minor unit */
+  minSpend: number;
+  status: CouponStatus;
+  expiresAt: string;
+  lastValidDate: string;
+};
+export type Reward = {
+  id: string;
+  title: string;
+  type: CouponType;
+  /** A percentage, or an amount in the currency's minor unit */
+  value: number;
+  /** In the currency's minor unit */
+  minSpend: number;
+  /** Local days after the day of issue */
+  validDays: number;
+  pointsCost: number;
+};
+export type RewardCatalog = {
+  /** Null where this device may not see points */
+  points: number | null;
+  redemptionAccess: "allowed" | "device_not_verified" | "member_pin_required";
+  /** Lowest pointsCost first */
+  rewards: Reward[];
+};
 export type PublicDiningTable = {
   label: string;
 };
@@ -659,6 +1094,54 @@ export type NumberDisplay = {
   preparingNumbers: number[];
   /** Most recently changed first */
   readyNumbers: number[];
+};
+export type Language = "en" | "es" | "zh";
+export type MemberAccount = {
+  /** Whether this device is verified */
+  isVerified: boolean;
+  /** On an unverified device, the name typed at sign-in */
+  name: string;
+  phone: string;
+  notificationsEnabled: boolean;
+  hasMemberPin: boolean;
+  /** Null on an unverified device once the member has a PIN */
+  points: number | null;
+  /** Null on an unverified device */
+  balance: number | null;
+  /** MM-DD. Null on an unverified device */
+  birthday: string | null;
+  /** Of push notifications. Null on an unverified device */
+  language: Language | null;
+  /** Null on an unverified device */
+  registeredAt: string | null;
+};
+export type AccountPointTransaction = {
+  id: string;
+  kind: "order" | "refund" | "reward" | "adjustment" | "opening";
+  /** Signed change */
+  amount: number;
+  createdAt: string;
+};
+export type AccountBalanceTransaction = {
+  id: string;
+  kind:
+    | "top_up"
+    | "bonus"
+    | "top_up_void"
+    | "bonus_void"
+    | "payout"
+    | "bonus_forfeit"
+    | "payment"
+    | "refund"
+    | "adjustment"
+    | "opening";
+  /** Signed change */
+  amount: number;
+  createdAt: string;
+};
+export type MemberCode = {
+  code: string;
+  lifetimeSeconds: number;
 };
 export type Category = {
   id: string;
@@ -696,6 +1179,92 @@ export type MenuItem = {
 export type Menu = {
   categories: Category[];
   items: MenuItem[];
+};
+export type NotificationContent =
+  | {
+      type: "announcement";
+      text: string;
+    }
+  | {
+      type: "coupon_issued";
+      title: string;
+      expiresAt: string;
+    }
+  | {
+      type: "coupon_expiring";
+      title: string;
+      expiresAt: string;
+    }
+  | {
+      type: "order_status";
+      orderId: string;
+      number: number;
+      mode: "pickup" | "delivery" | "dine_in";
+      status:
+        | "pending"
+        | "accepted"
+        | "ready"
+        | "out_for_delivery"
+        | "completed"
+        | "cancelled"
+        | "rejected"
+        | "written_off";
+    }
+  | {
+      type: "reservation_status";
+      reservationId: string;
+      startsAt: string;
+      partySize: number;
+      status:
+        | "pending"
+        | "confirmed"
+        | "declined"
+        | "seated"
+        | "no_show"
+        | "cancelled";
+    }
+  | {
+      type: "reservation_reminder";
+      reservationId: string;
+      startsAt: string;
+      partySize: number;
+    };
+export type InboxNotification = {
+  /** Increases with each notification */
+  id: number;
+  content: NotificationContent;
+  createdAt: string;
+  read: boolean;
+};
+export type InboxSummary = {
+  unreadCount: number;
+};
+export type ReservationSlot = {
+  startsAt: string;
+  /** 0 when fully booked */
+  maxPartySize: number;
+};
+export type ReservationAvailability = {
+  /** From the current businessDate to the last bookable one */
+  dates: {
+    businessDate: string;
+    hasSlots: boolean;
+  }[];
+  /** The date of `slots` */
+  businessDate: string;
+  maxPartySize: number;
+  slots: ReservationSlot[];
+};
+export type ReservationStatus =
+  "pending" | "confirmed" | "declined" | "seated" | "no_show" | "cancelled";
+export type MemberReservation = {
+  id: string;
+  startsAt: string;
+  partySize: number;
+  note: string;
+  status: ReservationStatus;
+  /** The store still expects the party, and the member can cancel */
+  upcoming: boolean;
 };
 export type OpeningInterval = {
   /** 1 is Monday */
@@ -742,16 +1311,46 @@ export const {
   useCreateOrderMutation,
   useListMemberOrdersQuery,
   useLazyListMemberOrdersQuery,
+  useGetOrderSubmissionQuery,
+  useLazyGetOrderSubmissionQuery,
+  useListMemberCouponsQuery,
+  useLazyListMemberCouponsQuery,
+  useGetRewardCatalogQuery,
+  useLazyGetRewardCatalogQuery,
+  useRedeemRewardMutation,
   useGetDiningTableByTokenQuery,
   useLazyGetDiningTableByTokenQuery,
   useGetNumberDisplayQuery,
   useLazyGetNumberDisplayQuery,
   useRegisterMemberMutation,
+  useGetMemberAccountQuery,
+  useLazyGetMemberAccountQuery,
+  useUpdateMemberAccountMutation,
+  useDeleteMemberAccountMutation,
+  useListAccountPointTransactionsQuery,
+  useLazyListAccountPointTransactionsQuery,
+  useListAccountBalanceTransactionsQuery,
+  useLazyListAccountBalanceTransactionsQuery,
+  useSetMemberPinMutation,
+  useVerifyDeviceByPinMutation,
+  useCreateMemberCodeMutation,
+  useSignOutMemberMutation,
   useGetMenuQuery,
   useLazyGetMenuQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetInboxSummaryQuery,
+  useLazyGetInboxSummaryQuery,
+  useMarkNotificationsReadMutation,
   useGetMemberOrderQuery,
   useLazyGetMemberOrderQuery,
   useCancelMemberOrderMutation,
+  useGetReservationAvailabilityQuery,
+  useLazyGetReservationAvailabilityQuery,
+  useListMemberReservationsQuery,
+  useLazyListMemberReservationsQuery,
+  useCreateReservationMutation,
+  useCancelMemberReservationMutation,
   useGetStorefrontQuery,
   useLazyGetStorefrontQuery,
 } = injectedRtkApi;

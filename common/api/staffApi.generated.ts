@@ -1,13 +1,14 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Marketing",
   "Audit",
   "Store",
   "Staff",
   "Orders",
   "Members",
-  "Marketing",
   "Ledger",
   "DiningTables",
+  "Reservations",
   "Menu",
 ] as const;
 const injectedRtkApi = api
@@ -16,6 +17,56 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAnnouncements: build.query<
+        ListAnnouncementsApiResponse,
+        ListAnnouncementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Marketing"],
+      }),
+      createAnnouncement: build.mutation<
+        CreateAnnouncementApiResponse,
+        CreateAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
+      sendAnnouncement: build.mutation<
+        SendAnnouncementApiResponse,
+        SendAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${encodeURIComponent(String(queryArg.announcementId))}/delivery`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
+      setAnnouncementPinned: build.mutation<
+        SetAnnouncementPinnedApiResponse,
+        SetAnnouncementPinnedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${encodeURIComponent(String(queryArg.announcementId))}/pinned`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
         ListAuditEntriesApiArg
@@ -56,6 +107,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
+      listAutomations: build.query<
+        ListAutomationsApiResponse,
+        ListAutomationsApiArg
+      >({
+        query: () => ({ url: `/automations` }),
+        providesTags: ["Marketing"],
+      }),
+      setAutomation: build.mutation<
+        SetAutomationApiResponse,
+        SetAutomationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/automations/${encodeURIComponent(String(queryArg.trigger))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
       quoteManualOrder: build.query<
         QuoteManualOrderApiResponse,
         QuoteManualOrderApiArg
@@ -85,6 +154,77 @@ const injectedRtkApi = api
         query: () => ({ url: `/orders` }),
         providesTags: ["Orders"],
       }),
+      listCouponsOfMember: build.query<
+        ListCouponsOfMemberApiResponse,
+        ListCouponsOfMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/coupons`,
+        }),
+        providesTags: ["Marketing"],
+      }),
+      listCouponTemplates: build.query<
+        ListCouponTemplatesApiResponse,
+        ListCouponTemplatesApiArg
+      >({
+        query: () => ({ url: `/coupon-templates` }),
+        providesTags: ["Marketing"],
+      }),
+      createCouponTemplate: build.mutation<
+        CreateCouponTemplateApiResponse,
+        CreateCouponTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coupon-templates`,
+          method: "POST",
+          body: queryArg.couponTemplateInput,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
+      updateCouponTemplate: build.mutation<
+        UpdateCouponTemplateApiResponse,
+        UpdateCouponTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coupon-templates/${encodeURIComponent(String(queryArg.couponTemplateId))}`,
+          method: "PUT",
+          body: queryArg.couponTemplateInput,
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
+      archiveCouponTemplate: build.mutation<
+        ArchiveCouponTemplateApiResponse,
+        ArchiveCouponTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/coupon-templates/${encodeURIComponent(String(queryArg.couponTemplateId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Marketing"],
+      }),
+      getSegmentCounts: build.query<
+        GetSegmentCountsApiResponse,
+        GetSegmentCountsApiArg
+      >({
+        query: () => ({ url: `/segment-counts` }),
+        providesTags: ["Members"],
+      }),
+      issueCoupons: build.mutation<IssueCouponsApiResponse, IssueCouponsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/coupon-templates/${encodeURIComponent(String(queryArg.couponTemplateId))}/batches`,
+            method: "POST",
+            body: queryArg.audience,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Marketing"],
+        },
+      ),
       getDaySummary: build.query<GetDaySummaryApiResponse, GetDaySummaryApiArg>(
         {
           query: (queryArg) => ({
@@ -286,9 +426,40 @@ const injectedRtkApi = api
             url: `/members`,
             params: {
               offset: queryArg.offset,
+              text: queryArg.text,
             },
           }),
           providesTags: ["Members"],
+        },
+      ),
+      createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Members", "Marketing", "Audit"],
+        },
+      ),
+      getMemberTotals: build.query<
+        GetMemberTotalsApiResponse,
+        GetMemberTotalsApiArg
+      >({
+        query: () => ({ url: `/member-totals` }),
+        providesTags: ["Members"],
+      }),
+      lookUpMember: build.mutation<LookUpMemberApiResponse, LookUpMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/member-lookups`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: [],
         },
       ),
       getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
@@ -297,6 +468,133 @@ const injectedRtkApi = api
         }),
         providesTags: ["Members"],
       }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Members", "Orders", "Reservations", "Audit"],
+        },
+      ),
+      deleteMember: build.mutation<DeleteMemberApiResponse, DeleteMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: [
+            "Members",
+            "Orders",
+            "Reservations",
+            "Marketing",
+            "Ledger",
+            "Audit",
+          ],
+        },
+      ),
+      verifyMemberDevice: build.mutation<
+        VerifyMemberDeviceApiResponse,
+        VerifyMemberDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/device-verifications`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Members", "Orders", "Audit"],
+      }),
+      listPointTransactions: build.query<
+        ListPointTransactionsApiResponse,
+        ListPointTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/point-transactions`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Members"],
+      }),
+      listBalanceTransactions: build.query<
+        ListBalanceTransactionsApiResponse,
+        ListBalanceTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/balance-transactions`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["Members"],
+      }),
+      adjustMemberPoints: build.mutation<
+        AdjustMemberPointsApiResponse,
+        AdjustMemberPointsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/point-adjustments`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Members", "Audit"],
+      }),
+      adjustMemberBalance: build.mutation<
+        AdjustMemberBalanceApiResponse,
+        AdjustMemberBalanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/balance-adjustments`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Members", "Audit"],
+      }),
+      createTopUp: build.mutation<CreateTopUpApiResponse, CreateTopUpApiArg>({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/top-ups`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Members", "Ledger", "Audit"],
+      }),
+      voidTopUp: build.mutation<VoidTopUpApiResponse, VoidTopUpApiArg>({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/top-ups/${encodeURIComponent(String(queryArg.topUpId))}/void`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Members", "Ledger", "Audit"],
+      }),
+      createPayout: build.mutation<CreatePayoutApiResponse, CreatePayoutApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${encodeURIComponent(String(queryArg.memberId))}/payouts`,
+            method: "POST",
+            body: queryArg.body,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Members", "Ledger", "Audit"],
+        },
+      ),
       getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
         query: (queryArg) => ({
           url: `/public/stores/${encodeURIComponent(String(queryArg.storeSlug))}/menu`,
@@ -534,6 +832,72 @@ const injectedRtkApi = api
         }),
         providesTags: ["Ledger"],
       }),
+      listReservations: build.query<
+        ListReservationsApiResponse,
+        ListReservationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reservations`,
+          params: {
+            businessDate: queryArg.businessDate,
+          },
+        }),
+        providesTags: ["Reservations"],
+      }),
+      createManualReservation: build.mutation<
+        CreateManualReservationApiResponse,
+        CreateManualReservationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reservations`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Reservations"],
+      }),
+      listPendingReservations: build.query<
+        ListPendingReservationsApiResponse,
+        ListPendingReservationsApiArg
+      >({
+        query: () => ({ url: `/pending-reservations` }),
+        providesTags: ["Reservations"],
+      }),
+      listReservationDays: build.query<
+        ListReservationDaysApiResponse,
+        ListReservationDaysApiArg
+      >({
+        query: () => ({ url: `/reservation-days` }),
+        providesTags: ["Reservations"],
+      }),
+      getManualReservationAvailability: build.query<
+        GetManualReservationAvailabilityApiResponse,
+        GetManualReservationAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reservation-availability`,
+          params: {
+            businessDate: queryArg.businessDate,
+          },
+        }),
+        providesTags: ["Reservations", "Store"],
+      }),
+      updateReservationStatus: build.mutation<
+        UpdateReservationStatusApiResponse,
+        UpdateReservationStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reservations/${encodeURIComponent(String(queryArg.reservationId))}/status`,
+          method: "PUT",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Reservations"],
+      }),
       listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
         query: () => ({ url: `/roles` }),
         providesTags: ["Staff"],
@@ -644,6 +1008,40 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as staffApi };
+export type ListAnnouncementsApiResponse = /** status 200 Success */ {
+  entries: Announcement[];
+  nextOffset: number | null;
+};
+export type ListAnnouncementsApiArg = {
+  offset?: number;
+};
+export type CreateAnnouncementApiResponse =
+  /** status 200 Success */ Announcement;
+export type CreateAnnouncementApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    /** A store has at most one pinned announcement; pinning replaces it */
+    pinned: boolean;
+    text: string;
+    /** Delivers the announcement to every member's inbox, and attempts a push */
+    send: boolean;
+  };
+};
+export type SendAnnouncementApiResponse =
+  /** status 200 Success */ Announcement;
+export type SendAnnouncementApiArg = {
+  announcementId: string;
+  "Idempotency-Key": string;
+};
+export type SetAnnouncementPinnedApiResponse =
+  /** status 200 Success */ Announcement;
+export type SetAnnouncementPinnedApiArg = {
+  announcementId: string;
+  body: {
+    /** A store has at most one pinned announcement; pinning replaces it */
+    pinned: boolean;
+  };
+};
 export type ListAuditEntriesApiResponse = /** status 200 Success */ {
   entries: AuditEntry[];
   nextOffset: number | null;
@@ -671,6 +1069,16 @@ export type GetSessionApiResponse = /** status 200 Success */ Session;
 export type GetSessionApiArg = void;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListAutomationsApiResponse = /** status 200 Success */ Automation[];
+export type ListAutomationsApiArg = void;
+export type SetAutomationApiResponse = /** status 200 Success */ Automation;
+export type SetAutomationApiArg = {
+  trigger: AutomationTrigger;
+  body: {
+    enabled: boolean;
+    couponTemplateId: string;
+  };
+};
 export type QuoteManualOrderApiResponse = /** status 200 Success */ Quote;
 export type QuoteManualOrderApiArg = {
   body: {
@@ -706,6 +1114,38 @@ export type CreateManualOrderApiArg = {
 };
 export type ListOrdersApiResponse = /** status 200 Success */ OrderBoard;
 export type ListOrdersApiArg = void;
+export type ListCouponsOfMemberApiResponse = /** status 200 Success */ Coupon[];
+export type ListCouponsOfMemberApiArg = {
+  memberId: string;
+};
+export type ListCouponTemplatesApiResponse =
+  /** status 200 Success */ CouponTemplate[];
+export type ListCouponTemplatesApiArg = void;
+export type CreateCouponTemplateApiResponse =
+  /** status 200 Success */ CouponTemplate;
+export type CreateCouponTemplateApiArg = {
+  "Idempotency-Key": string;
+  couponTemplateInput: CouponTemplateInput;
+};
+export type UpdateCouponTemplateApiResponse =
+  /** status 200 Success */ CouponTemplate;
+export type UpdateCouponTemplateApiArg = {
+  couponTemplateId: string;
+  couponTemplateInput: CouponTemplateInput;
+};
+export type ArchiveCouponTemplateApiResponse = unknown;
+export type ArchiveCouponTemplateApiArg = {
+  couponTemplateId: string;
+};
+export type GetSegmentCountsApiResponse =
+  /** status 200 Success */ SegmentCounts;
+export type GetSegmentCountsApiArg = void;
+export type IssueCouponsApiResponse = /** status 200 Success */ CouponBatch;
+export type IssueCouponsApiArg = {
+  couponTemplateId: string;
+  "Idempotency-Key": string;
+  audience: Audience;
+};
 export type GetDaySummaryApiResponse = /** status 200 Success */ DaySummary;
 export type GetDaySummaryApiArg = {
   /** Defaults to today, or to yesterday while that needs closing and today has no payments or cash expenses */
@@ -834,10 +1274,134 @@ export type SearchMembersApiResponse = /** status 200 Success */ {
 };
 export type SearchMembersApiArg = {
   offset?: number;
+  /** Part of a phone number in any spelling, or words of a name */
+  text?: string;
 };
-export type GetMemberApiResponse = /** status 200 Success */ MemberSummary;
+export type CreateMemberApiResponse = /** status 200 Success */ MemberDetail;
+export type CreateMemberApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    name: string;
+    phone: string;
+    birthday?: string | null;
+    /** Whether the member consents to notifications */
+    notificationsEnabled: boolean;
+  };
+};
+export type GetMemberTotalsApiResponse = /** status 200 Success */ MemberTotals;
+export type GetMemberTotalsApiArg = void;
+export type LookUpMemberApiResponse = /** status 200 Success */ MemberSummary;
+export type LookUpMemberApiArg = {
+  body:
+    | {
+        phone: string;
+      }
+    | {
+        /** The short-lived code on the member's screen */
+        memberCode: string;
+      };
+};
+export type GetMemberApiResponse = /** status 200 Success */ MemberDetail;
 export type GetMemberApiArg = {
   memberId: string;
+};
+export type UpdateMemberApiResponse = /** status 200 Success */ MemberDetail;
+export type UpdateMemberApiArg = {
+  memberId: string;
+  body: {
+    name?: string;
+    phone?: string;
+    birthday?: string | null;
+    /** Whether the member consents to notifications */
+    notificationsEnabled?: boolean;
+  };
+};
+export type DeleteMemberApiResponse = unknown;
+export type DeleteMemberApiArg = {
+  memberId: string;
+};
+export type VerifyMemberDeviceApiResponse =
+  /** status 200 Success */ MemberDetail;
+export type VerifyMemberDeviceApiArg = {
+  memberId: string;
+  "Idempotency-Key": string;
+  body: {
+    /** The short-lived code on the member's screen */
+    memberCode: string;
+  };
+};
+export type ListPointTransactionsApiResponse = /** status 200 Success */ {
+  entries: PointTransaction[];
+  nextOffset: number | null;
+};
+export type ListPointTransactionsApiArg = {
+  memberId: string;
+  offset?: number;
+};
+export type ListBalanceTransactionsApiResponse = /** status 200 Success */ {
+  entries: BalanceTransaction[];
+  nextOffset: number | null;
+};
+export type ListBalanceTransactionsApiArg = {
+  memberId: string;
+  offset?: number;
+};
+export type AdjustMemberPointsApiResponse =
+  /** status 200 Success */ MemberDetail;
+export type AdjustMemberPointsApiArg = {
+  memberId: string;
+  "Idempotency-Key": string;
+  body: {
+    /** Signed change */
+    amount: number;
+    reason: string;
+  };
+};
+export type AdjustMemberBalanceApiResponse =
+  /** status 200 Success */ MemberDetail;
+export type AdjustMemberBalanceApiArg = {
+  memberId: string;
+  "Idempotency-Key": string;
+  body: {
+    /** Signed change */
+    amount: number;
+    reason: string;
+  };
+};
+export type CreateTopUpApiResponse = /** status 200 Success */ MemberDetail;
+export type CreateTopUpApiArg = {
+  memberId: string;
+  "Idempotency-Key": string;
+  body: {
+    /** In the currency's minor unit */
+    amount: number;
+    /** In the currency's minor unit */
+    bonus?: number;
+    paymentMethod: ExternalPaymentMethod;
+    /** Verifies the device that shows it. Without it, a member's first top-up signs every device out */
+    memberCode?: string;
+  };
+};
+export type VoidTopUpApiResponse = /** status 200 Success */ MemberDetail;
+export type VoidTopUpApiArg = {
+  memberId: string;
+  topUpId: string;
+  "Idempotency-Key": string;
+  body: {
+    paymentMethod: ExternalPaymentMethod;
+    reason: string;
+  };
+};
+export type CreatePayoutApiResponse = /** status 200 Success */ MemberDetail;
+export type CreatePayoutApiArg = {
+  memberId: string;
+  "Idempotency-Key": string;
+  body: {
+    paymentMethod: ExternalPaymentMethod;
+    reason: string;
+    /** In the currency's minor unit */
+    amount: number;
+  };
 };
 export type GetMenuApiResponse = /** status 200 Success */ Menu;
 export type GetMenuApiArg = {
@@ -1027,6 +1591,51 @@ export type GetReportApiArg = {
   /** The last date of a custom period. Defaults to today */
   endDate?: string;
 };
+export type ListReservationsApiResponse =
+  /** status 200 Success */ Reservation[];
+export type ListReservationsApiArg = {
+  businessDate: string;
+};
+export type CreateManualReservationApiResponse =
+  /** status 200 Success */ Reservation;
+export type CreateManualReservationApiArg = {
+  "Idempotency-Key": string;
+  body: {
+    startsAt: string;
+    partySize: number;
+    note?: string;
+    contact:
+      | {
+          memberId: string;
+        }
+      | {
+          name: string;
+          phone?: string;
+        };
+  };
+};
+export type ListPendingReservationsApiResponse =
+  /** status 200 Success */ Reservation[];
+export type ListPendingReservationsApiArg = void;
+export type ListReservationDaysApiResponse =
+  /** status 200 Success */ ReservationDay[];
+export type ListReservationDaysApiArg = void;
+export type GetManualReservationAvailabilityApiResponse =
+  /** status 200 Success */ ReservationAvailability;
+export type GetManualReservationAvailabilityApiArg = {
+  /** Defaults to the first date that has slots */
+  businessDate?: string;
+};
+export type UpdateReservationStatusApiResponse =
+  /** status 200 Success */ Reservation;
+export type UpdateReservationStatusApiArg = {
+  reservationId: string;
+  "Idempotency-Key": string;
+  body: {
+    status: ReservationStatus;
+    expectedStatus: ReservationStatus;
+  };
+};
 export type ListRolesApiResponse = /** status 200 Success */ Role[];
 export type ListRolesApiArg = void;
 export type CreateRoleApiResponse = /** status 200 Success */ Role;
@@ -1123,47 +1732,16 @@ export type GetSetupProgressApiResponse =
 export type GetSetupProgressApiArg = void;
 export type MarkQrSharedApiResponse = unknown;
 export type MarkQrSharedApiArg = void;
-export type AuditValues = {
-  [key: string]: string | number | boolean | string[] | null;
-};
-export type AuditEntry = {
+export type Announcement = {
   id: string;
-  action:
-    | "dayClosing.created"
-    | "diningTable.tokenReplaced"
-    | "invite.created"
-    | "invite.revoked"
-    | "ledgerEntry.created"
-    | "ledgerEntry.deleted"
-    | "ledgerEntry.updated"
-    | "member.balanceAdjusted"
-    | "member.balancePaidOut"
-    | "member.created"
-    | "member.deleted"
-    | "member.deviceVerified"
-    | "member.pointsAdjusted"
-    | "member.topUpVoided"
-    | "member.toppedUp"
-    | "member.updated"
-    | "order.identityConfirmed"
-    | "order.refunded"
-    | "order.writtenOff"
-    | "role.created"
-    | "role.deleted"
-    | "role.updated"
-    | "staff.joined"
-    | "staff.updated"
-    | "store.displayTokenReplaced"
-    | "store.membersImported"
-    | "store.menuImported"
-    | "store.updated";
-  staffName: string;
-  /** The target's current name, or an order's number */
-  targetName: string | null;
-  oldValues: AuditValues | null;
-  newValues: AuditValues | null;
-  reason: string | null;
+  text: string;
+  pinned: boolean;
   createdAt: string;
+  sentAt: string | null;
+  /** Members whose inbox received the notification */
+  recipientCount: number;
+  /** Pushes that a sender has accepted so far */
+  pushCount: number;
 };
 export type OrderMode = "pickup" | "delivery" | "dine_in";
 export type OrderStatus =
@@ -1358,6 +1936,25 @@ export type ApiError =
       message: string;
     }
   | {
+      code: "REWARD_REQUIRES_MEMBER_PIN";
+      message: string;
+    }
+  | {
+      code: "REWARD_COST_CHANGED";
+      message: string;
+      details: {
+        pointsCost: number;
+      };
+    }
+  | {
+      code: "ANNOUNCEMENT_ALREADY_SENT";
+      message: string;
+    }
+  | {
+      code: "SEGMENT_EMPTY";
+      message: string;
+    }
+  | {
       code: "BALANCE_INSUFFICIENT";
       message: string;
     }
@@ -1367,6 +1964,37 @@ export type ApiError =
     }
   | {
       code: "DEVICE_NOT_VERIFIED";
+      message: string;
+    }
+  | {
+      code: "PHONE_IN_USE";
+      message: string;
+    }
+  | {
+      code: "MEMBER_HAS_BALANCE";
+      message: string;
+    }
+  | {
+      code: "MEMBER_HAS_OPEN_ORDERS";
+      message: string;
+    }
+  | {
+      code: "TOP_UP_ALREADY_RETURNED";
+      message: string;
+    }
+  | {
+      code: "PAYOUT_TOO_LARGE";
+      message: string;
+      details: {
+        maxAmount: number;
+      };
+    }
+  | {
+      code: "MEMBER_CODE_INVALID";
+      message: string;
+    }
+  | {
+      code: "MEMBER_PIN_INVALID";
       message: string;
     }
   | {
@@ -1493,6 +2121,35 @@ export type ApiError =
       };
     }
   | {
+      code: "RESERVATION_STATUS_CONFLICT";
+      message: string;
+      details: {
+        status:
+          | "pending"
+          | "confirmed"
+          | "declined"
+          | "seated"
+          | "no_show"
+          | "cancelled";
+      };
+    }
+  | {
+      code: "SEATS_UNAVAILABLE";
+      message: string;
+    }
+  | {
+      code: "RESERVATION_TRANSITION_INVALID";
+      message: string;
+    }
+  | {
+      code: "RESERVATION_TIME_UNAVAILABLE";
+      message: string;
+    }
+  | {
+      code: "RESERVATION_TOO_FAR_AHEAD";
+      message: string;
+    }
+  | {
       code: "ROLE_EXCEEDS_CALLER";
       message: string;
     }
@@ -1550,6 +2207,48 @@ export type ApiError =
       code: "STORE_COORDINATES_REQUIRED";
       message: string;
     };
+export type AuditValues = {
+  [key: string]: string | number | boolean | string[] | null;
+};
+export type AuditEntry = {
+  id: string;
+  action:
+    | "dayClosing.created"
+    | "diningTable.tokenReplaced"
+    | "invite.created"
+    | "invite.revoked"
+    | "ledgerEntry.created"
+    | "ledgerEntry.deleted"
+    | "ledgerEntry.updated"
+    | "member.balanceAdjusted"
+    | "member.balancePaidOut"
+    | "member.created"
+    | "member.deleted"
+    | "member.deviceVerified"
+    | "member.pointsAdjusted"
+    | "member.topUpVoided"
+    | "member.toppedUp"
+    | "member.updated"
+    | "order.identityConfirmed"
+    | "order.refunded"
+    | "order.writtenOff"
+    | "role.created"
+    | "role.deleted"
+    | "role.updated"
+    | "staff.joined"
+    | "staff.updated"
+    | "store.displayTokenReplaced"
+    | "store.membersImported"
+    | "store.menuImported"
+    | "store.updated";
+  staffName: string;
+  /** The target's current name, or an order's number */
+  targetName: string | null;
+  oldValues: AuditValues | null;
+  newValues: AuditValues | null;
+  reason: string | null;
+  createdAt: string;
+};
 export type AuditTopic = "money" | "members" | "staff" | "settings";
 export type Permission =
   | "orders.manage"
@@ -1622,6 +2321,12 @@ export type Session = {
   pushAvailable: boolean;
   membership: Membership | null;
 };
+export type AutomationTrigger = "joined" | "birthday" | "inactive";
+export type Automation = {
+  trigger: AutomationTrigger;
+  enabled: boolean;
+  couponTemplateId: string | null;
+};
 export type Quote = {
   /** In the currency's minor unit */
   subtotal: number;
@@ -1681,6 +2386,77 @@ export type OrderBoard = {
   businessDate: string;
   orders: Order[];
 };
+export type CouponType = "amount" | "percent";
+export type CouponStatus = "issued" | "reserved" | "used" | "expired";
+export type Coupon = {
+  id: string;
+  title: string;
+  type: CouponType;
+  /** A percentage, or an amount in the currency's minor unit */
+  value: number;
+  /** In the currency's minor unit */
+  minSpend: number;
+  status: CouponStatus;
+  expiresAt: string;
+  lastValidDate: string;
+};
+export type MemberSegment =
+  "all" | "new" | "frequent" | "inactive" | "selected";
+export type CouponTemplate = {
+  id: string;
+  title: string;
+  type: CouponType;
+  /** A percentage, or an amount in the currency's minor unit */
+  value: number;
+  /** In the currency's minor unit */
+  minSpend: number;
+  /** Local days after the day of issue */
+  validDays: number;
+  /** When set, members can buy the coupon with points */
+  pointsCost: number | null;
+  issuedCount: number;
+  usedCount: number;
+  /** Total of the settled orders that used the coupon, net of refunds */
+  salesTotal: number;
+  /** The segment to which staff last issued the coupon */
+  lastSegment: MemberSegment | null;
+  /** The enabled automations that issue the coupon */
+  automationTriggers: AutomationTrigger[];
+};
+export type CouponTemplateInput = {
+  title: string;
+  type: CouponType;
+  /** A percentage, or an amount in the currency's minor unit */
+  value: number;
+  /** In the currency's minor unit */
+  minSpend: number;
+  /** Local days after the day of issue */
+  validDays: number;
+  /** When set, members can buy the coupon with points */
+  pointsCost: number | null;
+};
+export type SegmentCounts = {
+  all: number;
+  new: number;
+  frequent: number;
+  inactive: number;
+};
+export type CouponBatch = {
+  id: string;
+  segment: MemberSegment;
+  /** Members whose inbox received the notification */
+  recipientCount: number;
+  /** Pushes that a sender has accepted so far */
+  pushCount: number;
+};
+export type Audience =
+  | {
+      segment: "all" | "new" | "frequent" | "inactive";
+    }
+  | {
+      segment: "selected";
+      memberIds: string[];
+    };
 export type DayTotals = {
   /** Expected cash is the opening cash plus `net` */
   cash: {
@@ -1831,6 +2607,64 @@ export type LedgerEntryInput = {
   businessDate?: string;
   occurredAt?: string;
 };
+export type MemberDetail = {
+  id: string;
+  name: string;
+  /** E.164, or masked to the last 4 digits without members.view */
+  phone: string;
+  points: number;
+  balance: number;
+  lastVisitAt: string | null;
+  birthday: string | null;
+  notificationsEnabled: boolean;
+  source: "self" | "staff" | "import";
+  registeredAt: string;
+  /** The part of balance that cannot be paid out */
+  bonusBalance: number;
+  hasToppedUp: boolean;
+  hasMemberPin: boolean;
+  verifiedDeviceCount: number;
+};
+export type MemberTotals = {
+  memberCount: number;
+  /** Registered since Monday; imported members are not counted */
+  newMemberCount: number;
+  balanceTotal: number;
+};
+export type PointTransaction = {
+  id: string;
+  /** Signed change */
+  amount: number;
+  reason: string;
+  orderId: string | null;
+  staffName: string | null;
+  createdAt: string;
+  kind: "order" | "refund" | "reward" | "adjustment" | "opening";
+};
+export type BalanceTransaction = {
+  id: string;
+  /** Signed change */
+  amount: number;
+  reason: string;
+  orderId: string | null;
+  staffName: string | null;
+  createdAt: string;
+  kind:
+    | "top_up"
+    | "bonus"
+    | "top_up_void"
+    | "bonus_void"
+    | "payout"
+    | "bonus_forfeit"
+    | "payment"
+    | "refund"
+    | "adjustment"
+    | "opening";
+  paymentMethod: ExternalPaymentMethod | null;
+  /** The bonus that came with a top-up; 0 for other kinds */
+  bonus: number;
+  isVoided: boolean;
+};
 export type Category = {
   id: string;
   name: string;
@@ -1978,6 +2812,44 @@ export type Report = {
     closing: number;
   };
 };
+export type ReservationStatus =
+  "pending" | "confirmed" | "declined" | "seated" | "no_show" | "cancelled";
+export type Reservation = {
+  id: string;
+  startsAt: string;
+  partySize: number;
+  note: string;
+  status: ReservationStatus;
+  businessDate: string;
+  memberId: string | null;
+  /** The member's or guest's name; null once the member is deleted */
+  name: string | null;
+  /** E.164, or masked to the last 4 digits without members.view */
+  phone: string | null;
+  /** The statuses that staff can set now */
+  nextStatuses: ReservationStatus[];
+};
+export type ReservationDay = {
+  businessDate: string;
+  /** Pending, confirmed and seated */
+  reservationCount: number;
+};
+export type ReservationSlot = {
+  startsAt: string;
+  /** 0 when fully booked */
+  maxPartySize: number;
+};
+export type ReservationAvailability = {
+  /** From the current businessDate to the last bookable one */
+  dates: {
+    businessDate: string;
+    hasSlots: boolean;
+  }[];
+  /** The date of `slots` */
+  businessDate: string;
+  maxPartySize: number;
+  slots: ReservationSlot[];
+};
 export type Staff = {
   id: string;
   displayName: string;
@@ -1998,6 +2870,11 @@ export type SetupProgress = {
   hasSharedQr: boolean;
 };
 export const {
+  useListAnnouncementsQuery,
+  useLazyListAnnouncementsQuery,
+  useCreateAnnouncementMutation,
+  useSendAnnouncementMutation,
+  useSetAnnouncementPinnedMutation,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
   useSendSignInCodeMutation,
@@ -2005,11 +2882,24 @@ export const {
   useGetSessionQuery,
   useLazyGetSessionQuery,
   useSignOutMutation,
+  useListAutomationsQuery,
+  useLazyListAutomationsQuery,
+  useSetAutomationMutation,
   useQuoteManualOrderQuery,
   useLazyQuoteManualOrderQuery,
   useCreateManualOrderMutation,
   useListOrdersQuery,
   useLazyListOrdersQuery,
+  useListCouponsOfMemberQuery,
+  useLazyListCouponsOfMemberQuery,
+  useListCouponTemplatesQuery,
+  useLazyListCouponTemplatesQuery,
+  useCreateCouponTemplateMutation,
+  useUpdateCouponTemplateMutation,
+  useArchiveCouponTemplateMutation,
+  useGetSegmentCountsQuery,
+  useLazyGetSegmentCountsQuery,
+  useIssueCouponsMutation,
   useGetDaySummaryQuery,
   useLazyGetDaySummaryQuery,
   useListDayClosingsQuery,
@@ -2034,8 +2924,24 @@ export const {
   useDeleteLedgerEntryMutation,
   useSearchMembersQuery,
   useLazySearchMembersQuery,
+  useCreateMemberMutation,
+  useGetMemberTotalsQuery,
+  useLazyGetMemberTotalsQuery,
+  useLookUpMemberMutation,
   useGetMemberQuery,
   useLazyGetMemberQuery,
+  useUpdateMemberMutation,
+  useDeleteMemberMutation,
+  useVerifyMemberDeviceMutation,
+  useListPointTransactionsQuery,
+  useLazyListPointTransactionsQuery,
+  useListBalanceTransactionsQuery,
+  useLazyListBalanceTransactionsQuery,
+  useAdjustMemberPointsMutation,
+  useAdjustMemberBalanceMutation,
+  useCreateTopUpMutation,
+  useVoidTopUpMutation,
+  useCreatePayoutMutation,
   useGetMenuQuery,
   useLazyGetMenuQuery,
   useGetEditableMenuQuery,
@@ -2065,6 +2971,16 @@ export const {
   useDeleteItemPhotoMutation,
   useGetReportQuery,
   useLazyGetReportQuery,
+  useListReservationsQuery,
+  useLazyListReservationsQuery,
+  useCreateManualReservationMutation,
+  useListPendingReservationsQuery,
+  useLazyListPendingReservationsQuery,
+  useListReservationDaysQuery,
+  useLazyListReservationDaysQuery,
+  useGetManualReservationAvailabilityQuery,
+  useLazyGetManualReservationAvailabilityQuery,
+  useUpdateReservationStatusMutation,
   useListRolesQuery,
   useLazyListRolesQuery,
   useCreateRoleMutation,

@@ -81,7 +81,9 @@ CREATE TABLE "announcements" (
 	"text" text NOT NULL,
 	"pinned" boolean NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"sent_at" timestamp with time zone
+	"sent_at" timestamp with time zone,
+	"recipient_count" integer DEFAULT 0 NOT NULL,
+	"push_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "automations" (
@@ -90,6 +92,15 @@ CREATE TABLE "automations" (
 	"enabled" boolean NOT NULL,
 	"coupon_template_id" uuid NOT NULL,
 	CONSTRAINT "automations_store_id_trigger_pk" PRIMARY KEY("store_id","trigger")
+);
+--> statement-breakpoint
+CREATE TABLE "coupon_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"coupon_template_id" uuid NOT NULL,
+	"segment" text NOT NULL,
+	"recipient_count" integer DEFAULT 0 NOT NULL,
+	"push_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "coupon_templates" (
@@ -406,6 +417,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_staff_id_staff_id_fk" FOREIGN KE
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "automations" ADD CONSTRAINT "automations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "automations" ADD CONSTRAINT "automations_coupon_template_id_coupon_templates_id_fk" FOREIGN KEY ("coupon_template_id") REFERENCES "public"."coupon_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupon_batches" ADD CONSTRAINT "coupon_batches_coupon_template_id_coupon_templates_id_fk" FOREIGN KEY ("coupon_template_id") REFERENCES "public"."coupon_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupon_templates" ADD CONSTRAINT "coupon_templates_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "balance_transactions" ADD CONSTRAINT "balance_transactions_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "balance_transactions" ADD CONSTRAINT "balance_transactions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -447,6 +459,7 @@ CREATE UNIQUE INDEX "ledger_entries_order_income_unique" ON "ledger_entries" USI
 CREATE INDEX "payments_date_index" ON "payments" USING btree ("store_id","business_date");--> statement-breakpoint
 CREATE INDEX "announcements_store_index" ON "announcements" USING btree ("store_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "announcements_pinned_unique" ON "announcements" USING btree ("store_id") WHERE "announcements"."pinned";--> statement-breakpoint
+CREATE INDEX "coupon_batches_template_index" ON "coupon_batches" USING btree ("coupon_template_id","created_at");--> statement-breakpoint
 CREATE INDEX "coupon_templates_store_index" ON "coupon_templates" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "coupons_member_index" ON "coupons" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "coupons_template_index" ON "coupons" USING btree ("coupon_template_id","status");--> statement-breakpoint
@@ -457,6 +470,9 @@ CREATE INDEX "balance_transactions_store_index" ON "balance_transactions" USING 
 CREATE INDEX "member_devices_member_index" ON "member_devices" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_phone_unique" ON "members" USING btree ("store_id","phone") WHERE "members"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "members_registered_index" ON "members" USING btree ("store_id","registered_business_date");--> statement-breakpoint
+CREATE INDEX "members_last_visit_index" ON "members" USING btree ("store_id","last_visit_at" DESC NULLS LAST,"registered_at" DESC NULLS LAST,"id") WHERE "members"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "members_phone_search_index" ON "members" USING gin ("phone" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "members_name_search_index" ON "members" USING gin (lower(regexp_replace(normalize("name", NFD), '[\u0300-\u036f]', '', 'g')) gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "point_transactions_member_index" ON "point_transactions" USING btree ("member_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "categories_store_index" ON "categories" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "items_store_index" ON "items" USING btree ("store_id");--> statement-breakpoint
@@ -472,6 +488,8 @@ CREATE INDEX "orders_number_search_index" ON "orders" USING btree ("store_id","n
 CREATE INDEX "orders_settled_index" ON "orders" USING btree ("store_id","settled_business_date");--> statement-breakpoint
 CREATE INDEX "orders_member_index" ON "orders" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "reservations_start_index" ON "reservations" USING btree ("store_id","starts_at");--> statement-breakpoint
+CREATE INDEX "reservations_date_index" ON "reservations" USING btree ("store_id","business_date");--> statement-breakpoint
+CREATE INDEX "reservations_reminder_index" ON "reservations" USING btree ("starts_at") WHERE "reservations"."status" = 'confirmed' and "reservations"."reminded_at" is null;--> statement-breakpoint
 CREATE INDEX "reservations_member_index" ON "reservations" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_store_index" ON "audit_entries" USING btree ("store_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import { sql } from 'drizzle-orm';
 import express, { type Express } from 'express';
@@ -20,6 +21,7 @@ export function createApp(context: AppContext): Express {
   app.use(
     API_BASE_PATH,
     cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS, exposedHeaders: ['ETag', 'Content-Disposition'] }),
+    compression(),
     createApiRouter(context, routes),
   );
   app.get('/health', async (_request, response) => {

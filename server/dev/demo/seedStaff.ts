@@ -1,6 +1,7 @@
 import type { Permission } from '../../src/domain/permissions.js';
 import { upsertUser } from '../../src/modules/auth/auth.repository.js';
-import { insertRole, insertStaff } from '../../src/modules/staff/staff.repository.js';
+import { insertRole } from '../../src/modules/roles/roles.repository.js';
+import { insertStaff } from '../../src/modules/staff/staff.repository.js';
 import type { DemoContext, DemoStore } from './demoContext.js';
 import { TEST_LOGINS } from './testLogins.js';
 

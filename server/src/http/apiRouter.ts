@@ -56,13 +56,19 @@ function createRouteRequest(
   };
 }
 
+function sendRawResponse(response: Response, contentType: string, { body, headers, gzippedBody }: RawResponse): void {
+  response.type(contentType).set(headers);
+  if (gzippedBody && response.req.acceptsEncodings('gzip')) {
+    response.vary('Accept-Encoding').set('Content-Encoding', 'gzip').send(gzippedBody);
+  } else {
+    response.send(body);
+  }
+}
+
 function sendResult(response: Response, route: Route, result: unknown): void {
   response.set('Cache-Control', 'private, no-cache');
   if (result instanceof RawResponse) {
-    response
-      .type(route.responseContentType ?? 'application/json')
-      .set(result.headers)
-      .send(result.body);
+    sendRawResponse(response, route.responseContentType ?? 'application/json', result);
   } else if (route.responseSchema) {
     response.json(result);
   } else {

@@ -10,6 +10,8 @@ export class RawResponse {
   constructor(
     readonly body: Buffer | string,
     readonly headers: Record<string, string> = {},
+    /** Sent in place of `body` to clients that accept gzip, which saves compressing a cached body again. */
+    readonly gzippedBody?: Buffer,
   ) {}
 }
 
