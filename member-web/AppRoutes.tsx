@@ -5,6 +5,9 @@ import MenuPage from './pages/menu/MenuPage';
 
 const CheckoutPage = lazy(() => import('./pages/checkout/CheckoutPage'));
 const OrderStatusPage = lazy(() => import('./pages/orderStatus/OrderStatusPage'));
+const BookPage = lazy(() => import('./pages/book/BookPage'));
+const AccountPage = lazy(() => import('./pages/account/AccountPage'));
+const InboxPage = lazy(() => import('./pages/inbox/InboxPage'));
 const DisplayPage = lazy(() => import('./pages/display/DisplayPage'));
 
 export function AppRoutes(): ReactNode {
@@ -14,6 +17,9 @@ export function AppRoutes(): ReactNode {
         <Route index element={<MenuPage />} />
         <Route path="checkout" element={<CheckoutPage />} />
         <Route path="orders/:orderId" element={<OrderStatusPage />} />
+        <Route path="book" element={<BookPage />} />
+        <Route path="account" element={<AccountPage />} />
+        <Route path="account/inbox" element={<InboxPage />} />
         <Route path="display/:displayToken" element={<DisplayPage />} />
         <Route path="*" element={<Navigate to="/" replace />} />
       </Route>

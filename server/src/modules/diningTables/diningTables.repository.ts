@@ -3,6 +3,10 @@ import type { Executor } from '../../database/connection.js';
 import { diningTables, type DiningTableRow } from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
 
+function isActiveInStore(storeId: string): SQL | undefined {
+  return and(eq(diningTables.storeId, storeId), isNull(diningTables.deletedAt));
+}
+
 async function findDiningTable(
   executor: Executor,
   storeId: string,
@@ -11,7 +15,7 @@ async function findDiningTable(
   const [diningTable] = await executor
     .select()
     .from(diningTables)
-    .where(and(eq(diningTables.storeId, storeId), isNull(diningTables.deletedAt), condition));
+    .where(and(isActiveInStore(storeId), condition));
   return diningTable;
 }
 
@@ -33,4 +37,31 @@ export function findDiningTableByToken(
   token: string,
 ): Promise<DiningTableRow | undefined> {
   return findDiningTable(executor, storeId, eq(diningTables.token, token));
+}
+
+export function listDiningTables(executor: Executor, storeId: string): Promise<DiningTableRow[]> {
+  return executor.select().from(diningTables).where(isActiveInStore(storeId));
+}
+
+export async function insertDiningTables(
+  executor: Executor,
+  rows: (typeof diningTables.$inferInsert)[],
+): Promise<void> {
+  if (rows.length > 0) {
+    await executor.insert(diningTables).values(rows);
+  }
+}
+
+export async function updateDiningTable(
+  executor: Executor,
+  storeId: string,
+  diningTableId: string,
+  values: Partial<DiningTableRow>,
+): Promise<DiningTableRow> {
+  const [diningTable] = await executor
+    .update(diningTables)
+    .set(values)
+    .where(and(isActiveInStore(storeId), eq(diningTables.id, diningTableId)))
+    .returning();
+  return requireFound(diningTable, 'diningTable', diningTableId);
 }

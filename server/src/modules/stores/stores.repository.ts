@@ -1,7 +1,15 @@
-import { and, eq, exists, sql } from 'drizzle-orm';
+import { and, eq, exists, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery, getOnlyRow } from '../../database/queryHelpers.js';
-import { items, members, stores, type StoreRow } from '../../database/schema/index.js';
+import {
+  balanceTransactions,
+  items,
+  ledgerEntries,
+  members,
+  orders,
+  stores,
+  type StoreRow,
+} from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
 
 const getStoreBySlugQuery = definePreparedQuery((executor) =>
@@ -19,6 +27,15 @@ export async function getStoreBySlug(executor: Executor, slug: string): Promise<
 
 export async function getStoreById(executor: Executor, storeId: string): Promise<StoreRow> {
   return getOnlyRow(await executor.select().from(stores).where(eq(stores.id, storeId)));
+}
+
+/** The default `lockStrength` does not block inserts that reference the store, such as orders. */
+export async function lockStore(
+  executor: Executor,
+  storeId: string,
+  lockStrength: 'no key update' | 'update' = 'no key update',
+): Promise<StoreRow> {
+  return getOnlyRow(await executor.select().from(stores).where(eq(stores.id, storeId)).for(lockStrength));
 }
 
 export async function insertStore(executor: Executor, values: typeof stores.$inferInsert): Promise<void> {
@@ -47,4 +64,12 @@ export async function getStoreActivity(
       .from(stores)
       .where(eq(stores.id, storeId)),
   );
+}
+
+/** Whether the store has an order, a ledger entry or a balance transaction. */
+export async function hasMoneyRecords(executor: Executor, storeId: string): Promise<boolean> {
+  const conditions = [orders, ledgerEntries, balanceTransactions].map((table) =>
+    exists(executor.select({ id: table.id }).from(table).where(eq(table.storeId, storeId))),
+  );
+  return (await executor.$count(stores, and(eq(stores.id, storeId), or(...conditions)))) > 0;
 }

@@ -1,5 +1,7 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
+import { ORDER_MODES } from '../../domain/orderStatus.js';
+import { PAUSE_DURATIONS } from '../../domain/storePause.js';
 import {
   amountSchema,
   coordinatesSchema,
@@ -46,6 +48,27 @@ export const storeSetupSchema = z.object({
 });
 
 export const createStoreInputSchema = storeSetupSchema.extend({ ownerName: nameSchema });
+
+export const storeChangesSchema = storeSetupSchema
+  .extend({
+    closedDates: z.array(dateSchema).max(366),
+    modes: z.array(orderModeSchema).min(1).max(ORDER_MODES.length),
+    deliveryFee: amountSchema,
+    minOrderSubtotal: amountSchema,
+    preparationMinutes: z.int().min(1).max(240),
+    seatCapacity: z.int().min(1).max(9999).nullable().describe('Null puts no limit on reservations'),
+    autoAccept: z.boolean(),
+    voiceEnabled: z.boolean(),
+    voiceRepeatCount: z.int().min(1).max(3),
+  })
+  .partial();
+
+export const storePauseInputSchema = z.object({
+  duration: z.enum(PAUSE_DURATIONS).meta({ id: 'PauseDuration' }).nullable().describe('Null resumes ordering'),
+});
+
+export const currencyLockSchema = z.object({ isLocked: z.boolean() }).meta({ id: 'CurrencyLock' });
+export const displayLinkSchema = z.object({ url: z.string() }).meta({ id: 'DisplayLink' });
 
 const availabilitySchema = z
   .object({
@@ -97,3 +120,6 @@ export type PublicStore = z.output<typeof publicStoreSchema>;
 export type Store = z.output<typeof storeSchema>;
 export type Storefront = z.output<typeof storefrontSchema>;
 export type SetupProgress = z.output<typeof setupProgressSchema>;
+export type StoreChanges = z.output<typeof storeChangesSchema>;
+export type CurrencyLock = z.output<typeof currencyLockSchema>;
+export type DisplayLink = z.output<typeof displayLinkSchema>;

@@ -1,19 +1,22 @@
 import type { AppContext } from '../../context.js';
-import { isUniqueViolation } from '../../database/queryHelpers.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { getCurrencyDigits } from '../../domain/money.js';
 import { findOverlappingInterval, listOrderSlots, type OpeningInterval } from '../../domain/openingHours.js';
 import { PERMISSIONS } from '../../domain/permissions.js';
 import { normalizePhone } from '../../domain/phone.js';
-import { generateCode, generateToken, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
+import { generateCode, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
+import { getPauseEnd, type PauseDuration } from '../../domain/storePause.js';
 import type { StaffCaller, UserCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { MAP_ARCHIVE_URL_PATH } from '../../http/webRouter.js';
 import { findPinnedAnnouncement } from '../announcements/announcements.repository.js';
-import { insertRole, insertStaff } from '../staff/staff.repository.js';
+import { insertRole } from '../roles/roles.repository.js';
+import { insertStaff } from '../staff/staff.repository.js';
+import { rethrowAsStoreConflict } from '../staff/staff.service.js';
+import { generateDisplayToken } from './displayLink.js';
 import { toPublicStore, toStore } from './stores.mappers.js';
 import * as storesRepository from './stores.repository.js';
-import type { CreateStoreInput, SetupProgress, Store, Storefront } from './stores.schemas.js';
+import type { CreateStoreInput, CurrencyLock, SetupProgress, Store, Storefront } from './stores.schemas.js';
 
 function generateSlug(storeName: string): string {
   const words =
@@ -42,39 +45,45 @@ export async function createStore(
 ): Promise<Store> {
   validateOpeningHours(setup.openingHours);
   const createdAt = context.clock.now();
-  try {
-    const createdStoreId = await runIdempotent(context, idempotencyScope, async (transaction, storeId) => {
-      await storesRepository.insertStore(transaction, {
-        ...setup,
-        id: storeId,
-        slug: generateSlug(setup.name),
-        phone: normalizePhone(setup.phone, setup.countryCode),
-        currencyDigits: getCurrencyDigits(setup.currencyCode),
-        modes: setup.coordinates ? ['pickup', 'delivery', 'dine_in'] : ['pickup', 'dine_in'],
-        displayToken: generateToken(16),
-        createdAt,
-      });
-      const role = await insertRole(transaction, {
-        storeId,
-        name: 'Owner',
-        permissions: [...PERMISSIONS],
-        isOwner: true,
-      });
-      await insertStaff(transaction, {
-        storeId,
-        userId: caller.user.id,
-        roleId: role.id,
-        displayName: ownerName,
-        createdAt,
-      });
+  const createdStoreId = await runIdempotent(context, idempotencyScope, async (transaction, storeId) => {
+    await storesRepository.insertStore(transaction, {
+      ...setup,
+      id: storeId,
+      slug: generateSlug(setup.name),
+      phone: normalizePhone(setup.phone, setup.countryCode),
+      currencyDigits: getCurrencyDigits(setup.currencyCode),
+      modes: setup.coordinates ? ['pickup', 'delivery', 'dine_in'] : ['pickup', 'dine_in'],
+      displayToken: generateDisplayToken(),
+      createdAt,
     });
-    return toStore(context, await storesRepository.getStoreById(context.database, createdStoreId));
-  } catch (error) {
-    if (isUniqueViolation(error, 'staff_active_user_unique')) {
-      throw new DomainError('ALREADY_IN_STORE', `user ${caller.user.id} is already active in a store`);
-    }
-    throw error;
-  }
+    const role = await insertRole(transaction, {
+      storeId,
+      name: 'Owner',
+      permissions: [...PERMISSIONS],
+      isOwner: true,
+    });
+    await insertStaff(transaction, {
+      storeId,
+      userId: caller.user.id,
+      roleId: role.id,
+      displayName: ownerName,
+      createdAt,
+    });
+  }).catch(rethrowAsStoreConflict);
+  return toStore(context, await storesRepository.getStoreById(context.database, createdStoreId));
+}
+
+export async function setStorePause(
+  context: AppContext,
+  { store }: StaffCaller,
+  duration: PauseDuration | null,
+): Promise<Store> {
+  const pausedUntil = duration === null ? null : getPauseEnd(store, duration, context.clock.now());
+  return toStore(context, await storesRepository.updateStore(context.database, store.id, { pausedUntil }));
+}
+
+export async function getCurrencyLock(context: AppContext, { store }: StaffCaller): Promise<CurrencyLock> {
+  return { isLocked: await storesRepository.hasMoneyRecords(context.database, store.id) };
 }
 
 export async function getSetupProgress(context: AppContext, { store }: StaffCaller): Promise<SetupProgress> {
