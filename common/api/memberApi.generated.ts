@@ -1239,8 +1239,10 @@ export type InboxNotification = {
 export type InboxSummary = {
   unreadCount: number;
 };
+export type DayPeriod = "night" | "morning" | "afternoon" | "evening";
 export type ReservationSlot = {
   startsAt: string;
+  dayPeriod: DayPeriod;
   /** 0 when fully booked */
   maxPartySize: number;
 };

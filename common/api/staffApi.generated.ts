@@ -2834,8 +2834,10 @@ export type ReservationDay = {
   /** Pending, confirmed and seated */
   reservationCount: number;
 };
+export type DayPeriod = "night" | "morning" | "afternoon" | "evening";
 export type ReservationSlot = {
   startsAt: string;
+  dayPeriod: DayPeriod;
   /** 0 when fully booked */
   maxPartySize: number;
 };

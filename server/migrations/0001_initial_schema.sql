@@ -481,7 +481,7 @@ CREATE INDEX "items_photo_index" ON "items" USING btree ("photo_id");--> stateme
 CREATE INDEX "photos_store_index" ON "photos" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "notifications_member_index" ON "notifications" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "order_events_order_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "order_events_date_index" ON "order_events" USING btree ("store_id","business_date");--> statement-breakpoint
+CREATE INDEX "order_events_staff_index" ON "order_events" USING btree ("staff_id","business_date","order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number_unique" ON "orders" USING btree ("store_id","business_date","number");--> statement-breakpoint
 CREATE INDEX "orders_unsettled_index" ON "orders" USING btree ("store_id") WHERE "orders"."settled_business_date" is null and "orders"."status" not in ('cancelled', 'rejected');--> statement-breakpoint
 CREATE INDEX "orders_number_search_index" ON "orders" USING btree ("store_id","number","business_date");--> statement-breakpoint

@@ -4,7 +4,9 @@ import { stores } from '../../src/database/schema/index.js';
 import { DAY_MS } from '../../src/domain/calendar.js';
 import { FakeClock, FakeEmailSender } from '../fakes.js';
 import type { DemoContext } from './demoContext.js';
+import { seedBalances } from './seedBalances.js';
 import { seedDiningTables } from './seedDiningTables.js';
+import { seedLedger } from './seedLedger.js';
 import { seedMembers } from './seedMembers.js';
 import { seedMenu } from './seedMenu.js';
 import { seedStaff } from './seedStaff.js';
@@ -30,4 +32,6 @@ export async function seedDemoStore(appContext: AppContext): Promise<void> {
   const demoStore = { owner, items: await seedMenu(context, owner), members: await seedMembers(context) };
   await seedStaff(context, demoStore);
   await seedDiningTables(context, demoStore);
+  await seedBalances(context, demoStore);
+  await seedLedger(context, demoStore);
 }

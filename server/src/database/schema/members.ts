@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { bigint, boolean, check, date, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { BALANCE_TRANSACTION_KINDS } from '../../domain/memberBalance.js';
 import { LANGUAGES } from '../../domain/languages.js';
 import { EXTERNAL_PAYMENT_METHODS } from '../../domain/money.js';
 import { amount, WITH_TIME_ZONE } from './columns.js';
@@ -8,17 +9,14 @@ import { stores } from './stores.js';
 
 export const MEMBER_SOURCES = ['self', 'staff', 'import'] as const;
 export const POINT_TRANSACTION_KINDS = ['order', 'refund', 'reward', 'adjustment', 'opening'] as const;
-export const BALANCE_TRANSACTION_KINDS = [
-  'top_up',
-  'bonus',
-  'top_up_void',
-  'bonus_void',
-  'payout',
-  'payment',
-  'refund',
-  'adjustment',
-  'opening',
-] as const;
+
+// Every search scans a GIN index's pending list, so the list is turned off.
+const TRIGRAM_INDEX_OPTIONS = { fastupdate: 'off' };
+
+/** Lowercases `name` and removes its diacritics, so that "zoe" matches "Zoë". */
+export function toSearchableName(name: SQLWrapper | string): SQL {
+  return sql`lower(regexp_replace(normalize(${name}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
+}
 
 export const members = pgTable(
   'members',
@@ -51,6 +49,13 @@ export const members = pgTable(
       .on(table.storeId, table.phone)
       .where(sql`${table.deletedAt} is null`),
     index('members_registered_index').on(table.storeId, table.registeredBusinessDate),
+    index('members_last_visit_index')
+      .on(table.storeId, table.lastVisitAt.desc().nullsLast(), table.registeredAt.desc().nullsLast(), table.id)
+      .where(sql`${table.deletedAt} is null`),
+    index('members_phone_search_index').using('gin', table.phone.op('gin_trgm_ops')).with(TRIGRAM_INDEX_OPTIONS),
+    index('members_name_search_index')
+      .using('gin', sql`${toSearchableName(table.name)} gin_trgm_ops`)
+      .with(TRIGRAM_INDEX_OPTIONS),
     check('members_points_check', sql`${table.points} >= 0`),
     check('members_balance_check', sql`${table.balance} >= 0`),
   ],

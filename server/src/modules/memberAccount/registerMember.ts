@@ -7,6 +7,8 @@ import { normalizePhone } from '../../domain/phone.js';
 import { generateToken, hashSecret } from '../../domain/secrets.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.js';
 import type { BearerToken } from '../auth/auth.schemas.js';
+import { issueJoinCoupon } from '../automations/issueJoinCoupon.js';
+import { publishChange } from '../changes/publishChange.js';
 import { insertMemberIfAbsent, lockMemberByPhone } from '../members/members.repository.js';
 import { getStoreBySlug } from '../stores/stores.repository.js';
 import type { RegistrationInput } from './memberAccount.schemas.js';
@@ -52,6 +54,10 @@ export async function registerMember(
       typedName: input.name,
       createdAt: now,
     });
+    if (createdMember) {
+      await issueJoinCoupon(context, transaction, store, member.id);
+      transaction.afterCommit(() => publishChange(context, { storeId: store.id, tags: ['Members', 'Marketing'] }));
+    }
   });
   return { token };
 }

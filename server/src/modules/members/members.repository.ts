@@ -1,11 +1,10 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { members, type MemberRow } from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
-import { PAGE_SIZE } from '../../http/pagination.js';
 
 /** Selects the store's members that are not deleted. */
-export function isStoreMember(storeId: string): SQL | undefined {
+export function isStoreMember(storeId: string | Placeholder): SQL | undefined {
   return and(eq(members.storeId, storeId), isNull(members.deletedAt));
 }
 
@@ -24,6 +23,18 @@ export async function lockMember(executor: Executor, storeId: string, memberId: 
     .where(and(isStoreMember(storeId), eq(members.id, memberId)))
     .for('no key update');
   return requireFound(member, 'member', memberId);
+}
+
+export async function findMemberByPhone(
+  executor: Executor,
+  storeId: string,
+  phone: string,
+): Promise<MemberRow | undefined> {
+  const [member] = await executor
+    .select()
+    .from(members)
+    .where(and(isStoreMember(storeId), eq(members.phone, phone)));
+  return member;
 }
 
 export async function lockMemberByPhone(
@@ -60,14 +71,4 @@ export async function updateMember(
     .where(and(isStoreMember(storeId), eq(members.id, memberId)))
     .returning();
   return requireFound(member, 'member', memberId);
-}
-
-export function listMembers(executor: Executor, storeId: string, offset: number): Promise<MemberRow[]> {
-  return executor
-    .select()
-    .from(members)
-    .where(isStoreMember(storeId))
-    .orderBy(sql`${members.lastVisitAt} desc nulls last`, members.id)
-    .limit(PAGE_SIZE + 1)
-    .offset(offset);
 }

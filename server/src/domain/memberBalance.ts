@@ -1,0 +1,47 @@
+export const BALANCE_TRANSACTION_KINDS = [
+  'top_up',
+  'bonus',
+  'top_up_void',
+  'bonus_void',
+  'payout',
+  'bonus_forfeit',
+  'payment',
+  'refund',
+  'adjustment',
+  'opening',
+] as const;
+
+export interface BalanceChange {
+  kind: (typeof BALANCE_TRANSACTION_KINDS)[number];
+  /** Signed. */
+  amount: number;
+  orderId?: string | null;
+}
+
+const BONUS_KINDS: BalanceChange['kind'][] = ['bonus', 'bonus_void', 'bonus_forfeit'];
+
+/**
+ * Returns the part of a balance that is unspent bonus, given all of its `changes`, oldest first.
+ * Paid-in money is spent before any bonus, and a refund first restores the bonus that its order spent,
+ * so no sequence of payments and refunds converts a bonus to money that can be paid out.
+ */
+export function calculateBonusBalance(changes: BalanceChange[]): number {
+  const spentBonusByOrderId = new Map<BalanceChange['orderId'], number>();
+  let balance = 0;
+  let bonusBalance = 0;
+  for (const { kind, amount, orderId } of changes) {
+    balance += amount;
+    if (BONUS_KINDS.includes(kind)) {
+      bonusBalance = Math.max(0, bonusBalance + amount);
+    } else if (kind === 'payment') {
+      spentBonusByOrderId.set(orderId, Math.max(0, bonusBalance - balance));
+    } else if (kind === 'refund') {
+      const spentBonus = spentBonusByOrderId.get(orderId) ?? 0;
+      const restoredBonus = Math.min(spentBonus, amount);
+      spentBonusByOrderId.set(orderId, spentBonus - restoredBonus);
+      bonusBalance += restoredBonus;
+    }
+    bonusBalance = Math.min(bonusBalance, balance);
+  }
+  return bonusBalance;
+}
