@@ -1,0 +1,157 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildOrder } from '@/src/test/builders';
+import { buildMenu } from '@/src/test/menuBuilders';
+import { createRefusal, getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
+import { advanceTime, renderApp } from '@/src/test/renderApp';
+
+function buildQuote(overrides = {}) {
+  return { subtotal: 850, discount: 0, deliveryFee: 0, total: 850, points: 8, delivery: null, ...overrides };
+}
+
+async function pressControl(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(50);
+}
+
+async function openCartWithDumplings(sessionOptions?) {
+  await renderApp('/new-order', sessionOptions);
+  await pressControl(/^Pork dumplings/);
+  await pressControl('Review order');
+}
+
+beforeEach(() =>
+  mockApi({
+    getMenu: buildMenu(),
+    quoteManualOrder: buildQuote(),
+    createManualOrder: buildOrder({ status: 'accepted' }),
+  }),
+);
+
+it('counts repeated taps on an item', async () => {
+  await renderApp('/new-order');
+
+  await pressControl(/^Milk tea/);
+  await pressControl(/^Milk tea/);
+
+  expect(screen.getByLabelText('Milk tea, $5.50, 2 in this order')).toBeOnTheScreen();
+});
+
+it('disables a sold-out item', async () => {
+  mockApi({ getMenu: buildMenu({ soldOut: true }) });
+
+  await renderApp('/new-order');
+
+  expect(await screen.findByLabelText('Pork dumplings, $8.50, Sold out')).toBeDisabled();
+});
+
+it('filters the items by the search text', async () => {
+  await renderApp('/new-order');
+
+  await pressControl('Search');
+  await userEvent.paste(screen.getByLabelText('Search items'), 'tea');
+
+  expect(screen.queryByText('Pork dumplings')).not.toBeOnTheScreen();
+});
+
+it('quotes a line with its chosen option', async () => {
+  await renderApp('/new-order');
+
+  await pressControl(/^Beef noodle soup/);
+  await pressControl(/^Large/, 'radio');
+  await pressControl('Add · $15.50');
+
+  expect(getRequests('quoteManualOrder')[0].body.lines).toEqual([
+    { itemId: 'item-2', quantity: 1, choiceIds: ['choice-large'], note: '' },
+  ]);
+});
+
+it("submits the quote's total as expectedTotal", async () => {
+  mockApi({ quoteManualOrder: buildQuote({ subtotal: 900, total: 900 }) });
+  await openCartWithDumplings();
+
+  await pressControl('Pay later');
+
+  expect(getRequests('createManualOrder')).toMatchObject([{ body: { mode: 'pickup', expectedTotal: 900 } }]);
+});
+
+it('opens the payment sheet after Take payment', async () => {
+  await openCartWithDumplings();
+
+  await pressControl('Take payment');
+
+  expect(await screen.findByText('Due for order 020')).toBeOnTheScreen();
+});
+
+it('requires an address for delivery', async () => {
+  await openCartWithDumplings();
+
+  await pressControl('Delivery', 'radio');
+  await pressControl('Pay later');
+
+  expect(screen.getByText('Fill this in')).toBeOnTheScreen();
+});
+
+it('names the minimum when a delivery is below it', async () => {
+  await openCartWithDumplings({ store: { minOrderSubtotal: 2000 } });
+  mockApi({
+    quoteManualOrder: buildQuote({ delivery: { distanceMeters: null, isOutsideArea: false, isBelowMinimum: true } }),
+  });
+
+  await pressControl('Delivery', 'radio');
+
+  expect(await screen.findByText('Delivery needs a subtotal of at least $20.00.')).toBeOnTheScreen();
+});
+
+it('flags a line that sold out before the submit', async () => {
+  await openCartWithDumplings();
+  const refusal = createRefusal(409, 'LINES_UNAVAILABLE', { lineIndexes: [0] });
+  mockApi({ createManualOrder: refusal, quoteManualOrder: refusal });
+
+  await pressControl('Pay later');
+
+  expect(await screen.findByText('Sold out or off the menu')).toBeOnTheScreen();
+});
+
+it('shows the new total when the submit is refused with TOTAL_CHANGED', async () => {
+  await openCartWithDumplings();
+  mockApi({
+    createManualOrder: createRefusal(409, 'TOTAL_CHANGED', { total: 900 }),
+    quoteManualOrder: buildQuote({ subtotal: 900, total: 900 }),
+  });
+
+  await pressControl('Pay later');
+
+  expect(await screen.findByText('$9.00')).toBeOnTheScreen();
+});
+
+it('keeps the cart unchanged while a submit is unanswered', async () => {
+  mockApi({ createManualOrder: NETWORK_FAILURE });
+  await openCartWithDumplings();
+  await pressControl('Pay later');
+
+  await pressControl('Increase Pork dumplings');
+
+  expect(screen.getByText('1 item')).toBeOnTheScreen();
+});
+
+it('retries an unanswered submit with the same key and body after the price changed', async () => {
+  mockApi({ createManualOrder: NETWORK_FAILURE });
+  await openCartWithDumplings();
+  await pressControl('Pay later');
+  mockApi({ quoteManualOrder: buildQuote({ total: 900 }) });
+  await advanceTime(10_000);
+
+  await pressControl('Try again');
+
+  const [firstRequest, secondRequest] = getRequests('createManualOrder');
+  expect(secondRequest).toMatchObject({
+    body: firstRequest.body,
+    headers: { 'Idempotency-Key': firstRequest.headers['Idempotency-Key'] },
+  });
+});
+
+it('refuses a role without orders.manage', async () => {
+  await renderApp('/new-order', { permissions: ['menu.edit'] });
+
+  expect(await screen.findByText("Your role can't open this")).toBeOnTheScreen();
+});

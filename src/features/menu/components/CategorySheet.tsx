@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useCreateCategoryMutation, useRenameCategoryMutation, type Category } from '@/common/api/staffApi.generated';
+import { Button } from '@/src/components/Button';
+import { TextField } from '@/src/components/form/TextField';
+import { createRequiredTextSchema } from '@/src/components/form/validation';
+import { Sheet } from '@/src/components/layout/Sheet';
+import { bindTextField, useForm } from '@/src/hooks/useForm';
+
+interface CategorySheetProps {
+  /** The category to rename. Without it the sheet creates one. */
+  category: Category | undefined;
+  onCreated(category: Category): void;
+  onClose(): void;
+}
+
+export function CategorySheet({ category, onCreated, onClose }: CategorySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [createCategory] = useCreateCategoryMutation();
+  const [renameCategory] = useRenameCategoryMutation();
+  const form = useForm({
+    initialValues: { name: category?.name ?? '' },
+    validationSchema: object({ name: createRequiredTextSchema() }),
+    onSubmit: async (body, idempotencyHeader) => {
+      if (category) {
+        await renameCategory({ categoryId: category.id, body }).unwrap();
+      } else {
+        onCreated(await createCategory({ ...idempotencyHeader, body }).unwrap());
+      }
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t(category ? 'menu.category.rename' : 'menu.category.add')}
+      hasUnsavedChanges={form.dirty}
+      footer={<Button grow={1} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        label={t('menu.category.name')}
+        placeholder={t('menu.category.namePlaceholder')}
+        maxLength={80}
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+        {...bindTextField(form, 'name')}
+      />
+    </Sheet>
+  );
+}

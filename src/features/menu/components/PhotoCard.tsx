@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+import { Button } from '@/src/components/Button';
+import { Card } from '@/src/components/Card';
+import { Banner } from '@/src/components/feedback/Banner';
+import { showToast } from '@/src/components/feedback/toast';
+import { ItemPhoto } from '@/src/components/ItemPhoto';
+import { Column } from '@/src/components/layout/Column';
+import { Row } from '@/src/components/layout/Row';
+import { useSubmit } from '@/src/hooks/useSubmit';
+import { radius } from '@/src/theme';
+import type { ItemFormValues } from '../utils/itemForm';
+import { pickPhoto, type PhotoSource } from '../utils/pickPhoto';
+
+const PREVIEW_SIZE = 104;
+
+interface PhotoCardProps {
+  photo: ItemFormValues['photo'];
+  onChange(photo: ItemFormValues['photo']): void;
+}
+
+export function PhotoCard({ photo, onChange }: PhotoCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const [latestSource, setLatestSource] = useState<PhotoSource>();
+  const picker = useSubmit(
+    async (_idempotencyHeader, source: PhotoSource) => {
+      setLatestSource(source);
+      const result = await pickPhoto(source);
+      setIsCameraDenied(result.status === 'denied');
+      if (result.status === 'picked') {
+        onChange(result.file);
+      }
+    },
+    () => showToast(t('menu.photo.unreadable'), 'error'),
+  );
+  const activeSource = picker.isSubmitting ? latestSource : undefined;
+
+  return (
+    <Card>
+      <Row gap="md">
+        {photo && 'uri' in photo ? (
+          <Image accessibilityLabel={t('menu.photo.title')} source={photo.uri} style={styles.preview} />
+        ) : (
+          <ItemPhoto photo={photo} size={PREVIEW_SIZE} />
+        )}
+        <Column grow gap="sm">
+          <Button
+            variant="tinted"
+            icon="camera-outline"
+            label={t('menu.photo.take')}
+            isLoading={activeSource === 'camera'}
+            onPress={() => picker.submit('camera')}
+          />
+          <Button
+            variant="tinted"
+            icon="image-outline"
+            label={t('menu.photo.choose')}
+            isLoading={activeSource === 'library'}
+            onPress={() => picker.submit('library')}
+          />
+        </Column>
+      </Row>
+      {photo && <Button variant="text" tone="error" label={t('menu.photo.remove')} onPress={() => onChange(null)} />}
+      {isCameraDenied && (
+        <Banner
+          icon="camera-off-outline"
+          message={t('menu.photo.cameraDenied')}
+          action={{ label: t('common.openSettings'), onPress: () => Linking.openSettings() }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radius.md } });

@@ -1,0 +1,71 @@
+import { object, type Schema } from 'yup';
+import type { EditableItem, OptionGroup, UpdateItemApiArg } from '@/common/api/staffApi.generated';
+import { formatAmountInput, parseAmount } from '@/common/money';
+import type { PickedFile } from '@/src/adapters/adapters';
+import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
+
+type ItemChanges = UpdateItemApiArg['body'];
+type ItemFields = Required<ItemChanges>;
+
+export interface ItemFormValues {
+  categoryId: string;
+  name: string;
+  price: string;
+  cost: string;
+  description: string;
+  allergens: string;
+  soldOut: boolean;
+  optionGroups: OptionGroup[];
+  /** The stored photo, or a file that is uploaded on save. */
+  photo: EditableItem['photo'] | PickedFile;
+}
+
+export function createItemSchema(currencyDigits: number): Schema {
+  return object({
+    name: createRequiredTextSchema(),
+    price: createAmountSchema(currencyDigits),
+    cost: createAmountSchema(currencyDigits, { isOptional: true }),
+  });
+}
+
+export function createEmptyItemValues(categoryId: string): ItemFormValues {
+  return {
+    categoryId,
+    name: '',
+    price: '',
+    cost: '',
+    description: '',
+    allergens: '',
+    soldOut: false,
+    optionGroups: [],
+    photo: null,
+  };
+}
+
+export function toItemFormValues(item: EditableItem, currencyDigits: number): ItemFormValues {
+  return {
+    ...item,
+    price: formatAmountInput(item.price, currencyDigits),
+    cost: item.cost === null ? '' : formatAmountInput(item.cost, currencyDigits),
+  };
+}
+
+export function toItemFields(values: ItemFormValues, currencyDigits: number): ItemFields {
+  return {
+    categoryId: values.categoryId,
+    name: values.name.trim(),
+    price: toAmount(values.price, currencyDigits),
+    cost: parseAmount(values.cost, currencyDigits),
+    description: values.description.trim(),
+    allergens: values.allergens.trim(),
+    soldOut: values.soldOut,
+    optionGroups: values.optionGroups,
+  };
+}
+
+/** An update carries only the edited fields, so it keeps what another device changed while the form was open. */
+export function getItemChanges(initialFields: Record<string, unknown>, fields: ItemFields): ItemChanges {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name])),
+  );
+}
