@@ -65,3 +65,19 @@ export function toggleChoice(group: OptionGroup, choiceIds: string[], choiceId: 
 export function findIncompleteGroup(item: MenuItem, choiceIds: string[]): OptionGroup | undefined {
   return item.optionGroups.find((group) => countSelections(group, choiceIds) < group.minSelections);
 }
+
+/** Drops the ids of choices that are sold out, deleted or beyond their group's maxSelections. */
+export function filterSelectableChoiceIds(item: MenuItem, choiceIds: string[]): string[] {
+  return item.optionGroups.flatMap((group) =>
+    group.choices
+      .filter((choice) => choiceIds.includes(choice.id) && !choice.soldOut)
+      .slice(0, group.maxSelections)
+      .map((choice) => choice.id),
+  );
+}
+
+export function hasValidChoices(item: MenuItem, choiceIds: string[]): boolean {
+  return (
+    filterSelectableChoiceIds(item, choiceIds).length === choiceIds.length && !findIncompleteGroup(item, choiceIds)
+  );
+}

@@ -12,7 +12,12 @@ import styles from './RegistrationForm.module.css';
 import { Sheet } from './Sheet';
 import { FieldError, TextField } from './TextField';
 
-export function RegistrationForm({ onRegistered }: { onRegistered?(): void }): ReactNode {
+interface RegistrationFormProps {
+  submitLabel?: string;
+  onRegistered?(): void;
+}
+
+export function RegistrationForm({ submitLabel, onRegistered }: RegistrationFormProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const storefront = useStorefront();
@@ -68,16 +73,20 @@ export function RegistrationForm({ onRegistered }: { onRegistered?(): void }): R
       </label>
       <FieldError message={isValidationShown && !hasConsent ? t('common.registration.consentRequired') : undefined} />
       {!isPhoneRefused && <ErrorBanner error={registration.error} />}
-      <Button type="submit" label={t('common.registration.submit')} isLoading={registration.isSubmitting} />
+      <Button
+        type="submit"
+        label={submitLabel ?? t('common.registration.submit')}
+        isLoading={registration.isSubmitting}
+      />
     </form>
   );
 }
 
-export function RegistrationSheet({ onRegistered, onClose }: { onRegistered(): void; onClose(): void }): ReactNode {
+export function RegistrationSheet({ onClose, ...formProps }: RegistrationFormProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet title={t('common.registration.title', { storeName: useStorefront().name })} onClose={onClose}>
-      <RegistrationForm onRegistered={onRegistered} />
+      <RegistrationForm {...formProps} />
     </Sheet>
   );
 }

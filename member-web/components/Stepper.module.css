@@ -7,3 +7,6 @@
   font-variant-numeric: tabular-nums;
   background: var(--color-neutral-tint);
 }
+.stepper svg {
+  width: 18px;
+}

@@ -5,6 +5,8 @@ import { Outlet } from 'react-router';
 import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
 import { useGetStorefrontQuery } from '@/common/api/memberApi.generated';
 import { isFinalRefusal } from '@/common/api/requestError';
+import { useChangeSocket } from '../hooks/useChangeSocket';
+import { useScrollReset } from '../hooks/useScrollReset';
 import { storeSlug } from '../state/storage';
 import { EmptyState } from './EmptyState';
 import { Page, PageContent, PageHeader } from './Page';
@@ -22,6 +24,9 @@ export function StoreLayout(): ReactNode {
   );
   const storefront = storefrontQuery.data;
   const title = storefront?.name ?? APP_NAME;
+
+  useChangeSocket();
+  useScrollReset();
 
   useEffect(() => {
     document.title = title;

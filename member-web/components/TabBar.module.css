@@ -1,6 +1,6 @@
 .tabBar {
   display: flex;
-  height: 60px;
+  height: var(--height-tab-bar);
   border-top: 1px solid var(--color-divider);
 }
 .tabBar a {

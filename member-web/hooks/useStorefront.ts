@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutletContext } from 'react-router';
 import type { Storefront } from '@/common/api/memberApi.generated';
@@ -10,5 +11,6 @@ export function useStorefront(): Storefront {
 
 export function useFormatters(): Formatters {
   const { i18n } = useTranslation();
-  return createFormatters(useStorefront(), i18n.language);
+  const { timeZone, currencyCode, currencyDigits } = useStorefront();
+  return useMemo(() => createFormatters({ timeZone, currencyCode, currencyDigits }, i18n.language), [timeZone, currencyCode, currencyDigits, i18n.language]);
 }

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { getLanguage, resolveLocale, type Language } from '@/common/languages';
 import { readStoredValue, writeStoredValue } from '../state/storage';
 import type { en } from './locales/en';
+import { errorPage } from './locales/en/errorPage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -27,13 +28,24 @@ async function applyLanguage(preferredLanguage: Language | undefined): Promise<v
   document.documentElement.lang = locale;
 }
 
-export async function initializeI18n(): Promise<void> {
+/** Resolves to false if the language's chunk fails to load. Only the error page's text is then available. */
+export async function initializeI18n(): Promise<boolean> {
   // React escapes text when it renders.
-  await i18n.init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
-  await applyLanguage(readStoredValue<Language>('language') ?? undefined);
+  await i18n.init({
+    lng: 'en',
+    resources: { en: { translation: { errorPage } } },
+    fallbackLng: false,
+    interpolation: { escapeValue: false },
+  });
+  try {
+    await applyLanguage(readStoredValue<Language>('language') ?? undefined);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export async function setLanguagePreference(language: Language): Promise<void> {
-  await applyLanguage(language);
   writeStoredValue('language', language);
+  await applyLanguage(language);
 }

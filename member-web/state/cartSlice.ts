@@ -1,31 +1,96 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { memberApi, type CreateOrderApiArg } from '@/common/api/memberApi.generated';
+import { hasErrorCode, isFinalRefusal } from '@/common/api/requestError';
 import { addLine, setLineQuantity, type CartLine } from '@/common/cart';
-import { readStoredValue } from './storage';
+import { endSession } from './sessionSlice';
+import { readStoredValue, reloadStoredState } from './storage';
 
-/** `name` identifies the line to the member after its item has left the menu. */
-export type NamedCartLine = CartLine & { name: string };
+export type OrderBody = CreateOrderApiArg['body'];
+
+export interface NamedCartLine extends CartLine {
+  /** Identifies the line to the member after its item has left the menu. */
+  name: string;
+  /** The price that the member saw when adding the line. Checkout flags a difference. */
+  unitPrice?: number;
+}
 
 export interface CartState {
   lines: NamedCartLine[];
   couponId: string | null;
+  /** Kept from the first submit until an order exists, so even a delayed request cannot create a second order. */
+  idempotencyKey: string | null;
+  /** The body of a submit whose outcome is unknown. The cart cannot change while it is set. */
+  unansweredOrder: OrderBody | null;
+  /** The order that this cart became, until its status page has opened. */
+  placedOrderId: string | null;
 }
 
-const emptyCart: CartState = { lines: [], couponId: null };
+const emptyCart: CartState = {
+  lines: [],
+  couponId: null,
+  idempotencyKey: null,
+  unansweredOrder: null,
+  placedOrderId: null,
+};
+
+function readStoredCart(): CartState {
+  return { ...emptyCart, ...readStoredValue<CartState>('cart') };
+}
+
+const { createOrder, getOrderSubmission } = memberApi.endpoints;
 
 export const cartSlice = createSlice({
   name: 'cart',
-  initialState: (): CartState => ({ ...emptyCart, ...readStoredValue<CartState>('cart') }),
+  initialState: readStoredCart,
   reducers: {
     addCartLines(state, action: PayloadAction<NamedCartLine[]>) {
-      state.lines = action.payload.reduce((lines, line) => addLine(lines, line), state.lines);
+      if (!state.unansweredOrder) {
+        state.lines = action.payload.reduce((lines, line) => addLine(lines, line), state.lines);
+        state.placedOrderId = null;
+      }
     },
     setCartLineQuantity(state, { payload }: PayloadAction<{ lineIndex: number; quantity: number }>) {
-      state.lines = setLineQuantity(state.lines, payload.lineIndex, payload.quantity);
+      if (!state.unansweredOrder) {
+        state.lines = setLineQuantity(state.lines, payload.lineIndex, payload.quantity);
+      }
+    },
+    replaceCartLine(state, { payload }: PayloadAction<{ lineIndex: number; line: NamedCartLine }>) {
+      if (!state.unansweredOrder) {
+        state.lines[payload.lineIndex] = payload.line;
+        // The edited line may now equal another one.
+        state.lines = state.lines.reduce<NamedCartLine[]>((lines, line) => addLine(lines, line), []);
+      }
     },
     selectCoupon(state, action: PayloadAction<string | null>) {
-      state.couponId = action.payload;
+      if (!state.unansweredOrder) {
+        state.couponId = action.payload;
+      }
+    },
+    startSubmit(state, { payload }: PayloadAction<CreateOrderApiArg>) {
+      state.idempotencyKey = payload['Idempotency-Key'];
+      state.unansweredOrder = payload.body;
+    },
+    clearPlacedOrderId(state) {
+      state.placedOrderId = null;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(reloadStoredState, readStoredCart)
+      .addCase(endSession, (state) => ({ ...emptyCart, lines: state.lines }))
+      .addMatcher(createOrder.matchFulfilled, (_state, { payload }) => ({ ...emptyCart, placedOrderId: payload.id }))
+      .addMatcher(createOrder.matchRejected, (state, { payload }) => {
+        // A reused key means that an earlier submit created an order, which getOrderSubmission then finds.
+        if (isFinalRefusal(payload) && !hasErrorCode(payload, 'IDEMPOTENCY_KEY_REUSED')) {
+          state.unansweredOrder = null;
+        }
+      })
+      .addMatcher(getOrderSubmission.matchFulfilled, (state, { payload: { orderId } }) =>
+        orderId !== null && state.unansweredOrder
+          ? { ...emptyCart, placedOrderId: orderId }
+          : { ...state, unansweredOrder: null },
+      ),
 });
 
-export const { addCartLines, setCartLineQuantity, selectCoupon } = cartSlice.actions;
+export const { addCartLines, setCartLineQuantity, replaceCartLine, selectCoupon, startSubmit, clearPlacedOrderId } =
+  cartSlice.actions;

@@ -1,15 +1,17 @@
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware, isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
 import type { ApiDependencies } from '@/common/api/baseApi';
 import { createHttpClient } from '@/common/api/httpClient';
 import { memberApi } from '@/common/api/memberApi.generated';
+import { isFinalRefusal } from '@/common/api/requestError';
 import { i18n } from '../i18n';
 import { cartSlice } from './cartSlice';
+import { checkoutSlice } from './checkoutSlice';
 import { endSession, sessionSlice, startSession } from './sessionSlice';
-import { writeStoredValue } from './storage';
+import { getStorageKey, readStoredValue, reloadStoredState, storeSlug, writeStoredValue } from './storage';
 
-const rootReducer = combineSlices(sessionSlice, cartSlice, memberApi);
+const rootReducer = combineSlices(sessionSlice, cartSlice, checkoutSlice, memberApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -28,9 +30,22 @@ listenerMiddleware.startListening({
   },
 });
 
+for (const sliceName of [cartSlice.name, checkoutSlice.name]) {
+  listenerMiddleware.startListening({
+    predicate: (action, state, previousState) =>
+      !reloadStoredState.match(action) && state[sliceName] !== previousState[sliceName],
+    effect: (_action, { getState }) => writeStoredValue(sliceName, getState()[sliceName]),
+  });
+}
+
+// A refused cart means that the page's menu or opening state is stale. Checkout derives its flags from both.
 listenerMiddleware.startListening({
-  predicate: (_action, state, previousState) => state.cart !== previousState.cart,
-  effect: (_action, { getState }) => writeStoredValue('cart', getState().cart),
+  matcher: isAnyOf(memberApi.endpoints.createOrder.matchRejected, memberApi.endpoints.quoteGuestOrder.matchRejected),
+  effect: (action) => {
+    if (isRejectedWithValue(action) && isFinalRefusal(action.payload)) {
+      fetchStorefrontAndMenu();
+    }
+  },
 });
 
 const extraArgument: ApiDependencies = {
@@ -51,6 +66,20 @@ export const reduxStore = configureStore({
 });
 
 setupListeners(reduxStore.dispatch);
+
+addEventListener('storage', ({ key }) => {
+  if (key === getStorageKey('token')) {
+    const token = readStoredValue<string>('token');
+    reduxStore.dispatch(token === null ? endSession() : startSession(token));
+  } else if (key?.startsWith(getStorageKey(''))) {
+    reduxStore.dispatch(reloadStoredState());
+  }
+});
+
+export function fetchStorefrontAndMenu(): void {
+  reduxStore.dispatch(memberApi.util.prefetch('getStorefront', { storeSlug }, { force: true }));
+  reduxStore.dispatch(memberApi.util.prefetch('getMenu', { storeSlug }, { force: true }));
+}
 
 export const useAppDispatch = useDispatch.withTypes<typeof reduxStore.dispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,4 +1,5 @@
 :root {
+  --height-tab-bar: 60px;
   color-scheme: light dark;
   font:
     400 16px/22px system-ui,
@@ -8,6 +9,8 @@
   background: var(--color-page);
   accent-color: var(--color-primary);
   -webkit-tap-highlight-color: transparent;
+  /* Keeps a focused control clear of the sticky header and footer. */
+  scroll-padding: 64px 0 140px;
 }
 
 *,
@@ -75,6 +78,13 @@ button:enabled:active {
 :focus-visible {
   outline: 2px solid var(--color-primary);
   outline-offset: 2px;
+}
+/* Without these margins, focus on a sticky control would scroll the page by the padding above. */
+header * {
+  scroll-margin-top: -64px;
+}
+footer * {
+  scroll-margin-bottom: -140px;
 }
 html:has(dialog[open]) {
   overflow: hidden;

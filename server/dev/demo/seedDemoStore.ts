@@ -9,6 +9,7 @@ import { seedDiningTables } from './seedDiningTables.js';
 import { seedLedger } from './seedLedger.js';
 import { seedMembers } from './seedMembers.js';
 import { seedMenu } from './seedMenu.js';
+import { seedOrders } from './seedOrders.js';
 import { seedStaff } from './seedStaff.js';
 import { seedStore } from './seedStore.js';
 import { DEMO_STORE_SLUG } from './testLogins.js';
@@ -33,5 +34,6 @@ export async function seedDemoStore(appContext: AppContext): Promise<void> {
   await seedStaff(context, demoStore);
   await seedDiningTables(context, demoStore);
   await seedBalances(context, demoStore);
+  await seedOrders(context, demoStore);
   await seedLedger(context, demoStore);
 }

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { createItem, createStore, registerMember } from './factories';
+
+/** Creates an open store with one item, "Pork dumplings", and one member. */
+export async function createOrderingFixture(request, itemOverrides = {}, storeOverrides = {}) {
+  const fixture = await createStore(request, storeOverrides);
+  const item = await createItem(fixture.ownerClient, itemOverrides);
+  return { ...fixture, item, memberClient: await registerMember(request, fixture.store) };
+}
+
+export function buildOptionGroup(name, minSelections, maxSelections, priceDeltasByName) {
+  const choices = Object.entries(priceDeltasByName).map(([choiceName, priceDelta]) => ({
+    id: randomUUID(),
+    name: choiceName,
+    priceDelta,
+    soldOut: false,
+  }));
+  return { id: randomUUID(), name, minSelections, maxSelections, choices };
+}
+
+export async function createDiningTable(ownerClient, label = '6') {
+  const diningTable = await ownerClient.callOperation('createDiningTable', { body: { label } });
+  return { ...diningTable, queryString: new URL(diningTable.url).search };
+}
+
+export async function issueCoupon(ownerClient, overrides = {}) {
+  const couponTemplate = await ownerClient.callOperation('createCouponTemplate', {
+    body: { title: '$5 off lunch', type: 'amount', value: 500, minSpend: 3000, validDays: 7, pointsCost: null, ...overrides },
+  });
+  await ownerClient.callOperation('issueCoupons', {
+    params: { couponTemplateId: couponTemplate.id },
+    body: { segment: 'all' },
+  });
+}
+
+/** It is midday in a store from createStore, so these hours close it until 08:00 on the next date. */
+export function closeStore(ownerClient) {
+  const openingHours = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, startTime: '08:00', endTime: '11:00' }));
+  return ownerClient.callOperation('updateStore', { body: { openingHours } });
+}
+
+export async function listStoreOrders(ownerClient) {
+  return (await ownerClient.callOperation('searchOrders')).entries;
+}
+
+export async function addItemToCart(page, itemName = 'Pork dumplings') {
+  await page.getByRole('button', { name: itemName }).click();
+  await page.getByRole('button', { name: 'Add to cart' }).click();
+}
+
+export async function openCheckoutWithItem(page, itemName?) {
+  await addItemToCart(page, itemName);
+  await page.getByRole('link', { name: 'View cart' }).click();
+  await getPlaceOrderButton(page).filter({ hasText: '$' }).waitFor();
+}
+
+export function getPlaceOrderButton(page) {
+  return page.getByRole('button', { name: 'Place order' });
+}
+
+/** Runs `operation` after the page has sent its next order and before the server receives it. */
+export function runBeforeNextOrder(page, operation) {
+  return page.route(
+    '**/member/orders',
+    async (route) => {
+      await operation();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+}
+
+export async function placeOrderAsGuest(page, { phone = '202 555 0143', name = 'Mara Quill' } = {}) {
+  await getPlaceOrderButton(page).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('textbox', { name: 'Phone' }).fill(phone);
+  await dialog.getByRole('textbox', { name: 'Name' }).fill(name);
+  await dialog.getByRole('checkbox').check();
+  await dialog.getByRole('button', { name: 'Confirm and order' }).click();
+}
+
+export async function selectCoupon(page, title = '$5 off lunch') {
+  await page.getByRole('button', { name: 'Use a coupon' }).click();
+  await page.getByRole('radio', { name: title }).check();
+  await page.getByRole('button', { name: 'Done' }).click();
+}
+
+/** Clicks the map east of a store whose radius is 3 km. The map's height then spans 12 km. */
+export async function clickMapAtDistance(page, distanceKm) {
+  const map = page.getByRole('application', { name: 'Delivery map' });
+  await map.getByText('3 km').waitFor();
+  const { width, height } = await map.boundingBox();
+  await map.click({ position: { x: width / 2 + (height * distanceKm) / 12, y: height / 2 } });
+}

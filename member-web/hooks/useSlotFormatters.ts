@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useCurrentTimestamp } from './useCurrentTimestamp';
+import { useFormatters } from './useStorefront';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+interface SlotFormatters {
+  /** "Today", "Tomorrow, Jan 10" or "Mon, Jan 11" for a YYYY-MM-DD date. */
+  formatDay(date: string): string;
+  /** The time of an instant, after its date when that is not today. */
+  formatSlot(instant: string): string;
+}
+
+export function useSlotFormatters(): SlotFormatters {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, getLocalDate } = useFormatters();
+  const today = getLocalDate(useCurrentTimestamp());
+  const formatDateWithWeekday = (date: string): string =>
+    formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
+
+  return {
+    formatDay(date) {
+      if (date === today) {
+        return t('common.today');
+      }
+      const isTomorrow = Date.parse(date) - Date.parse(today) === DAY_MS;
+      return isTomorrow ? t('checkout.time.tomorrow', { date: formatDate(date) }) : formatDateWithWeekday(date);
+    },
+    formatSlot(instant) {
+      const date = getLocalDate(instant);
+      const time = formatTime(instant);
+      return date === today ? time : t('checkout.time.dateAndTime', { date: formatDateWithWeekday(date), time });
+    },
+  };
+}

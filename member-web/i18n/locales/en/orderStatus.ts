@@ -1,0 +1,58 @@
+export const orderStatus = {
+  yourNumber: 'Your number',
+  progress: 'Order progress',
+  confirmed: 'Confirmed',
+  statuses: {
+    pending: 'Placed',
+    accepted: 'Preparing',
+    ready: 'Ready',
+    out_for_delivery: 'On its way',
+    cancelled: 'Cancelled',
+    rejected: 'Not accepted',
+    written_off: 'Closed',
+  },
+  completed: {
+    pickup: 'Collected',
+    delivery: 'Delivered',
+    dine_in: 'Served',
+  },
+  hints: {
+    pending: 'Waiting for the store to accept it',
+    pendingScheduled: 'For {{time}}. The store will confirm it.',
+    scheduled: 'Scheduled for {{time}}',
+    overdue: 'Taking a little longer than expected',
+    ready: {
+      pickup: 'Show this number at the counter',
+      delivery: 'Packed and waiting for the rider',
+      dine_in: 'Coming to your table',
+    },
+    out_for_delivery: 'The rider has left the store',
+    completed: 'Thank you, and enjoy your meal',
+    cancelled: "This order won't be prepared",
+    rejected: "Sorry, the store couldn't take this order",
+    written_off: 'The store closed this order. Call them if you have a question.',
+  },
+  reason: 'From the store',
+  payAtCounter: 'Pay {{amount}} at the counter',
+  payOnDelivery: 'Pay {{amount}} on delivery',
+  paid: 'Paid',
+  pointsEarned_one: 'Paid · you earned {{count}} point',
+  pointsEarned_other: 'Paid · you earned {{count}} points',
+  refunded: '{{amount}} refunded',
+  callStore: 'Call the store',
+  orderMore: 'Order more',
+  notFoundTitle: "We can't show this order",
+  notFoundMessage: 'Open it on the phone that placed it, or sign in to your account.',
+  openAccount: 'Open My account',
+  cancellation: {
+    action: 'Cancel order',
+    title: 'Cancel order {{number}}?',
+    message: "The store won't prepare it. Any coupon you used comes back to you.",
+    dismiss: 'Keep order',
+  },
+};
+
+export const orderStatusErrors = {
+  ORDER_TRANSITION_INVALID: 'The store has already answered this order. Call them to change it.',
+  ORDER_ALREADY_PAID: 'This order is paid. Ask the staff to cancel and refund it.',
+};

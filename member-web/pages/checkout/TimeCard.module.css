@@ -1,0 +1,6 @@
+.slotOffer {
+  display: grid;
+}
+.slotOffer > button {
+  margin-bottom: var(--space-md);
+}

@@ -1,0 +1,49 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
+import {
+  useQuoteGuestOrderQuery,
+  useQuoteMemberOrderQuery,
+  type Quote,
+  type QuoteGuestOrderApiArg,
+} from '@/common/api/memberApi.generated';
+import { isFinalRefusal } from '@/common/api/requestError';
+import { storeSlug } from '../../state/storage';
+
+const QUERY_OPTIONS = { pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true };
+
+export interface QuoteState {
+  /** The quote for exactly the current cart. Submit needs it. */
+  currentQuote: Quote | undefined;
+  /** The previous quote while the next one loads, so that the totals do not flicker. */
+  displayedQuote: Quote | undefined;
+  /** The selected coupon, unless the server refuses it for this cart. */
+  appliedCouponId: string | undefined;
+  couponRefusal: unknown;
+  error: unknown;
+  refetch(): unknown;
+}
+
+/** Prices the cart with and without the coupon, so a refused coupon still leaves a total. */
+export function useQuote(body: QuoteGuestOrderApiArg['body'], couponId: string | null): QuoteState {
+  const hasLines = body.lines.length > 0;
+  const baseQuery = useQuoteGuestOrderQuery(hasLines ? { storeSlug, body } : skipToken, QUERY_OPTIONS);
+  const couponQuery = useQuoteMemberOrderQuery(
+    hasLines && couponId !== null ? { body: { ...body, couponId } } : skipToken,
+    QUERY_OPTIONS,
+  );
+
+  const isCouponRefused = isFinalRefusal(couponQuery.error) && !isFinalRefusal(baseQuery.error);
+  const isCouponApplied = hasLines && couponId !== null && !isCouponRefused;
+  const query = isCouponApplied ? couponQuery : baseQuery;
+  const hasQuote = hasLines && !isFinalRefusal(query.error);
+  return {
+    currentQuote: hasQuote ? query.currentData : undefined,
+    displayedQuote: hasQuote
+      ? (query.currentData ?? (query.error ? undefined : (query.data ?? baseQuery.data)))
+      : undefined,
+    appliedCouponId: isCouponApplied ? couponId : undefined,
+    couponRefusal: isCouponRefused ? couponQuery.error : undefined,
+    error: query.error,
+    refetch: query.refetch,
+  };
+}

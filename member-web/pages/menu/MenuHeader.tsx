@@ -1,0 +1,59 @@
+import { mdiClockOutline, mdiRoomService, mdiSilverwareForkKnife, mdiTimerSand } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { useDiningTable } from '../../hooks/useDiningTable';
+import { useSlotFormatters } from '../../hooks/useSlotFormatters';
+import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import styles from './MenuHeader.module.css';
+
+function useAvailabilityLabel(): string {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { formatSlot } = useSlotFormatters();
+  const { state, closesAt, nextOpensAt, pausedUntil } = useStorefront().availability;
+  if (state === 'open') {
+    return closesAt ? t('menu.openUntil', { time: formatTime(closesAt) }) : t('menu.open');
+  }
+  if (state === 'paused' && pausedUntil) {
+    const resumesBeforeClosing = closesAt === null || pausedUntil < closesAt;
+    return resumesBeforeClosing ? t('menu.pausedUntil', { time: formatTime(pausedUntil) }) : t('menu.paused');
+  }
+  return nextOpensAt ? t('menu.closedUntil', { time: formatSlot(nextOpensAt) }) : t('menu.closed');
+}
+
+function HeaderPill({ icon, label }: { icon: string; label: string }): ReactNode {
+  return (
+    <li>
+      <Icon path={icon} size={14} />
+      {label}
+    </li>
+  );
+}
+
+export function MenuHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { name, address, availability, preparationMinutes } = useStorefront();
+  const availabilityLabel = useAvailabilityLabel();
+  const diningTable = useDiningTable();
+  return (
+    <header className={styles.header}>
+      <span className={styles.watermark}>
+        <Icon path={mdiRoomService} size={168} />
+      </span>
+      <div>
+        <h1>{name}</h1>
+        <p>{address}</p>
+      </div>
+      <LanguageSwitch variant="header" />
+      <ul className={styles.pills}>
+        <HeaderPill icon={mdiClockOutline} label={availabilityLabel} />
+        {availability.state === 'open' && preparationMinutes > 0 && (
+          <HeaderPill icon={mdiTimerSand} label={t('menu.preparationTime', { minutes: preparationMinutes })} />
+        )}
+        {diningTable.name && <HeaderPill icon={mdiSilverwareForkKnife} label={diningTable.name} />}
+      </ul>
+    </header>
+  );
+}

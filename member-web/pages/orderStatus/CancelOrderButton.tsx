@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCancelMemberOrderMutation, type MemberOrder } from '@/common/api/memberApi.generated';
+import { formatOrderNumber } from '@/common/formatters';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useSubmit } from '../../hooks/useSubmit';
+
+function CancelOrderSheet({ order, onClose }: { order: MemberOrder; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [cancelMemberOrder] = useCancelMemberOrderMutation();
+  const cancellation = useSubmit(async (idempotencyHeader) => {
+    await cancelMemberOrder({ ...idempotencyHeader, orderId: order.id }).unwrap();
+    onClose();
+  });
+  return (
+    <Sheet
+      title={t('orderStatus.cancellation.title', { number: formatOrderNumber(order.number) })}
+      footer={
+        <>
+          <Button variant="neutral" label={t('orderStatus.cancellation.dismiss')} onClick={onClose} />
+          <Button
+            variant="danger"
+            label={t('orderStatus.cancellation.action')}
+            isLoading={cancellation.isSubmitting}
+            onClick={() => cancellation.submit()}
+          />
+        </>
+      }
+      onClose={onClose}
+    >
+      <p>{t('orderStatus.cancellation.message')}</p>
+      <ErrorBanner error={cancellation.error} />
+    </Sheet>
+  );
+}
+
+/** The sheet outlives the button, so it can explain a cancellation that lost the race against Accept. */
+export function CancelOrderButton({ order }: { order: MemberOrder }): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      {order.status === 'pending' && (
+        <Button variant="neutral" label={t('orderStatus.cancellation.action')} onClick={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && <CancelOrderSheet order={order} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+.lines {
+  display: grid;
+  gap: 10px;
+  padding-bottom: var(--space-md);
+  border-bottom: 1px solid var(--color-divider);
+  font-variant-numeric: tabular-nums;
+}
+.lines li {
+  display: flex;
+  align-items: baseline;
+  gap: 10px;
+}
+.lines small {
+  font-size: 14px;
+  line-height: 20px;
+  color: var(--color-text-secondary);
+}
+.lineText {
+  flex: 1;
+  display: grid;
+}
+.phoneLink {
+  flex: none;
+  display: grid;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  margin-right: -10px;
+  border-radius: 50%;
+  color: var(--color-primary);
+}

@@ -1,0 +1,107 @@
+import { mdiMapMarkerOutline, mdiPhoneOutline, mdiSilverwareForkKnife, mdiStorefrontOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import type { MemberOrder } from '@/common/api/memberApi.generated';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, ListCard, ListRow } from '../../components/Card';
+import { Icon, IconTile } from '../../components/Icon';
+import { MemberPinOffer } from '../../components/MemberPinOffer';
+import { OrderTotals } from '../../components/OrderTotals';
+import { Page, PageContent } from '../../components/Page';
+import { formatDiningTableName } from '../../hooks/useDiningTable';
+import { useReadyChime } from '../../hooks/useReadyChime';
+import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import { CancelOrderButton } from './CancelOrderButton';
+import styles from './OrderDetails.module.css';
+import { OrderProgress } from './OrderProgress';
+import { isInStatusSequence, isOrderOpen } from './orderStatus';
+import { PaymentBanner } from './PaymentBanner';
+import { StatusHeader } from './StatusHeader';
+
+function OrderLines({ order }: { order: MemberOrder }): ReactNode {
+  const { formatMoney } = useFormatters();
+  return (
+    <ul className={styles.lines}>
+      {order.lines.map((line, lineIndex) => (
+        <li key={lineIndex}>
+          <b>{line.quantity}×</b>
+          <span className={styles.lineText}>
+            {line.name}
+            {line.options.length > 0 && <small>{line.options.map((option) => option.name).join(' · ')}</small>}
+            {line.note && (
+              <small>
+                <q>{line.note}</q>
+              </small>
+            )}
+          </span>
+          <small>{formatMoney(line.unitPrice * line.quantity)}</small>
+        </li>
+      ))}
+      {order.note && (
+        <li>
+          <small>
+            <q>{order.note}</q>
+          </small>
+        </li>
+      )}
+    </ul>
+  );
+}
+
+export function OrderDetails({ order, refreshError }: { order: MemberOrder; refreshError: unknown }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const storefront = useStorefront();
+  useReadyChime(order.status);
+
+  return (
+    <Page header={<StatusHeader order={order} />}>
+      <PageContent>
+        <OrderProgress order={order} />
+        <ErrorBanner error={refreshError} />
+        <PaymentBanner order={order} />
+        <Card>
+          <OrderLines order={order} />
+          <OrderTotals totals={order} couponTitle={order.couponTitle} />
+        </Card>
+        <ListCard>
+          {order.diningTableLabel && (
+            <ListRow
+              leading={<IconTile path={mdiSilverwareForkKnife} />}
+              title={formatDiningTableName(order.diningTableLabel, t)}
+              subtitle={t('checkout.modes.dine_in')}
+            />
+          )}
+          {order.delivery?.address && (
+            <ListRow
+              leading={<IconTile path={mdiMapMarkerOutline} />}
+              title={order.delivery.address}
+              subtitle={order.delivery.instructions}
+            />
+          )}
+          <ListRow
+            leading={<IconTile path={mdiStorefrontOutline} />}
+            title={storefront.name}
+            subtitle={storefront.address}
+            trailing={
+              <a className={styles.phoneLink} href={`tel:${storefront.phone}`} aria-label={t('orderStatus.callStore')}>
+                <Icon path={mdiPhoneOutline} size={24} />
+              </a>
+            }
+          />
+        </ListCard>
+        {isInStatusSequence(order) && <MemberPinOffer />}
+        {(order.mode === 'dine_in' || !isOrderOpen(order)) && (
+          <Button
+            variant="tinted"
+            label={t(isOrderOpen(order) ? 'orderStatus.orderMore' : 'checkout.browseMenu')}
+            onClick={() => navigate('/')}
+          />
+        )}
+        <CancelOrderButton order={order} />
+      </PageContent>
+    </Page>
+  );
+}

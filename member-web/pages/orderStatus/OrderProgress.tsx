@@ -1,0 +1,53 @@
+import { mdiCheck } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MemberOrder } from '@/common/api/memberApi.generated';
+import { ListCard, ListRow } from '../../components/Card';
+import { Icon, IconTile } from '../../components/Icon';
+import styles from './OrderProgress.module.css';
+import { formatOrderStatus, isInStatusSequence, STATUS_ICONS } from './orderStatus';
+
+function StatusSteps({ order }: { order: MemberOrder }): ReactNode {
+  const { t } = useTranslation();
+  const currentIndex = order.statusSequence.indexOf(order.status);
+  return (
+    <ol className={styles.steps} aria-label={t('orderStatus.progress')}>
+      {order.statusSequence.map((status, stepIndex) => {
+        const isDone = stepIndex < currentIndex || order.status === 'completed';
+        return (
+          <li key={status} data-done={isDone} aria-current={stepIndex === currentIndex ? 'step' : undefined}>
+            <span className={styles.marker}>
+              <Icon path={isDone ? mdiCheck : STATUS_ICONS[status]} size={18} />
+            </span>
+            {formatOrderStatus({ ...order, status }, t)}
+          </li>
+        );
+      })}
+    </ol>
+  );
+}
+
+/** The steps of the order's statusSequence, or the reason why the order left it. */
+export function OrderProgress({ order }: { order: MemberOrder }): ReactNode {
+  const { t } = useTranslation();
+  // A write-off's reason is a note for the store's accounts.
+  const reason = order.status === 'written_off' ? null : order.statusReason;
+  if (!isInStatusSequence(order) && !reason) {
+    return null;
+  }
+  return (
+    <div className={styles.progress}>
+      {isInStatusSequence(order) ? (
+        <StatusSteps order={order} />
+      ) : (
+        <ListCard>
+          <ListRow
+            leading={<IconTile path={STATUS_ICONS[order.status]} tone="error" />}
+            title={t('orderStatus.reason')}
+            subtitle={reason}
+          />
+        </ListCard>
+      )}
+    </div>
+  );
+}
