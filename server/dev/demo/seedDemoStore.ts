@@ -7,9 +7,11 @@ import type { DemoContext } from './demoContext.js';
 import { seedBalances } from './seedBalances.js';
 import { seedDiningTables } from './seedDiningTables.js';
 import { seedLedger } from './seedLedger.js';
+import { seedMarketing } from './seedMarketing.js';
 import { seedMembers } from './seedMembers.js';
 import { seedMenu } from './seedMenu.js';
 import { seedOrders } from './seedOrders.js';
+import { seedReservations } from './seedReservations.js';
 import { seedStaff } from './seedStaff.js';
 import { seedStore } from './seedStore.js';
 import { DEMO_STORE_SLUG } from './testLogins.js';
@@ -34,6 +36,8 @@ export async function seedDemoStore(appContext: AppContext): Promise<void> {
   await seedStaff(context, demoStore);
   await seedDiningTables(context, demoStore);
   await seedBalances(context, demoStore);
+  await seedMarketing(context, demoStore);
   await seedOrders(context, demoStore);
+  await seedReservations(context, demoStore);
   await seedLedger(context, demoStore);
 }

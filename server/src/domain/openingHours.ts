@@ -89,14 +89,23 @@ export function listSlotsInRange(range: TimeRange, earliestTimestamp: number): D
   return slots;
 }
 
-/** The slots of the current and the next opening interval that follow the preparation time and any pause. */
+/**
+ * The slots of the current and the next opening interval that follow the preparation time and any pause.
+ * If those intervals have none, the result is the slots of the first later interval that has some.
+ */
 export function listOrderSlots(schedule: OrderingSchedule, now: Date): Date[] {
   const { current, next } = findSurroundingRanges(schedule, now);
   const earliestTimestamp = Math.max(
     now.getTime() + schedule.preparationMinutes * MINUTE_MS,
     schedule.pausedUntil?.getTime() ?? 0,
   );
-  return [current, next].flatMap((range) => (range ? listSlotsInRange(range, earliestTimestamp) : []));
+  let slots = [current, next].flatMap((range) => (range ? listSlotsInRange(range, earliestTimestamp) : []));
+  let lastRange = next;
+  while (slots.length === 0 && lastRange) {
+    lastRange = findSurroundingRanges(schedule, lastRange.start).next;
+    slots = lastRange ? listSlotsInRange(lastRange, earliestTimestamp) : [];
+  }
+  return slots;
 }
 
 const DAY_MINUTES = 24 * 60;

@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 import { registerMember } from '../support/factories.js';
-import { buildOrderInput, createOrderingStore, createPendingOrder } from '../support/orderFactories.js';
+import {
+  buildOrderInput,
+  createManualOrder,
+  createOrderingStore,
+  createPendingOrder,
+  submitOrder,
+} from '../support/orderFactories.js';
+import { context, pushSender } from '../support/testServer.js';
 
 it('makes the first order of the day pending with number 1', async () => {
   const { order } = await createPendingOrder();
@@ -41,4 +48,36 @@ it('refuses an expectedTotal that differs from the total', async () => {
   });
 
   expect(response.body).toMatchObject({ code: 'TOTAL_CHANGED', details: { total: 850 } });
+});
+
+it('takes the dining table from its token', async () => {
+  const fixture = await createOrderingStore();
+  const { url } = await fixture.ownerClient.callOperation('createDiningTable', { body: { label: '6' } });
+
+  const response = await submitOrder(fixture, {
+    mode: 'dine_in',
+    diningTableToken: new URL(url).searchParams.get('table'),
+  });
+
+  expect(response.body.diningTableLabel).toBe('6');
+});
+
+it('refuses dine-in with an unknown diningTableToken', async () => {
+  const response = await submitOrder(await createOrderingStore(), { mode: 'dine_in', diningTableToken: 'unknown' });
+
+  expect(response.body.code).toBe('DINING_TABLE_TOKEN_INVALID');
+});
+
+it("pushes a member's order to staff", async () => {
+  await createPendingOrder();
+  await context.backgroundTasks.waitUntilIdle();
+
+  expect(pushSender.pushes).toMatchObject([{ body: 'New order 001' }]);
+});
+
+it('does not push a manual order to staff', async () => {
+  await createManualOrder(await createOrderingStore());
+  await context.backgroundTasks.waitUntilIdle();
+
+  expect(pushSender.pushes).toEqual([]);
 });

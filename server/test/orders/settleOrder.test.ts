@@ -1,12 +1,6 @@
-import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { ledgerEntries } from '../../src/database/schema/index.js';
-import { advanceOrder, createReadyOrder, payOrder } from '../support/orderFactories.js';
-import { clock, database } from '../support/testServer.js';
-
-function listOrderLedgerEntries(order) {
-  return database.select().from(ledgerEntries).where(eq(ledgerEntries.orderId, order.id));
-}
+import { advanceOrder, createReadyOrder, listOrderLedgerEntries, payOrder } from '../support/orderFactories.js';
+import { clock } from '../support/testServer.js';
 
 it('writes income of 4800 when a paid order with total 4800 is completed', async () => {
   const { ownerClient, order } = await createReadyOrder({ total: 4800, paymentMethod: 'cash' });

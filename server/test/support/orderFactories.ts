@@ -1,4 +1,7 @@
+import { eq } from 'drizzle-orm';
+import { ledgerEntries } from '../../src/database/schema/index.js';
 import { createItem, createStore, registerMember } from './factories.js';
+import { database } from './testServer.js';
 
 /** The body of a pickup order for one unit of `item`. */
 export function buildOrderInput(item, overrides = {}) {
@@ -38,4 +41,35 @@ export async function createReadyOrder({ paymentMethod, ...options } = {}) {
   const fixture = await createPendingOrder(options);
   const order = await advanceOrder(fixture.ownerClient, fixture.order, 'accepted', 'ready');
   return { ...fixture, order: paymentMethod ? await payOrder(fixture.ownerClient, order, paymentMethod) : order };
+}
+
+export async function createCompletedOrder(options = {}) {
+  const fixture = await createReadyOrder(options);
+  return { ...fixture, order: await advanceOrder(fixture.ownerClient, fixture.order, 'completed') };
+}
+
+/** Submits an order for the fixture's item, and returns the response whatever its status. */
+export function submitOrder({ memberClient, item }, overrides = {}) {
+  return memberClient.sendRequest('createOrder', { body: buildOrderInput(item, overrides) });
+}
+
+export function createManualOrder({ ownerClient, item }, overrides = {}) {
+  return ownerClient.callOperation('createManualOrder', { body: buildOrderInput(item, overrides) });
+}
+
+/** Calls an operation on one order, and returns the response whatever its status. */
+export function sendOrderRequest(client, operationId, order, body?, idempotencyKey?) {
+  return client.sendRequest(operationId, { params: { orderId: order.id }, body, idempotencyKey });
+}
+
+export function getOrder(staffClient, order) {
+  return staffClient.callOperation('getOrder', { params: { orderId: order.id } });
+}
+
+export function listOrderLedgerEntries(order) {
+  return database
+    .select()
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.orderId, order.id))
+    .orderBy(ledgerEntries.sequenceNumber);
 }

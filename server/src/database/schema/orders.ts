@@ -74,6 +74,7 @@ export const orders = pgTable(
     index('orders_unsettled_index')
       .on(table.storeId)
       .where(sql`${table.settledBusinessDate} is null and ${table.status} not in ('cancelled', 'rejected')`),
+    index('orders_number_search_index').on(table.storeId, table.number, table.businessDate),
     index('orders_settled_index').on(table.storeId, table.settledBusinessDate),
     index('orders_member_index').on(table.memberId, table.createdAt),
   ],
@@ -119,7 +120,7 @@ export const orderEvents = pgTable(
   },
   (table) => [
     index('order_events_order_index').on(table.orderId),
-    index('order_events_date_index').on(table.storeId, table.businessDate),
+    index('order_events_staff_index').on(table.staffId, table.businessDate, table.orderId),
   ],
 );
 

@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { getOnlyRow } from '../../database/queryHelpers.js';
-import { orderCounters, orderLines, orders } from '../../database/schema/index.js';
+import { idempotencyKeys, orderCounters, orderLines, orders } from '../../database/schema/index.js';
 import type { PricedLine } from '../../domain/pricing.js';
 
 export async function allocateOrderNumber(executor: Executor, storeId: string, businessDate: string): Promise<number> {
@@ -27,4 +27,17 @@ export async function insertOrder(
   await executor
     .insert(orderLines)
     .values(lines.map((line, lineIndex) => ({ ...line, orderId: values.id, lineIndex })));
+}
+
+export async function findSubmittedOrderId(
+  executor: Executor,
+  memberDeviceId: string,
+  idempotencyKey: string,
+): Promise<string | undefined> {
+  const { callerId, operationId, key, resourceId } = idempotencyKeys;
+  const [storedKey] = await executor
+    .select({ resourceId })
+    .from(idempotencyKeys)
+    .where(and(eq(callerId, memberDeviceId), eq(operationId, 'createOrder'), eq(key, idempotencyKey)));
+  return storedKey?.resourceId;
 }

@@ -7,10 +7,12 @@ import {
   manualQuoteInputSchema,
   memberOrderInputSchema,
   memberQuoteInputSchema,
+  orderSubmissionParamsSchema,
+  orderSubmissionSchema,
   quoteSchema,
 } from './checkout.schemas.js';
 import { createManualOrder } from './createManualOrder.js';
-import { createMemberOrder } from './createMemberOrder.js';
+import { createMemberOrder, getOrderSubmission } from './createMemberOrder.js';
 import { quoteGuestOrder, quoteManualOrder, quoteMemberOrder } from './priceOrder.js';
 
 export const checkoutRoutes = [
@@ -81,5 +83,18 @@ export const checkoutRoutes = [
       responseSchema: orderDetailSchema,
     },
     ({ context, caller, body, idempotencyScope }) => createManualOrder(context, caller, body, idempotencyScope),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/member/order-submissions/:idempotencyKey',
+      operationId: 'getOrderSubmission',
+      summary: 'Get the id of the order that this device submitted with an Idempotency-Key',
+      accessRule: 'member',
+      tags: ['Orders'],
+      paramsSchema: orderSubmissionParamsSchema,
+      responseSchema: orderSubmissionSchema,
+    },
+    ({ context, caller, params }) => getOrderSubmission(context, caller, params.idempotencyKey),
   ),
 ];

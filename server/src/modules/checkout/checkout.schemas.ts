@@ -64,6 +64,11 @@ export const quoteSchema = orderTotalsSchema
   })
   .meta({ id: 'Quote' });
 
+export const orderSubmissionParamsSchema = z.object({ idempotencyKey: tokenSchema });
+
+export const orderSubmissionSchema = z.object({ orderId: idSchema.nullable().describe('Null if no order was made') });
+
+export type OrderSubmission = z.output<typeof orderSubmissionSchema>;
 export type QuoteInput = z.output<typeof manualQuoteInputSchema>;
 export type OrderInput = z.output<typeof orderInputSchema>;
 export type MemberOrderInput = z.output<typeof memberOrderInputSchema>;

@@ -10,7 +10,8 @@ import { findDiningTableByToken } from '../diningTables/diningTables.repository.
 import { getMemberOrder } from '../orders/memberOrders.service.js';
 import { createOrderAction } from '../orders/orderAction.js';
 import type { MemberOrder } from '../orders/orders.schemas.js';
-import type { MemberOrderInput } from './checkout.schemas.js';
+import { findSubmittedOrderId } from './checkout.repository.js';
+import type { MemberOrderInput, OrderSubmission } from './checkout.schemas.js';
 import { requireCouponAccess } from './priceOrder.js';
 import { saveOrder } from './saveOrder.js';
 
@@ -64,4 +65,13 @@ export async function createMemberOrder(
     await saveOrder(action, { ...input, id, memberId: member.id, memberDeviceId: device.id, diningTable });
   });
   return getMemberOrder(context, caller, orderId);
+}
+
+/** Lets a device learn the outcome of an unanswered submit without sending that order again. */
+export async function getOrderSubmission(
+  context: AppContext,
+  { device }: MemberCaller,
+  idempotencyKey: string,
+): Promise<OrderSubmission> {
+  return { orderId: (await findSubmittedOrderId(context.database, device.id, idempotencyKey)) ?? null };
 }

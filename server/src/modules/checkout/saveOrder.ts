@@ -3,6 +3,7 @@ import { getBusinessDate, MINUTE_MS } from '../../domain/calendar.js';
 import type { DeliveryEligibility } from '../../domain/delivery.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { normalizePhone } from '../../domain/phone.js';
+import { pushNewOrderToStaff } from '../changes/pushNewOrderToStaff.js';
 import { updateMember } from '../members/members.repository.js';
 import { getActionColumns, type OrderAction } from '../orders/orderAction.js';
 import { reserveCoupon } from '../orders/orderCoupons.repository.js';
@@ -96,4 +97,7 @@ export async function saveOrder(action: OrderAction<string | null>, order: NewOr
     lines,
   );
   await insertOrderEvent(transaction, { ...getActionColumns(action, order.id), type: 'created', status });
+  if (staffId === null) {
+    pushNewOrderToStaff(action.context, transaction, store, number);
+  }
 }

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { orderEvents, OrderRow, StoreRow } from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
 import { getBusinessDate, resolveOccurredAt } from '../../domain/calendar.js';
+import { publishChange } from '../changes/publishChange.js';
 import { insertOrderEvent, updateOrder } from './orders.repository.js';
 
 /** Who changes an order, when, and in which transaction. `staffId` is null when the member acts. */
@@ -33,6 +34,22 @@ export function getActionColumns<StaffId extends string | null>(
   orderId: string,
 ): { storeId: string; orderId: string; staffId: StaffId; occurredAt: Date; businessDate: string } {
   return { storeId: store.id, orderId, staffId, occurredAt, businessDate };
+}
+
+/** The columns that point and balance transactions share. */
+export function getMemberTransactionColumns(
+  { store, staffId, occurredAt }: OrderAction,
+  orderId: string,
+  memberId: string,
+): { storeId: string; memberId: string; orderId: string; staffId: string; createdAt: Date } {
+  return { storeId: store.id, memberId, orderId, staffId, createdAt: occurredAt };
+}
+
+/** Makes the member's open pages refetch after a change that writes no notification. */
+export function publishMemberChange({ context, transaction }: OrderAction, { storeId, memberId }: OrderRow): void {
+  if (memberId !== null) {
+    transaction.afterCommit(() => publishChange(context, { storeId, memberId, tags: ['Orders', 'Members'] }));
+  }
 }
 
 /** Updates a locked order and appends the event that records the change. */

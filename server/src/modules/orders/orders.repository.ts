@@ -98,3 +98,19 @@ export function listOrderEvents(executor: Executor, orderId: string): Promise<Or
     .where(eq(orderEvents.orderId, orderId))
     .orderBy(orderEvents.sequenceNumber);
 }
+
+/** The time of the order's payment or of its completion, whichever occurred later. */
+export async function getSettlementTime(
+  executor: Executor,
+  orderId: string,
+): Promise<{ occurredAt: Date; businessDate: string }> {
+  const { type, status, occurredAt, businessDate } = orderEvents;
+  return getOnlyRow(
+    await executor
+      .select({ occurredAt, businessDate })
+      .from(orderEvents)
+      .where(and(eq(orderEvents.orderId, orderId), or(eq(type, 'paid'), eq(status, 'completed'))))
+      .orderBy(desc(occurredAt))
+      .limit(1),
+  );
+}

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { ORDER_EVENT_TYPES } from '../../database/schema/index.js';
+import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountSchema,
   coordinatesSchema,
+  createTextSchema,
   dateSchema,
   externalPaymentMethodSchema,
   idSchema,
@@ -35,6 +37,27 @@ export const statusInputSchema = z
 export const paymentInputSchema = z.object({
   paymentMethod: externalPaymentMethodSchema,
   occurredAt: occurredAtSchema,
+});
+
+export const balancePaymentInputSchema = z.object({
+  memberCode: createTextSchema(40).min(1).optional().describe("The code on the member's verified device"),
+  isIdentityConfirmed: z.boolean().optional().describe('Replaces memberCode; requires members.view and is audited'),
+});
+
+export const refundInputSchema = z.object({ amount: amountSchema.min(1), reason: reasonSchema });
+
+export const writeOffInputSchema = z.object({ expectedStatus: orderStatusSchema, reason: reasonSchema });
+
+export const tableBillParamsSchema = z.object({ diningTableId: idSchema });
+
+export const tableBillInputSchema = z.object({
+  orderIds: z.array(idSchema).min(1).max(100),
+  paymentMethod: externalPaymentMethodSchema,
+});
+
+export const orderSearchQuerySchema = pageQuerySchema.extend({
+  text: createTextSchema(80).optional().describe("An order number, or part of a member's name"),
+  memberId: idSchema.optional(),
 });
 
 const orderLineSchema = z
@@ -111,7 +134,11 @@ const orderEventSchema = z
   .meta({ id: 'OrderEvent' });
 
 export const orderDetailSchema = orderSchema
-  .extend({ member: memberSummarySchema.nullable(), events: z.array(orderEventSchema) })
+  .extend({
+    member: memberSummarySchema.nullable(),
+    isFromVerifiedDevice: z.boolean().describe('If true, a balance payment needs no proof of identity'),
+    events: z.array(orderEventSchema),
+  })
   .meta({ id: 'OrderDetail' });
 
 export const orderBoardSchema = z
@@ -120,6 +147,11 @@ export const orderBoardSchema = z
 
 export type StatusInput = z.output<typeof statusInputSchema>;
 export type PaymentInput = z.output<typeof paymentInputSchema>;
+export type BalancePaymentInput = z.output<typeof balancePaymentInputSchema>;
+export type RefundInput = z.output<typeof refundInputSchema>;
+export type WriteOffInput = z.output<typeof writeOffInputSchema>;
+export type TableBillInput = z.output<typeof tableBillInputSchema>;
+export type OrderSearchQuery = z.output<typeof orderSearchQuerySchema>;
 export type OrderLine = z.output<typeof orderLineSchema>;
 export type OrderDelivery = z.output<typeof orderDeliverySchema>;
 export type BaseOrder = z.output<typeof baseOrderSchema>;

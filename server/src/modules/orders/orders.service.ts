@@ -4,6 +4,7 @@ import { getBusinessDate } from '../../domain/calendar.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { toMemberSummary } from '../members/members.mappers.js';
 import { getMember } from '../members/members.repository.js';
+import { isFromVerifiedDevice } from './orderMembers.repository.js';
 import { toOrder } from './orders.mappers.js';
 import { getOrder, listBoardOrders, listOrderEvents } from './orders.repository.js';
 import type { OrderBoard, OrderDetail } from './orders.schemas.js';
@@ -26,6 +27,7 @@ export async function getOrderDetail(
   return {
     ...toOrder(order, role.permissions),
     member: member && toMemberSummary(member, role.permissions),
+    isFromVerifiedDevice: await isFromVerifiedDevice(executor, order),
     events: await listOrderEvents(executor, orderId),
   };
 }

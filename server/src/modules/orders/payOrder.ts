@@ -6,19 +6,30 @@ import { STATUS_SEQUENCES } from '../../domain/orderStatus.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { insertPayment } from '../ledger/ledger.repository.js';
-import { applyOrderChange, createOrderAction, getActionColumns, type OrderAction } from './orderAction.js';
+import {
+  applyOrderChange,
+  createOrderAction,
+  getActionColumns,
+  publishMemberChange,
+  type OrderAction,
+} from './orderAction.js';
 import { lockOrder } from './orders.repository.js';
 import type { OrderDetail, PaymentInput } from './orders.schemas.js';
 import { getOrderDetail } from './orders.service.js';
 import { settleOrderIfDue } from './settleOrder.js';
 
-export async function applyPayment(action: OrderAction, order: OrderRow, paymentMethod: PaymentMethod): Promise<void> {
+export function requirePayable(order: OrderRow): void {
   if (!STATUS_SEQUENCES[order.mode].includes(order.status)) {
     throw new DomainError('ORDER_NOT_PAYABLE', `order ${order.id} has status ${order.status}`);
   }
   if (order.paid) {
     throw new DomainError('ORDER_ALREADY_PAID', `order ${order.id} is already paid`);
   }
+}
+
+/** Marks a locked order as paid, and settles it if it is completed. */
+export async function applyPayment(action: OrderAction, order: OrderRow, paymentMethod: PaymentMethod): Promise<void> {
+  requirePayable(order);
   const paidOrder = await applyOrderChange(
     action,
     order.id,
@@ -32,31 +43,7 @@ export async function applyPayment(action: OrderAction, order: OrderRow, payment
     amount: order.total,
   });
   await settleOrderIfDue(action, paidOrder);
-}
-
-/** Returns `amount` by the order's original method. An order that totals 0 has no method and nothing to return. */
-export async function returnPayment(
-  action: OrderAction,
-  order: OrderRow,
-  amount: number,
-  reason: string | undefined,
-): Promise<void> {
-  const { paymentMethod } = order;
-  if (paymentMethod === null) {
-    return;
-  }
-  await applyOrderChange(
-    action,
-    order.id,
-    { refundedTotal: order.refundedTotal + amount },
-    { type: 'refunded', amount, paymentMethod, reason },
-  );
-  await insertPayment(action.transaction, {
-    ...getActionColumns(action, order.id),
-    kind: 'order_refund',
-    paymentMethod,
-    amount: -amount,
-  });
+  publishMemberChange(action, order);
 }
 
 export async function recordPayment(

@@ -2,8 +2,9 @@ import type { OrderRow } from '../../database/schema/index.js';
 import { calculatePoints } from '../../domain/money.js';
 import { insertLedgerEntry } from '../ledger/ledger.repository.js';
 import { appendPointTransaction } from '../members/memberTransactions.repository.js';
-import { getActionColumns, type OrderAction } from './orderAction.js';
-import { updateOrder } from './orders.repository.js';
+import { getActionColumns, getMemberTransactionColumns, type OrderAction } from './orderAction.js';
+import { lockOrderMember } from './orderMembers.repository.js';
+import { getSettlementTime, updateOrder } from './orders.repository.js';
 
 /** Writes income and points once, when the locked order has become both paid and completed. */
 export async function settleOrderIfDue(action: OrderAction, order: OrderRow): Promise<void> {
@@ -11,25 +12,24 @@ export async function settleOrderIfDue(action: OrderAction, order: OrderRow): Pr
     return;
   }
   const { transaction, store } = action;
-  await updateOrder(transaction, order.id, { settledBusinessDate: action.businessDate });
+  // A queued action can arrive after its counterpart although it occurred before it.
+  const settlement = { ...action, ...(await getSettlementTime(transaction, order.id)) };
+  await updateOrder(transaction, order.id, { settledBusinessDate: settlement.businessDate });
   await insertLedgerEntry(transaction, {
-    ...getActionColumns(action, order.id),
+    ...getActionColumns(settlement, order.id),
     kind: 'income',
     source: 'order',
     category: 'sales',
     amount: order.total,
     paymentMethod: order.paymentMethod,
   });
+  const member = await lockOrderMember(transaction, order);
   const points = calculatePoints(order.total, store.currencyDigits);
-  if (order.memberId !== null && points > 0) {
+  if (member && points > 0) {
     await appendPointTransaction(transaction, {
-      storeId: store.id,
-      memberId: order.memberId,
+      ...getMemberTransactionColumns(settlement, order.id, member.id),
       kind: 'order',
       amount: points,
-      orderId: order.id,
-      staffId: action.staffId,
-      createdAt: action.occurredAt,
     });
   }
 }

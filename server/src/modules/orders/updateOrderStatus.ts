@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { OrderRow } from '../../database/schema/index.js';
+import type { Transaction } from '../../database/transaction.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { isTransitionAllowed, type OrderStatus } from '../../domain/orderStatus.js';
 import type { StaffCaller } from '../../http/callers.js';
@@ -10,8 +11,24 @@ import { markCouponUsed, releaseCoupon } from './orderCoupons.repository.js';
 import { lockOrder } from './orders.repository.js';
 import type { OrderDetail, StatusInput } from './orders.schemas.js';
 import { getOrderDetail } from './orders.service.js';
-import { returnPayment } from './payOrder.js';
+import { returnPayment } from './refundOrder.js';
 import { settleOrderIfDue } from './settleOrder.js';
+
+/** Refuses with the current order if its status is no longer `expectedStatus`. */
+export async function lockOrderWithStatus(
+  transaction: Transaction,
+  caller: StaffCaller,
+  orderId: string,
+  expectedStatus: OrderStatus,
+): Promise<OrderRow> {
+  const order = await lockOrder(transaction, caller.store.id, orderId);
+  if (order.status !== expectedStatus) {
+    throw new DomainError('ORDER_STATUS_CONFLICT', `status ${order.status} is not expectedStatus ${expectedStatus}`, {
+      order: await getOrderDetail(transaction, caller, orderId),
+    });
+  }
+  return order;
+}
 
 /** Moves a locked order to `status`, updates its coupon and notifies its member. It moves no money. */
 export async function transitionOrder(
@@ -57,16 +74,7 @@ export async function updateOrderStatus(
   idempotencyScope: IdempotencyScope,
 ): Promise<OrderDetail> {
   await runIdempotent(context, idempotencyScope, async (transaction) => {
-    const order = await lockOrder(transaction, caller.store.id, orderId);
-    if (order.status !== input.expectedStatus) {
-      throw new DomainError(
-        'ORDER_STATUS_CONFLICT',
-        `order has status ${order.status}, not expectedStatus ${input.expectedStatus}`,
-        {
-          order: await getOrderDetail(transaction, caller, orderId),
-        },
-      );
-    }
+    const order = await lockOrderWithStatus(transaction, caller, orderId, input.expectedStatus);
     const action = createOrderAction(context, transaction, caller.store, caller.staff.id, input.occurredAt);
     const updatedOrder = await transitionOrder(action, order, input.status, input.reason);
     if (input.status === 'cancelled' || input.status === 'rejected') {
