@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { closeContext, type AppContext } from './context.js';
 import { withConnection } from './database/connection.js';
 import { startJobRunner } from './jobs/runner.js';
+import { startChangeSocketServer } from './modules/changes/changeSocketServer.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -12,15 +13,17 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Listens for requests. Stopping lets those in flight finish, for at most SHUTDOWN_TIMEOUT_MS. */
+/** Listens for requests and sockets. Stopping lets requests in flight finish, for at most SHUTDOWN_TIMEOUT_MS. */
 export async function startHttpServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
-  const httpServer = createServer(app).listen(context.configuration.port, context.configuration.listenAddress);
+  const httpServer = createServer(app);
+  const changeSocketServer = await startChangeSocketServer(context, httpServer);
+  httpServer.listen(context.configuration.port, context.configuration.listenAddress);
   await once(httpServer, 'listening');
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await once(httpServer.close(), 'close');
+      await Promise.all([once(httpServer.close(), 'close'), changeSocketServer.stop()]);
       clearTimeout(timeout);
     },
   };
