@@ -1,25 +1,37 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { OrderAlerts } from '@/src/features/alerts/components/OrderAlerts';
+import { ReservationAlerts } from '@/src/features/alerts/components/ReservationAlerts';
+import { QueueSheet } from '@/src/features/sync/components/QueueSheet';
+import { useChangeSocket } from '@/src/features/sync/hooks/useChangeSocket';
 import { MembershipContext } from '@/src/hooks/useMembership';
 import { useSession } from '@/src/hooks/useSession';
+import { configureAudioMode } from '@/src/services/sound/alertSound';
 
 export { ErrorBoundaryScreen as ErrorBoundary } from '@/src/components/feedback/ErrorBoundaryScreen';
 
 export default function StaffLayout(): ReactNode {
   const membership = useSession()?.membership;
+  useChangeSocket();
+  useEffect(() => void configureAudioMode(), []);
   if (!membership) {
     return null;
   }
   return (
     <MembershipContext value={membership}>
-      {membership.role.permissions.includes('orders.manage') && <OrderAlerts />}
+      {membership.role.permissions.includes('orders.manage') && (
+        <>
+          <OrderAlerts />
+          <ReservationAlerts />
+        </>
+      )}
       {/* Sheets render in this host, so that they can read the membership. */}
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <QueueSheet />
       </Portal.Host>
     </MembershipContext>
   );

@@ -25,6 +25,7 @@ export interface HttpClientOptions {
   getToken(): string | null;
   getLanguage(): string;
   onUnauthorized(): void;
+  onForbidden?(error: RequestError): void;
 }
 
 function toRequestError(error: unknown): RequestError {
@@ -35,7 +36,13 @@ function toRequestError(error: unknown): RequestError {
   return { code: 'UNREACHABLE', status: null, message: String(error) };
 }
 
-export function createHttpClient({ serverUrl, getToken, getLanguage, onUnauthorized }: HttpClientOptions): SendRequest {
+export function createHttpClient({
+  serverUrl,
+  getToken,
+  getLanguage,
+  onUnauthorized,
+  onForbidden,
+}: HttpClientOptions): SendRequest {
   const client = axios.create({
     baseURL: serverUrl + API_BASE_PATH,
     timeout: REQUEST_TIMEOUT_MS,
@@ -56,9 +63,13 @@ export function createHttpClient({ serverUrl, getToken, getLanguage, onUnauthori
       return { data: response.data };
     } catch (cause) {
       const error = toRequestError(cause);
-      // A late 401 for an earlier token must not end the current session.
-      if (error.status === 401 && token !== null && token === getToken()) {
+      // A late refusal of an earlier token must not affect the current session.
+      const isCurrentToken = token !== null && token === getToken();
+      if (isCurrentToken && error.status === 401) {
         onUnauthorized();
+      }
+      if (isCurrentToken && error.status === 403) {
+        onForbidden?.(error);
       }
       return { error };
     }

@@ -1,32 +1,21 @@
-import {
-  useRecordPaymentMutation,
-  useUpdateOrderStatusMutation,
-  type ExternalPaymentMethod,
-  type Order,
-  type UpdateOrderStatusApiArg,
-} from '@/common/api/staffApi.generated';
-import { generateId } from '../services/generateId';
+import type { ExternalPaymentMethod, Order, UpdateOrderStatusApiArg } from '@/common/api/staffApi.generated';
+import { useAppDispatch } from '../state/reduxStore';
+import { enqueueAction } from '../state/syncThunks';
 
 export type TargetStatus = UpdateOrderStatusApiArg['body']['status'];
 
+/** Each function resolves once its action is stored in the queue, which sends it and reports a refusal. */
 export interface OrderActions {
   changeStatus(order: Order, status: TargetStatus, reason?: string): Promise<void>;
   recordPayment(order: Order, paymentMethod: ExternalPaymentMethod): Promise<void>;
 }
 
 export function useOrderActions(): OrderActions {
-  const [updateOrderStatus] = useUpdateOrderStatusMutation();
-  const [sendPayment] = useRecordPaymentMutation();
+  const dispatch = useAppDispatch();
   return {
-    async changeStatus(order, status, reason) {
-      await updateOrderStatus({
-        orderId: order.id,
-        'Idempotency-Key': generateId(),
-        body: { status, expectedStatus: order.status, reason },
-      }).unwrap();
-    },
-    async recordPayment(order, paymentMethod) {
-      await sendPayment({ orderId: order.id, 'Idempotency-Key': generateId(), body: { paymentMethod } }).unwrap();
-    },
+    changeStatus: ({ id: orderId, number: orderNumber, status: expectedStatus }, status, reason) =>
+      dispatch(enqueueAction({ type: 'statusChange', orderId, orderNumber, body: { status, expectedStatus, reason } })),
+    recordPayment: ({ id: orderId, number: orderNumber, total: amount }, paymentMethod) =>
+      dispatch(enqueueAction({ type: 'payment', orderId, orderNumber, amount, body: { paymentMethod } })),
   };
 }

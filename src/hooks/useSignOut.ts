@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/feedback/ConfirmProvider';
 import { signOut } from '../state/authSlice';
-import { useAppDispatch } from '../state/reduxStore';
+import { useAppDispatch, useAppSelector } from '../state/reduxStore';
 
-/** Returns a function that asks for confirmation and then signs out. */
+/** Returns a function that asks for confirmation, with a warning about queued actions, and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
+  const actionCount = useAppSelector((state) => state.sync.pendingActions.length);
   return async () => {
-    if (
-      await confirm({
-        title: t('auth.signOutTitle'),
-        message: t('auth.signOutMessage'),
-        confirmLabel: t('common.signOut'),
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await confirm({
+      title: t('auth.signOutTitle'),
+      message: actionCount > 0 ? t('sync.signOutWarning', { count: actionCount }) : t('auth.signOutMessage'),
+      confirmLabel: t('common.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await dispatch(signOut());
     }
   };

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { staffApi } from '@/common/api/staffApi.generated';
+import { addTagTypes, staffApi, type Session } from '@/common/api/staffApi.generated';
 import { restoreLanguage } from '../i18n';
-import type { AppThunk } from './reduxStore';
+import type { AppThunk, RootState } from './reduxStore';
+import { setLastOnlineTime, setPendingActions } from './syncSlice';
 
 interface AuthState {
   token: string | null;
@@ -26,18 +27,37 @@ export const authSlice = createSlice({
 
 const { setToken, markRestored } = authSlice.actions;
 
-function loadSession(token: string): AppThunk {
+const selectSessionQuery = staffApi.endpoints.getSession.select();
+
+export function selectSession(state: RootState): Session | undefined {
+  return state.auth.token === null ? undefined : selectSessionQuery(state).data;
+}
+
+/** Identifies one staff member in one store, to whom the cache and the queue belong. */
+export function selectMembershipId(state: RootState): string | null {
+  const membership = selectSession(state)?.membership;
+  return membership ? `${membership.store.id}.${membership.staff.id}` : null;
+}
+
+export function refreshSession(): AppThunk {
   return async (dispatch) => {
+    await dispatch(staffApi.endpoints.getSession.initiate(undefined, { subscribe: false, forceRefetch: true }));
+  };
+}
+
+function loadSession(token: string): AppThunk {
+  return async (dispatch, _getState, { actionQueue }) => {
     dispatch(setToken(token));
-    await dispatch(staffApi.endpoints.getSession.initiate(undefined, { subscribe: false }));
+    await dispatch(refreshSession());
+    await actionQueue.reload();
   };
 }
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, _getState, { tokenStorage, responseCache }) => {
     try {
-      await restoreLanguage();
-      const token = await tokenStorage.readToken();
+      const [token] = await Promise.all([tokenStorage.readToken(), restoreLanguage(), responseCache.load()]);
+      dispatch(setLastOnlineTime(responseCache.getWriteTime()));
       if (token !== null) {
         await dispatch(loadSession(token));
       }
@@ -48,18 +68,29 @@ export function restoreSession(): AppThunk {
 }
 
 export function startSession(token: string): AppThunk {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, _getState, { tokenStorage, responseCache }) => {
+    await responseCache.clear();
     await tokenStorage.writeToken(token);
     await dispatch(loadSession(token));
   };
 }
 
-/** Removes the session from this device. */
+/** Removes the session and the cache from this device. Queued actions stay stored for their owner's next sign-in. */
 export function endSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, _getState, { tokenStorage, responseCache }) => {
     dispatch(setToken(null));
-    await tokenStorage.deleteToken();
+    await Promise.all([tokenStorage.deleteToken(), responseCache.clear()]);
     dispatch(staffApi.util.resetApiState());
+  };
+}
+
+/** Discards the data of a store whose staff the signed-in user has left. */
+export function discardStoreData(): AppThunk {
+  return async (dispatch, _getState, { responseCache }) => {
+    dispatch(setPendingActions([]));
+    await responseCache.clear();
+    dispatch(staffApi.util.invalidateTags([...addTagTypes]));
+    await dispatch(refreshSession());
   };
 }
 

@@ -1,24 +1,21 @@
 import {
-  combineReducers,
+  combineSlices,
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
-import type { ApiDependencies } from '@/common/api/baseApi';
-import { createHttpClient } from '@/common/api/httpClient';
 import { staffApi } from '@/common/api/staffApi.generated';
-import type { Adapters, TokenStorage } from '../adapters/adapters';
-import { i18n } from '../i18n';
-import { authSlice, endSession } from './authSlice';
+import type { Adapters } from '../adapters/adapters';
+import { authSlice, discardStoreData, selectMembershipId } from './authSlice';
+import { createThunkDependencies, type ThunkDependencies } from './createThunkDependencies';
+import { ownChangesSlice } from './ownChangesSlice';
+import { syncSlice } from './syncSlice';
 
-const rootReducer = combineReducers({ auth: authSlice.reducer, [staffApi.reducerPath]: staffApi.reducer });
-
-interface ThunkDependencies extends ApiDependencies {
-  tokenStorage: TokenStorage;
-}
+const rootReducer = combineSlices(authSlice, syncSlice, ownChangesSlice, staffApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
@@ -28,21 +25,26 @@ export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
-export function createReduxStore({ serverUrl, tokenStorage }: Adapters): ReduxStore {
-  const sendRequest = createHttpClient({
-    serverUrl,
-    getToken: () => reduxStore.getState().auth.token,
-    getLanguage: () => i18n.language,
-    onUnauthorized: () => void reduxStore.dispatch(endSession()),
+export function createReduxStore(adapters: Adapters): ReduxStore {
+  const extraArgument = createThunkDependencies(adapters, () => reduxStore);
+  const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch>();
+  listenerMiddleware.startListening({
+    predicate: (_action, state, previousState) =>
+      state.auth.token !== null && selectMembershipId(state) !== selectMembershipId(previousState),
+    effect: async (_action, { dispatch, getOriginalState }) => {
+      if (selectMembershipId(getOriginalState()) !== null) {
+        await dispatch(discardStoreData());
+      }
+      await extraArgument.actionQueue.reload();
+    },
   });
-  const extraArgument: ThunkDependencies = { sendRequest, tokenStorage };
   const reduxStore: ReduxStore = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       // The development checks walk the whole API cache after every action, which is too slow with a large menu.
-      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
-        staffApi.middleware,
-      ),
+      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
+        .prepend(listenerMiddleware.middleware)
+        .concat(staffApi.middleware),
   });
   return reduxStore;
 }

@@ -23,6 +23,7 @@ export const NETWORK_FAILURE = Symbol('NETWORK_FAILURE');
 
 let responses = {};
 let requests = [];
+let responseOverride;
 
 export function createRefusal(status, code, details?) {
   return new Refusal(status, { code, message: code, details });
@@ -35,6 +36,11 @@ export function mockApi(newResponses) {
 
 export function mockApiDefaults(defaultResponses) {
   responses = { ...defaultResponses, ...responses };
+}
+
+/** Gives every operation the same response, whatever mockApi has set. Undefined ends the override. */
+export function overrideAllResponses(response) {
+  responseOverride = response;
 }
 
 export function getRequests(operationId) {
@@ -54,7 +60,8 @@ axios.defaults.adapter = async (config) => {
     body,
   };
   requests.push(request);
-  const responder = operationId in responses ? responses[operationId] : createRefusal(404, 'NOT_FOUND');
+  const responder =
+    responseOverride ?? (operationId in responses ? responses[operationId] : createRefusal(404, 'NOT_FOUND'));
   const result = typeof responder === 'function' ? await responder(request) : responder;
   if (result === NETWORK_FAILURE) {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
@@ -73,4 +80,5 @@ axios.defaults.adapter = async (config) => {
 beforeEach(() => {
   responses = {};
   requests = [];
+  responseOverride = undefined;
 });

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../AppProviders';
 import { buildBoard, buildSession, CURRENT_TIME } from './builders';
@@ -14,6 +14,7 @@ export async function renderApp(initialUrl, { token = 'token-1', adapters: adapt
   mockApiDefaults({
     getSession: buildSession(sessionOptions),
     listOrders: buildBoard(),
+    listPendingReservations: [],
     getSetupProgress: { hasItems: true, hasSharedQr: true },
   });
   const adapters = { ...createFakeAdapters(token), ...adapterOverrides };
@@ -24,4 +25,11 @@ export async function renderApp(initialUrl, { token = 'token-1', adapters: adapt
   jest.setSystemTime(new Date(CURRENT_TIME));
   await advanceTime(50);
   return { ...view, adapters };
+}
+
+/** Discards everything but the device's storage, as closing the app does, and starts it again. */
+export function restartApp(initialUrl, options?) {
+  screen.unmount();
+  jest.clearAllTimers();
+  return renderApp(initialUrl, options);
 }

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { FakeWebSocket } from './FakeWebSocket';
 
 // Native modules are replaced by their libraries' own mocks where those exist.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,19 +20,29 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(),
   NotificationFeedbackType: {},
 }));
-jest.mock('expo-speech', () => ({ speak: jest.fn((_text, options) => options?.onDone?.()), stop: jest.fn() }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn((_text, options) => options?.onDone?.()),
+  stop: jest.fn(async () => {}),
+}));
 jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}) };
   return { useAudioPlayer: () => player, createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {}) };
 });
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US', currencyCode: 'USD' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'America/New_York' }]),
 }));
 
+globalThis.WebSocket = FakeWebSocket;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  FakeWebSocket.instances = [];
   await AsyncStorage.clear();
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { createStyles, radius, shadows, spacing } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
+import { SyncBanner } from '../feedback/SyncBanner';
 import { ActionBar } from './ActionBar';
 import { Header, type HeaderProps } from './Header';
 
@@ -49,6 +50,7 @@ export function Screen({
       />
       <View style={[styles.content, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         {toolbar}
+        <SyncBanner />
         {children}
         {primaryAction && !isWide && (
           <Button icon="plus" style={[styles.floatingButton, floatingPosition]} {...primaryAction} />

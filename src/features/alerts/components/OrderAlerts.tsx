@@ -1,24 +1,51 @@
-import { useAudioPlayer } from 'expo-audio';
-import { useEffect, useRef } from 'react';
-import bellSound from '@/assets/sounds/bell.wav';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
-import { useListOrdersQuery } from '@/common/api/staffApi.generated';
+import { useListOrdersQuery, type Order } from '@/common/api/staffApi.generated';
+import { formatOrderNumber } from '@/common/formatters';
+import { showToast } from '@/src/components/feedback/toast';
+import { useOrderBoard } from '@/src/hooks/useOrders';
+import { playAlertSound } from '@/src/services/sound/alertSound';
+import { useAppSelector } from '@/src/state/reduxStore';
+import { useChangeEffect } from '../hooks/useChangeEffect';
+import { findOrderAlerts } from '../utils/findOrderAlerts';
 
-/** Polls the board on every screen, and plays a sound when it holds a new order. */
+const REPEAT_INTERVAL_MS = 8000;
+const PATHS_THAT_SHOW_NEW_ORDERS = ['/', '/kitchen'];
+
+function getMessageValues(orders: Order[]): { count: number; numbers: string } {
+  return { count: orders.length, numbers: orders.map((order) => formatOrderNumber(order.number)).join(', ') };
+}
+
+/** Polls the board on every screen. Sounds for new and cancelled orders, and repeats while an order is pending. */
 export function OrderAlerts(): null {
-  const player = useAudioPlayer(bellSound);
-  const orders = useListOrdersQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS }).data?.orders;
-  const knownOrderIds = useRef<Set<string>>(null);
+  const { t } = useTranslation();
+  const pathname = usePathname();
+  const ownChanges = useAppSelector((state) => state.ownChanges);
+  const serverOrders = useListOrdersQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS }).data?.orders;
+  const hasPendingOrder = useOrderBoard().data?.orders.some((order) => order.status === 'pending');
 
-  useEffect(() => {
-    if (!orders) {
+  useChangeEffect(serverOrders, (previousOrders, orders) => {
+    const { newOrders, cancelledOrders } = findOrderAlerts(previousOrders, orders, ownChanges);
+    if (newOrders.length + cancelledOrders.length === 0) {
       return;
     }
-    if (orders.some((order) => knownOrderIds.current?.has(order.id) === false)) {
-      void player.seekTo(0).then(() => player.play());
+    void playAlertSound();
+    if (cancelledOrders.length > 0) {
+      showToast(t('alerts.ordersCancelled', getMessageValues(cancelledOrders)), 'warning');
+    } else if (!PATHS_THAT_SHOW_NEW_ORDERS.includes(pathname)) {
+      showToast(t('alerts.ordersArrived', getMessageValues(newOrders)));
     }
-    knownOrderIds.current = new Set(orders.map((order) => order.id));
-  }, [orders, player]);
+  });
+
+  useEffect(() => {
+    if (!hasPendingOrder) {
+      return;
+    }
+    const interval = setInterval(playAlertSound, REPEAT_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [hasPendingOrder]);
 
   return null;
 }

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Banner } from '@/src/components/feedback/Banner';
+import { BannerSlot } from '@/src/components/feedback/BannerSlot';
+import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { QueryState } from '@/src/components/feedback/QueryState';
+import { Screen } from '@/src/components/layout/Screen';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { useKeepScreenAwake } from '@/src/hooks/useKeepScreenAwake';
+import { useMembership } from '@/src/hooks/useMembership';
+import { useOrderBoard, type LocalOrder } from '@/src/hooks/useOrders';
+import { useTapCooldown } from '@/src/hooks/useTapCooldown';
+import { spacing } from '@/src/theme';
+import { getKitchenOrders } from '../utils/kitchenTickets';
+import { ItemTotalsBar } from './ItemTotalsBar';
+import { KitchenTicket } from './KitchenTicket';
+
+const MIN_COLUMN_WIDTH = 310;
+
+function TicketGrid({ orders }: { orders: LocalOrder[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const { pointerEvents, startCooldown } = useTapCooldown();
+  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+  return (
+    <View style={[styles.grid, { pointerEvents }]}>
+      {orders.map((order) => (
+        // The percentage is rounded down, because a sum above 100 would wrap the last column.
+        <View key={order.id} style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
+          <KitchenTicket order={order} onReady={startCooldown} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function KitchenScreen({ notices }: { notices: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useMembership();
+  const boardQuery = useOrderBoard();
+  useKeepScreenAwake();
+  const orders = boardQuery.data ? getKitchenOrders(boardQuery.data, store.preparationMinutes) : [];
+  const pendingCount = boardQuery.data?.orders.filter((order) => order.status === 'pending').length ?? 0;
+  const openBoardAction = { label: t('kitchen.openBoard'), onPress: () => router.dismissTo('/') };
+  return (
+    <Screen
+      title={t('kitchen.title')}
+      subtitle={orders.length > 0 ? t('kitchen.ticketCount', { count: orders.length }) : store.name}
+      toolbar={orders.length > 0 && <ItemTotalsBar orders={orders} />}
+    >
+      {notices}
+      {pendingCount > 0 && (
+        <BannerSlot>
+          <Banner
+            icon="bell-ring-outline"
+            message={t('kitchen.pendingOrders', { count: pendingCount })}
+            action={openBoardAction}
+          />
+        </BannerSlot>
+      )}
+      <QueryState query={boardQuery} skeleton="cards">
+        {() => (
+          <ScrollContent maxWidth="100%" onRefresh={boardQuery.refetch}>
+            {orders.length > 0 ? (
+              <TicketGrid orders={orders} />
+            ) : (
+              <EmptyState
+                icon="chef-hat"
+                title={t('kitchen.emptyTitle')}
+                message={t('kitchen.emptyMessage')}
+                action={pendingCount > 0 ? undefined : openBoardAction}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  cell: { padding: spacing.md / 2 },
+});

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { OrderLine } from '@/common/api/staffApi.generated';
+import { formatOrderNumber } from '@/common/formatters';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { Card } from '@/src/components/Card';
+import { Banner } from '@/src/components/feedback/Banner';
+import { playHaptic } from '@/src/components/feedback/toast';
+import { Icon } from '@/src/components/Icon';
+import { Column } from '@/src/components/layout/Column';
+import { Divider } from '@/src/components/layout/Divider';
+import { Row } from '@/src/components/layout/Row';
+import { MODE_ICONS } from '@/src/components/orders/orderAppearance';
+import { getCustomerName, getModeLabel } from '@/src/components/orders/orderLabels';
+import { Pill } from '@/src/components/Pill';
+import { useOrderActions } from '@/src/hooks/useOrderActions';
+import type { LocalOrder } from '@/src/hooks/useOrders';
+import { useSubmit } from '@/src/hooks/useSubmit';
+import { spacing } from '@/src/theme';
+import { TicketHeader } from './TicketHeader';
+
+function TicketLine({ line }: { line: OrderLine }): ReactNode {
+  return (
+    <Row align="flex-start">
+      <AppText variant="title" color="primary" style={styles.quantity}>
+        {line.quantity}×
+      </AppText>
+      <Column grow>
+        <AppText variant="title">{line.name}</AppText>
+        {line.options.length > 0 && (
+          <AppText variant="subtitle" color="textSecondary">
+            {line.options.map((option) => option.name).join(' · ')}
+          </AppText>
+        )}
+        {line.note !== '' && (
+          <AppText variant="subtitle" color="warning">
+            {line.note}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+interface KitchenTicketProps {
+  order: LocalOrder;
+  /** Called as the ticket starts to leave the grid. */
+  onReady(): void;
+}
+
+export function KitchenTicket({ order, onReady }: KitchenTicketProps): ReactNode {
+  const { t } = useTranslation();
+  const { changeStatus } = useOrderActions();
+  const statusChange = useSubmit(async () => {
+    onReady();
+    await changeStatus(order, 'ready');
+    playHaptic('success');
+  });
+  return (
+    <View role="article" aria-label={t('common.orderTitle', { number: formatOrderNumber(order.number) })}>
+      <Card style={styles.card}>
+        <TicketHeader order={order} />
+        <Column gap="md" style={styles.body}>
+          <Row>
+            <Icon name={MODE_ICONS[order.mode]} size={20} />
+            <AppText grow variant="bodyStrong" numberOfLines={1}>
+              {getModeLabel(t, order)}
+              <AppText color="textSecondary"> · {getCustomerName(t, order)}</AppText>
+            </AppText>
+          </Row>
+          <Divider />
+          {order.lines.map((line, lineIndex) => (
+            <TicketLine key={lineIndex} line={line} />
+          ))}
+          {order.note !== '' && <Banner icon="message-alert-outline" message={order.note} />}
+          {order.isWaitingToSync && (
+            <Row>
+              <Pill icon="cloud-upload-outline" tone="warning" label={t('kitchen.waitingToSync')} />
+            </Row>
+          )}
+          <Button
+            icon="check"
+            label={t('kitchen.ready')}
+            isLoading={statusChange.isSubmitting}
+            style={styles.button}
+            onPress={statusChange.submit}
+          />
+        </Column>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  quantity: { minWidth: 32 },
+  button: { minHeight: 60 },
+});

@@ -1,0 +1,16 @@
+export const kitchen = {
+  title: 'Kitchen',
+  ticketCount_one: '{{count}} order to prepare',
+  ticketCount_other: '{{count}} orders to prepare',
+  itemTotals: 'Item totals',
+  ready: 'Ready',
+  late: 'Late',
+  due: 'Due',
+  dueSoon: 'Due soon',
+  waitingToSync: 'Waiting to sync',
+  pendingOrders_one: '{{count}} new order to accept',
+  pendingOrders_other: '{{count}} new orders to accept',
+  openBoard: 'Open orders',
+  emptyTitle: 'Nothing to prepare',
+  emptyMessage: 'Accepted orders appear here, oldest first.',
+};

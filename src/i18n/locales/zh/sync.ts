@@ -1,0 +1,33 @@
+import type * as en from '../en/sync';
+
+export const sync: typeof en.sync = {
+  offline: '已离线 · 显示已保存的数据',
+  offlineWithChanges_one: '已离线 · {{count}} 项更改将在联网后同步',
+  offlineWithChanges_other: '已离线 · {{count}} 项更改将在联网后同步',
+  syncing_one: '正在同步 {{count}} 项更改',
+  syncing_other: '正在同步 {{count}} 项更改',
+  notSaved_one: '{{count}} 项更改未能保存',
+  notSaved_other: '{{count}} 项更改未能保存',
+  view: '查看',
+  sheetTitle: '待同步的更改',
+  waitingMessage: '这些更改已保存在本设备上，会按此顺序自动同步。',
+  refusedMessage: '这些更改未计入账目。请逐项核对后移除。',
+  waiting: '等待中',
+  refused: '未保存',
+  expense: '支出 {{amount}}',
+  syncNow: '立即同步',
+  emptyTitle: '没有待同步的更改',
+  emptyMessage: '本设备上没有等待中的更改。',
+  dismissTitle: '从列表中移除？',
+  dismissMessage: '“{{title}}”未保存，移除后不会留下记录。',
+  signOutWarning_one: '还有 {{count}} 项更改未同步，将保留在本设备上，直到您再次在此登录。',
+  signOutWarning_other: '还有 {{count}} 项更改未同步，将保留在本设备上，直到您再次在此登录。',
+  refusals: {
+    conflict: '订单 {{number}} 已在其他设备上改为“{{status}}”，您的更改未生效。',
+    statusChange: '订单 {{number}} 未更改。{{reason}}',
+    payment: '订单 {{number}} 的收款未保存。{{reason}}',
+    ledgerEntry: '一笔支出未保存。{{reason}}',
+    more_one: '另有 {{count}} 项更改未生效。',
+    more_other: '另有 {{count}} 项更改未生效。',
+  },
+};

@@ -1,0 +1,66 @@
+import { isRequestError, type RequestError } from '@/common/api/requestError';
+import { staffApi, type OrderDetail } from '@/common/api/staffApi.generated';
+import type { PendingAction } from '../services/offline/pendingAction';
+import type { AppThunk } from './reduxStore';
+
+const BOARD_REQUEST = { url: '/orders' };
+const UNTRACKED = { track: false };
+
+const { createLedgerEntry, listOrders, recordPayment, updateOrderStatus } = staffApi.endpoints;
+
+/** Replaces the loaded copies of `order`, so that they do not revert when its action leaves the queue. */
+function storeOrder(order: OrderDetail): AppThunk<void> {
+  return (dispatch, getState, { responseCache }) => {
+    dispatch(staffApi.util.updateQueryData('getOrder', { orderId: order.id }, () => order));
+    dispatch(
+      staffApi.util.updateQueryData('listOrders', undefined, (board) => {
+        board.orders = board.orders.map((boardOrder) => (boardOrder.id === order.id ? order : boardOrder));
+      }),
+    );
+    const board = listOrders.select()(getState()).data;
+    if (board) {
+      responseCache.write(BOARD_REQUEST, board);
+    }
+  };
+}
+
+function sendMutation({ id, createdAt: occurredAt, payload }: PendingAction): AppThunk {
+  return async (dispatch) => {
+    const idempotencyHeader = { 'Idempotency-Key': id };
+    switch (payload.type) {
+      case 'statusChange': {
+        const argument = { ...idempotencyHeader, orderId: payload.orderId, body: { ...payload.body, occurredAt } };
+        dispatch(storeOrder(await dispatch(updateOrderStatus.initiate(argument, UNTRACKED)).unwrap()));
+        break;
+      }
+      case 'payment': {
+        const argument = { ...idempotencyHeader, orderId: payload.orderId, body: { ...payload.body, occurredAt } };
+        dispatch(storeOrder(await dispatch(recordPayment.initiate(argument, UNTRACKED)).unwrap()));
+        break;
+      }
+      case 'ledgerEntry': {
+        const argument = { ...idempotencyHeader, ledgerEntryInput: { ...payload.body, occurredAt } };
+        await dispatch(createLedgerEntry.initiate(argument, UNTRACKED)).unwrap();
+        break;
+      }
+    }
+  };
+}
+
+/** Resolves to the request's failure, or to undefined once the server has acknowledged the action. */
+export function sendPendingAction(action: PendingAction): AppThunk<Promise<RequestError | undefined>> {
+  return async (dispatch) => {
+    try {
+      await dispatch(sendMutation(action));
+      return undefined;
+    } catch (error) {
+      if (!isRequestError(error)) {
+        throw error;
+      }
+      if (error.code === 'ORDER_STATUS_CONFLICT') {
+        dispatch(storeOrder(error.details.order));
+      }
+      return error;
+    }
+  };
+}
