@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { ExternalPaymentMethod } from '@/common/api/staffApi.generated';
+import { AppText } from '@/src/components/AppText';
+import { Column } from '@/src/components/layout/Column';
+import { EXTERNAL_PAYMENT_METHODS, PaymentMethodTiles } from '@/src/components/orders/PaymentMethodTiles';
+
+interface PaymentMethodFieldProps {
+  label: string;
+  value: ExternalPaymentMethod;
+  onChange(paymentMethod: ExternalPaymentMethod): void;
+}
+
+export function PaymentMethodField({ label, ...tileProps }: PaymentMethodFieldProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <AppText variant="label">{label}</AppText>
+      <PaymentMethodTiles methods={EXTERNAL_PAYMENT_METHODS} {...tileProps} />
+    </Column>
+  );
+}

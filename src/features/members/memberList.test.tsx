@@ -1,0 +1,98 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { Button } from 'react-native';
+import { buildMemberDetail, buildPage } from '@/src/test/memberBuilders';
+import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
+import { renderApp } from '@/src/test/renderApp';
+
+function FakeCodeScanner({ onScan }) {
+  return <Button title="Camera" onPress={() => onScan('ABCD2345')} />;
+}
+
+function renderMembers(responses = {}, options = {}) {
+  mockApi({
+    searchMembers: buildPage([buildMemberDetail()]),
+    getMemberTotals: { memberCount: 1284, newMemberCount: 46, balanceTotal: 841_000 },
+    getMember: buildMemberDetail(),
+    searchOrders: buildPage(),
+    ...responses,
+  });
+  return renderApp('/members', options);
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function submitNewMember() {
+  await pressButton('Add member');
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Teo Varn');
+  await userEvent.paste(screen.getByLabelText('Phone'), '202 555 0177');
+  await pressButton('Save');
+}
+
+it("shows a member's phone and last visit", async () => {
+  await renderMembers();
+
+  expect(await screen.findByText('(202) 555-0143 · Today')).toBeOnTheScreen();
+});
+
+it('shows the balances held', async () => {
+  await renderMembers();
+
+  expect(await screen.findByText('$8,410')).toBeOnTheScreen();
+});
+
+it('reports no match for a search without results', async () => {
+  await renderMembers({ searchMembers: ({ query }) => buildPage(query.text === '9999' ? [] : [buildMemberDetail()]) });
+
+  await userEvent.paste(await screen.findByLabelText('Search by name or phone'), '9999');
+
+  expect(await screen.findByText('No member matches')).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  const pagesByOffset = { 0: buildPage([buildMemberDetail()], 50), 50: buildPage([buildMemberDetail({ id: 'member-2', name: 'Teo Varn' })]) };
+
+  await renderMembers({ searchMembers: ({ query }) => pagesByOffset[query.offset] });
+
+  expect(await screen.findByText('Teo Varn')).toBeOnTheScreen();
+});
+
+it('opens the member whose code is scanned', async () => {
+  await renderMembers({ lookUpMember: buildMemberDetail() }, { adapters: { CodeScanner: FakeCodeScanner } });
+
+  await pressButton('Scan code');
+  await pressButton('Camera');
+
+  expect(await screen.findByText('Member since Mar 2026')).toBeOnTheScreen();
+});
+
+it('adds a member without consent unless the switch is turned on', async () => {
+  await renderMembers({ createMember: buildMemberDetail() });
+
+  await submitNewMember();
+  await screen.findByText('Member added');
+
+  expect(getRequests('createMember')).toMatchObject([{ body: { name: 'Teo Varn', birthday: null, notificationsEnabled: false } }]);
+});
+
+it('reports a phone in use', async () => {
+  await renderMembers({ createMember: createRefusal(409, 'PHONE_IN_USE') });
+
+  await submitNewMember();
+
+  expect(await screen.findByText('Another member already has this number')).toBeOnTheScreen();
+});
+
+it('omits Add member without members.adjust', async () => {
+  await renderMembers({}, { permissions: ['members.view'] });
+  await screen.findByText('Mara Quill');
+
+  expect(screen.queryByRole('button', { name: 'Add member' })).toBeNull();
+});
+
+it('explains a direct link to a role without members.view', async () => {
+  await renderMembers({}, { permissions: ['orders.manage'] });
+
+  expect(await screen.findByText("Your role can't open this")).toBeOnTheScreen();
+});
