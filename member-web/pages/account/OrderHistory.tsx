@@ -1,0 +1,120 @@
+import { mdiReceiptTextOutline } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, useNavigate } from 'react-router';
+import { useGetMenuQuery, type MemberOrder, type OrderLine } from '@/common/api/memberApi.generated';
+import { toPagedList } from '@/common/api/paging';
+import { Button } from '../../components/Button';
+import { ListCard, ListRow, SectionTitle } from '../../components/Card';
+import { IconTile } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
+import { QueryState } from '../../components/QueryState';
+import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
+import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import { addCartLines, type NamedCartLine } from '../../state/cartSlice';
+import { useAppDispatch } from '../../state/reduxStore';
+import { accountApi } from './accountApi';
+import styles from './OrderHistory.module.css';
+
+const INITIAL_ROW_COUNT = 3;
+const ROW_COUNT_STEP = 10;
+
+function toCartLine({ itemId, name, options, unitPrice, quantity, note }: OrderLine): NamedCartLine {
+  return { itemId, name, unitPrice, quantity, note, choiceIds: options.map((option) => option.choiceId) };
+}
+
+function OrderRow({ order, photoPath }: { order: MemberOrder; photoPath: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatters();
+  const dispatch = useAppDispatch();
+  const navigate = useNavigate();
+  const { lines, status } = order;
+  const name = lines[0]?.name;
+  const isInProgress = order.statusSequence.slice(0, -1).includes(status);
+  const isCancelled = status === 'cancelled' || status === 'rejected';
+  const details = [
+    formatDate(order.businessDate),
+    isCancelled ? t('account.orders.cancelled') : formatMoney(order.total),
+  ];
+
+  function repeatOrder(): void {
+    dispatch(addCartLines(lines.map(toCartLine)));
+    void navigate('/checkout');
+  }
+
+  return (
+    <div className={styles.row}>
+      <Link to={`/orders/${order.id}`} className={styles.link}>
+        <ListRow
+          leading={
+            photoPath ? (
+              <img src={photoPath} alt="" loading="lazy" className={styles.photo} />
+            ) : (
+              <IconTile path={mdiReceiptTextOutline} />
+            )
+          }
+          title={lines.length > 1 ? t('account.orders.summary', { name, count: lines.length - 1 }) : name}
+          subtitle={details.join(' · ')}
+        />
+      </Link>
+      {isInProgress ? (
+        <Pill tone="info" label={t('account.orders.inProgress')} />
+      ) : (
+        <Button variant="text" label={t('account.orders.orderAgain')} onClick={repeatOrder} />
+      )}
+    </div>
+  );
+}
+
+export function OrderHistory({ isVerified }: { isVerified: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { data: menu } = useGetMenuQuery({ storeSlug: useStorefront().slug });
+  const orderList = toPagedList(accountApi.useListOrderPagesInfiniteQuery(undefined, POLLING_OPTIONS));
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const loadedCount = orderList.data?.length ?? 0;
+
+  function getPhotoPath(order: MemberOrder): string | undefined {
+    return menu?.items.find((item) => item.id === order.lines[0]?.itemId)?.photo?.thumbnailPath;
+  }
+
+  function showMoreOrders(): void {
+    setRowCount(rowCount + ROW_COUNT_STEP);
+    if (rowCount + ROW_COUNT_STEP > loadedCount) {
+      orderList.loadMore();
+    }
+  }
+
+  return (
+    <>
+      <SectionTitle>{t('account.orders.title')}</SectionTitle>
+      {/* The banner at the top of the page already reports a failed refresh. */}
+      <QueryState query={orderList.data ? { ...orderList, error: undefined } : orderList}>
+        {(orders) => (
+          <ListCard>
+            {orders.length === 0 && (
+              <ListRow
+                leading={<IconTile path={mdiReceiptTextOutline} tone="neutral" />}
+                title={t(isVerified ? 'account.orders.emptyTitle' : 'account.orders.emptyOnDeviceTitle')}
+                trailing={
+                  <Button variant="text" label={t('account.orders.browseMenu')} onClick={() => navigate('/')} />
+                }
+              />
+            )}
+            {orders.slice(0, rowCount).map((order) => (
+              <OrderRow key={order.id} order={order} photoPath={getPhotoPath(order)} />
+            ))}
+          </ListCard>
+        )}
+      </QueryState>
+      {(loadedCount > rowCount || orderList.hasMore) && (
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          isLoading={orderList.isLoadingMore}
+          onClick={showMoreOrders}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+.birthday {
+  display: grid;
+  grid-template-columns: 3fr 2fr;
+  gap: var(--space-sm);
+}
+.birthday legend {
+  margin-bottom: 6px;
+  font-size: 14px;
+  line-height: 20px;
+  font-weight: 600;
+}
+.birthday select {
+  min-width: 0;
+  height: 48px;
+  padding: 0 10px;
+  border: 1px solid var(--color-input-border);
+  border-radius: var(--radius-control);
+  background: var(--color-card);
+}
+.hint {
+  font-size: 14px;
+  line-height: 20px;
+  color: var(--color-text-secondary);
+}

@@ -1,0 +1,3 @@
+.destructive {
+  color: var(--color-error);
+}
