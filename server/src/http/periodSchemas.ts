@@ -8,7 +8,9 @@ export const dateRangeSchema = z.object({ startDate: z.iso.date(), endDate: z.is
 
 export const periodQuerySchema = z.object({
   periodType: periodTypeSchema.default('day'),
-  startDate: dateSchema.optional().describe('The first date of a custom period, or any date inside another. Defaults to today'),
+  startDate: dateSchema
+    .optional()
+    .describe('The first date of a custom period, or any date inside another. Defaults to today'),
   endDate: dateSchema.optional().describe('The last date of a custom period. Defaults to today'),
 });
 

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { DayTotals } from '../../domain/dayTotals.js';
 import { PAYMENT_METHODS } from '../../domain/money.js';
 import { amount, WITH_TIME_ZONE } from './columns.js';
 import { orders } from './orders.js';
@@ -71,6 +72,28 @@ export const payments = pgTable(
     occurredAt: timestamp(WITH_TIME_ZONE).notNull(),
   },
   (table) => [index('payments_date_index').on(table.storeId, table.businessDate)],
+);
+
+/** Append-only. `totals` is a snapshot, so later payments and ledger edits do not change a closing. */
+export const dayClosings = pgTable(
+  'day_closings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    businessDate: date().notNull(),
+    openingCash: amount().notNull(),
+    expectedCash: amount().notNull(),
+    countedCash: amount().notNull(),
+    totals: jsonb().$type<DayTotals>().notNull(),
+    note: text().notNull(),
+    staffId: uuid()
+      .notNull()
+      .references(() => staff.id),
+    closedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [uniqueIndex('day_closings_date_unique').on(table.storeId, table.businessDate)],
 );
 
 export type LedgerEntryRow = typeof ledgerEntries.$inferSelect;
