@@ -1,0 +1,1 @@
+export { CreateStoreScreen as default } from '@/src/features/store/components/wizard/CreateStoreScreen';
