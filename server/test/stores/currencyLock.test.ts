@@ -23,7 +23,14 @@ it('locks the currency after the first order', async () => {
 it('locks the currency after the first ledger entry', async () => {
   const { ownerClient, store, owner } = await createStore();
   await database.insert(ledgerEntries).values({
-    storeId: store.id, staffId: owner.id, kind: 'expense', source: 'manual', category: 'rent', amount: 100, businessDate: '2027-02-01', occurredAt: clock.now(),
+    storeId: store.id,
+    staffId: owner.id,
+    kind: 'expense',
+    source: 'manual',
+    category: 'rent',
+    amount: 100,
+    businessDate: '2027-02-01',
+    occurredAt: clock.now(),
   });
 
   expect((await sendCurrencyChange(ownerClient, 'EUR')).body.code).toBe('CURRENCY_LOCKED');
@@ -31,7 +38,9 @@ it('locks the currency after the first ledger entry', async () => {
 
 it('locks the currency after the first balance transaction', async () => {
   const { ownerClient, store, member } = await createOrderingStore();
-  await database.insert(balanceTransactions).values({ storeId: store.id, memberId: member.id, kind: 'top_up', amount: 100, createdAt: clock.now() });
+  await database
+    .insert(balanceTransactions)
+    .values({ storeId: store.id, memberId: member.id, kind: 'top_up', amount: 100, createdAt: clock.now() });
 
   expect((await sendCurrencyChange(ownerClient, 'EUR')).body.code).toBe('CURRENCY_LOCKED');
 });

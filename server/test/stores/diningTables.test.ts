@@ -4,7 +4,10 @@ import { listAuditEntries } from './listAuditEntries.js';
 
 async function createStoreWithTable(label = 'Patio') {
   const { ownerClient, store } = await createStore();
-  const diningTable = await ownerClient.callOperation('createDiningTable', { body: { label }, idempotencyKey: 'key-1' });
+  const diningTable = await ownerClient.callOperation('createDiningTable', {
+    body: { label },
+    idempotencyKey: 'key-1',
+  });
   return { ownerClient, store, diningTable, params: { diningTableId: diningTable.id } };
 }
 
@@ -23,7 +26,9 @@ function sendCreateRange(ownerClient, firstNumber, lastNumber) {
 
 it('lists labels in natural order', async () => {
   const { ownerClient } = await createStore();
-  await Promise.all(['A10', '10', 'bar', 'A2', '2'].map((label) => ownerClient.callOperation('createDiningTable', { body: { label } })));
+  await Promise.all(
+    ['A10', '10', 'bar', 'A2', '2'].map((label) => ownerClient.callOperation('createDiningTable', { body: { label } })),
+  );
 
   expect(await listLabels(ownerClient)).toEqual(['2', '10', 'A2', 'A10', 'bar']);
 });
@@ -38,7 +43,9 @@ it('lists tables for staff without any permission', async () => {
 it('returns the same table for a repeated Idempotency-Key', async () => {
   const { ownerClient, diningTable } = await createStoreWithTable();
 
-  expect(await ownerClient.callOperation('createDiningTable', { body: { label: 'Patio' }, idempotencyKey: 'key-1' })).toEqual(diningTable);
+  expect(
+    await ownerClient.callOperation('createDiningTable', { body: { label: 'Patio' }, idempotencyKey: 'key-1' }),
+  ).toEqual(diningTable);
 });
 
 it('refuses a label that differs only in letter case', async () => {
@@ -52,7 +59,9 @@ it('refuses a label that differs only in letter case', async () => {
 it('creates one table for concurrent requests with one label', async () => {
   const { ownerClient } = await createStore();
 
-  await Promise.all(Array.from({ length: 5 }, () => ownerClient.sendRequest('createDiningTable', { body: { label: '7' } })));
+  await Promise.all(
+    Array.from({ length: 5 }, () => ownerClient.sendRequest('createDiningTable', { body: { label: '7' } })),
+  );
 
   expect(await listLabels(ownerClient)).toEqual(['7']);
 });
@@ -80,7 +89,10 @@ it('refuses a descending range', async () => {
 it('refuses more than 300 tables', async () => {
   const { ownerClient } = await createStoreWithTable();
 
-  expect((await sendCreateRange(ownerClient, 1, 300)).body).toMatchObject({ code: 'DINING_TABLE_LIMIT_REACHED', details: { maxCount: 300 } });
+  expect((await sendCreateRange(ownerClient, 1, 300)).body).toMatchObject({
+    code: 'DINING_TABLE_LIMIT_REACHED',
+    details: { maxCount: 300 },
+  });
 });
 
 it('resolves the printed token to the new label after a rename', async () => {
@@ -109,13 +121,16 @@ it('accepts the label of a deleted table', async () => {
   expect(await listLabels(ownerClient)).toEqual(['Patio']);
 });
 
-it.each(['deleteDiningTable', 'replaceDiningTableToken'])('invalidates the printed token after %s', async (operationId) => {
-  const { ownerClient, store, diningTable, params } = await createStoreWithTable();
+it.each(['deleteDiningTable', 'replaceDiningTableToken'])(
+  'invalidates the printed token after %s',
+  async (operationId) => {
+    const { ownerClient, store, diningTable, params } = await createStoreWithTable();
 
-  await ownerClient.callOperation(operationId, { params });
+    await ownerClient.callOperation(operationId, { params });
 
-  expect((await sendTokenLookup(store, diningTable)).status).toBe(404);
-});
+    expect((await sendTokenLookup(store, diningTable)).status).toBe(404);
+  },
+);
 
 it('resolves the new token after a replacement', async () => {
   const { ownerClient, store, params } = await createStoreWithTable();
@@ -130,7 +145,9 @@ it('audits a replacement without the token', async () => {
 
   await ownerClient.callOperation('replaceDiningTableToken', { params });
 
-  expect(await listAuditEntries(diningTable.id)).toEqual([{ action: 'diningTable.tokenReplaced', oldValues: null, newValues: null }]);
+  expect(await listAuditEntries(diningTable.id)).toEqual([
+    { action: 'diningTable.tokenReplaced', oldValues: null, newValues: null },
+  ]);
 });
 
 it("responds 404 to another store's token", async () => {
@@ -140,9 +157,12 @@ it("responds 404 to another store's token", async () => {
   expect((await sendTokenLookup(store, diningTable)).status).toBe(404);
 });
 
-it.each(['renameDiningTable', 'deleteDiningTable', 'replaceDiningTableToken'])("responds 404 to %s with another store's id", async (operationId) => {
-  const { params } = await createStoreWithTable();
-  const { ownerClient } = await createStore();
+it.each(['renameDiningTable', 'deleteDiningTable', 'replaceDiningTableToken'])(
+  "responds 404 to %s with another store's id",
+  async (operationId) => {
+    const { params } = await createStoreWithTable();
+    const { ownerClient } = await createStore();
 
-  expect((await ownerClient.sendRequest(operationId, { params, body: { label: 'Bar' } })).status).toBe(404);
-});
+    expect((await ownerClient.sendRequest(operationId, { params, body: { label: 'Bar' } })).status).toBe(404);
+  },
+);

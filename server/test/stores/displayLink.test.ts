@@ -6,7 +6,9 @@ it('gives the display link to staff without any permission', async () => {
   const { store } = await createStore({ slug: 'quay', displayToken: 'token-1' });
   const { staffClient } = await createStaff(store, []);
 
-  expect(await staffClient.callOperation('getDisplayLink')).toEqual({ url: 'https://dishbell.example/s/quay/display/token-1' });
+  expect(await staffClient.callOperation('getDisplayLink')).toEqual({
+    url: 'https://dishbell.example/s/quay/display/token-1',
+  });
 });
 
 it('changes the link when the token is replaced', async () => {
@@ -22,7 +24,9 @@ it('audits a replacement without the token', async () => {
 
   await ownerClient.callOperation('replaceDisplayToken');
 
-  expect(await listAuditEntries(store.id)).toEqual([{ action: 'store.displayTokenReplaced', oldValues: null, newValues: null }]);
+  expect(await listAuditEntries(store.id)).toEqual([
+    { action: 'store.displayTokenReplaced', oldValues: null, newValues: null },
+  ]);
 });
 
 it('refuses a replacement without staff.manage', async () => {

@@ -4,5 +4,8 @@ import { database } from '../support/testServer.js';
 
 export function listAuditEntries(targetId) {
   const { action, oldValues, newValues } = auditEntries;
-  return database.select({ action, oldValues, newValues }).from(auditEntries).where(eq(auditEntries.targetId, targetId));
+  return database
+    .select({ action, oldValues, newValues })
+    .from(auditEntries)
+    .where(eq(auditEntries.targetId, targetId));
 }

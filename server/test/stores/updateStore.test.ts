@@ -23,12 +23,20 @@ it('audits the old and new values of the changed fields only', async () => {
   const { store } = await sendUpdateStore({ name: STORE_INPUT.name, deliveryFee: 350, autoAccept: true });
 
   expect(await listAuditEntries(store.id)).toEqual([
-    { action: 'store.updated', oldValues: { deliveryFee: 0, autoAccept: false }, newValues: { deliveryFee: 350, autoAccept: true } },
+    {
+      action: 'store.updated',
+      oldValues: { deliveryFee: 0, autoAccept: false },
+      newValues: { deliveryFee: 350, autoAccept: true },
+    },
   ]);
 });
 
 it('audits nothing when no value changes', async () => {
-  const { store } = await sendUpdateStore({ ...STORE_INPUT, phone: '(202) 555-0100', modes: ['dine_in', 'delivery', 'pickup'] });
+  const { store } = await sendUpdateStore({
+    ...STORE_INPUT,
+    phone: '(202) 555-0100',
+    modes: ['dine_in', 'delivery', 'pickup'],
+  });
 
   expect(await listAuditEntries(store.id)).toEqual([]);
 });
@@ -73,9 +81,14 @@ it('refuses to clear coordinates while delivery is on', async () => {
 it('keeps both of two concurrent changes to different fields', async () => {
   const { ownerClient } = await createStore();
 
-  await Promise.all([{ deliveryFee: 350 }, { seatCapacity: 20 }].map((body) => ownerClient.callOperation('updateStore', { body })));
+  await Promise.all(
+    [{ deliveryFee: 350 }, { seatCapacity: 20 }].map((body) => ownerClient.callOperation('updateStore', { body })),
+  );
 
-  expect((await ownerClient.callOperation('getSession')).membership.store).toMatchObject({ deliveryFee: 350, seatCapacity: 20 });
+  expect((await ownerClient.callOperation('getSession')).membership.store).toMatchObject({
+    deliveryFee: 350,
+    seatCapacity: 20,
+  });
 });
 
 it.each([

@@ -1,17 +1,17 @@
 import type { AppContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
-import { generateToken } from '../../domain/secrets.js';
+import { generateCode, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { toDisplayLink } from './stores.mappers.js';
 import * as storesRepository from './stores.repository.js';
 import type { DisplayLink } from './stores.schemas.js';
 
-// 12 characters, because the link is often typed with a TV's remote control.
-const DISPLAY_TOKEN_BYTE_COUNT = 9;
+const DISPLAY_TOKEN_LENGTH = 12;
 
+/** Short, lower case and unambiguous, because the link is often typed with a TV's remote control. */
 export function generateDisplayToken(): string {
-  return generateToken(DISPLAY_TOKEN_BYTE_COUNT);
+  return generateCode(DISPLAY_TOKEN_LENGTH, UNAMBIGUOUS_CHARACTERS).toLowerCase();
 }
 
 export function getDisplayLink(context: AppContext, { store }: StaffCaller): DisplayLink {

@@ -1,0 +1,1 @@
+export { StoreQrScreen as default } from '@/src/features/storeQr/components/StoreQrScreen';
