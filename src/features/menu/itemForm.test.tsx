@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
-import { buildItem, buildMenu } from '@/src/test/menuBuilders';
+import { buildItem, buildMenu, SIZE_GROUP } from '@/src/test/menuBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
@@ -75,6 +75,25 @@ it('sends soldOut when the form changed it', async () => {
   await pressButton('Save item');
 
   expect(getRequests('updateItem')[0].body).toEqual({ soldOut: true });
+});
+
+it('keeps a choice that another device marked sold out while its group was edited', async () => {
+  const [regular, large] = SIZE_GROUP.choices;
+  mockApi({ getEditableMenu: buildMenu({ optionGroups: [SIZE_GROUP] }) });
+  await renderApp('/menu/items/item-1');
+  await pressButton(/^Size/);
+  await fillField('Group name', 'Portion');
+  await pressButton('Done');
+  mockApi({
+    getEditableMenu: buildMenu({ optionGroups: [{ ...SIZE_GROUP, choices: [regular, { ...large, soldOut: true }] }] }),
+  });
+  await advanceTime(10_000);
+
+  await pressButton('Save item');
+
+  expect(getRequests('updateItem')[0].body.optionGroups).toMatchObject([
+    { name: 'Portion', choices: [{ soldOut: false }, { soldOut: true }] },
+  ]);
 });
 
 it('keeps the typed name when the save fails', async () => {

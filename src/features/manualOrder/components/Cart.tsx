@@ -47,6 +47,11 @@ function CartContent({ manualOrder, items, onEditLine, onFindMember }: CartProps
           />
         )}
         <MemberCard manualOrder={manualOrder} items={items} onFindMember={onFindMember} />
+        {quote && (quote.discount > 0 || quote.deliveryFee > 0) && (
+          <Card>
+            <OrderTotals totals={quote} couponTitle={draft.coupon?.title ?? null} />
+          </Card>
+        )}
         <Card>
           <TextField
             label={t('manualOrder.note')}
@@ -55,11 +60,6 @@ function CartContent({ manualOrder, items, onEditLine, onFindMember }: CartProps
             onChangeText={(note) => updateDraft({ note })}
           />
         </Card>
-        {quote && (quote.discount > 0 || quote.deliveryFee > 0) && (
-          <Card>
-            <OrderTotals totals={quote} couponTitle={draft.coupon?.title ?? null} />
-          </Card>
-        )}
       </Column>
     </ScrollContent>
   );

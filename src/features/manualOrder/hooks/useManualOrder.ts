@@ -10,7 +10,7 @@ import {
   type OrderDetail,
   type Quote,
 } from '@/common/api/staffApi.generated';
-import { showErrorToast } from '@/src/components/feedback/toast';
+import { playHaptic, showErrorToast } from '@/src/components/feedback/toast';
 import { createPhoneSchema } from '@/src/components/form/validation';
 import { useMembership } from '@/src/hooks/useMembership';
 import { usePolling } from '@/src/hooks/usePolling';
@@ -85,11 +85,13 @@ export function useManualOrder(onCreated: (order: OrderDetail, paymentTiming: Pa
       onCreated(order, attempt.paymentTiming);
     },
     (error) => {
-      showErrorToast(error);
       if (isFinalRefusal(error)) {
+        showErrorToast(error);
         setPendingAttempt(null);
         // The refetched quote carries the new total, or names the refused lines or coupon.
         dispatch(staffApi.util.invalidateTags(['Menu', 'Marketing', 'DiningTables']));
+      } else {
+        playHaptic('warning');
       }
     },
   );

@@ -59,7 +59,7 @@ export function CategoryHeader({ category, itemCount, onRename }: CategoryHeader
   return (
     <>
       <Row style={styles.titleRow}>
-        <AppText grow role="heading" variant="subtitle" numberOfLines={2}>
+        <AppText grow role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
           {name}
         </AppText>
         <IconButton icon="dots-horizontal" label={t('menu.actionsFor', { name })} onPress={showCategoryActions} />
@@ -87,6 +87,7 @@ export function CategoryHeader({ category, itemCount, onRename }: CategoryHeader
 
 const useStyles = createStyles(({ colors }) => ({
   titleRow: { paddingTop: spacing.sm },
+  title: { paddingVertical: spacing.sm },
   captionRow: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,

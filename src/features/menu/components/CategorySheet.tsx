@@ -39,7 +39,6 @@ export function CategorySheet({ category, onCreated, onClose }: CategorySheetPro
       onClose={onClose}
     >
       <TextField
-        autoFocus
         label={t('menu.category.name')}
         placeholder={t('menu.category.namePlaceholder')}
         maxLength={80}

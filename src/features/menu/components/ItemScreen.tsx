@@ -4,13 +4,14 @@ import { useGetEditableMenuQuery } from '@/common/api/staffApi.generated';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { Screen } from '@/src/components/layout/Screen';
+import { usePolling } from '@/src/hooks/usePolling';
 import { returnToMenu } from '../utils/menuNavigation';
 import { ItemForm } from './ItemForm';
 
 /** Edits the item `itemId`. Without it, creates an item in `categoryId` or else in the first category. */
 export function ItemScreen({ itemId, categoryId }: { itemId?: string; categoryId?: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useGetEditableMenuQuery();
+  const query = useGetEditableMenuQuery(undefined, usePolling());
   const menu = query.data;
   const isNewItem = itemId === undefined;
   const item = menu?.items.find(({ id }) => id === itemId);

@@ -58,9 +58,11 @@ export function MenuList({ menu, categoryId, onAddCategory, onRenameCategory, on
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.column}>
-            <SearchField label={t('menu.searchItems')} value={searchText} onChangeText={setSearchText} />
-          </View>
+          menu.items.length > 0 || searchText ? (
+            <View style={styles.column}>
+              <SearchField label={t('menu.searchItems')} value={searchText} onChangeText={setSearchText} />
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState icon="magnify" title={t('menu.noMatchTitle')} message={t('menu.noMatchMessage')} />

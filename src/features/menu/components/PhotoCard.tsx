@@ -1,16 +1,17 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
+import { IconButton } from '@/src/components/IconButton';
 import { ItemPhoto } from '@/src/components/ItemPhoto';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { useSubmit } from '@/src/hooks/useSubmit';
-import { radius } from '@/src/theme';
+import { createStyles, radius, shadows, spacing } from '@/src/theme';
 import type { ItemFormValues } from '../utils/itemForm';
 import { pickPhoto, type PhotoSource } from '../utils/pickPhoto';
 
@@ -23,6 +24,7 @@ interface PhotoCardProps {
 
 export function PhotoCard({ photo, onChange }: PhotoCardProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [latestSource, setLatestSource] = useState<PhotoSource>();
   const picker = useSubmit(
@@ -41,17 +43,30 @@ export function PhotoCard({ photo, onChange }: PhotoCardProps): ReactNode {
   return (
     <Card>
       <Row gap="md">
-        {photo && 'uri' in photo ? (
-          <Image accessibilityLabel={t('menu.photo.title')} source={photo.uri} style={styles.preview} />
-        ) : (
-          <ItemPhoto photo={photo} size={PREVIEW_SIZE} />
-        )}
+        <View>
+          {photo && 'uri' in photo ? (
+            <Image accessibilityLabel={t('menu.photo.title')} source={photo.uri} style={styles.preview} />
+          ) : (
+            <ItemPhoto photo={photo} size={PREVIEW_SIZE} />
+          )}
+          {photo && (
+            <View style={styles.removeButton}>
+              <IconButton
+                icon="trash-can-outline"
+                color="error"
+                label={t('menu.photo.remove')}
+                onPress={() => onChange(null)}
+              />
+            </View>
+          )}
+        </View>
         <Column grow gap="sm">
           <Button
             variant="tinted"
             icon="camera-outline"
             label={t('menu.photo.take')}
             isLoading={activeSource === 'camera'}
+            style={styles.sourceButton}
             onPress={() => picker.submit('camera')}
           />
           <Button
@@ -59,11 +74,11 @@ export function PhotoCard({ photo, onChange }: PhotoCardProps): ReactNode {
             icon="image-outline"
             label={t('menu.photo.choose')}
             isLoading={activeSource === 'library'}
+            style={styles.sourceButton}
             onPress={() => picker.submit('library')}
           />
         </Column>
       </Row>
-      {photo && <Button variant="text" tone="error" label={t('menu.photo.remove')} onPress={() => onChange(null)} />}
       {isCameraDenied && (
         <Banner
           icon="camera-off-outline"
@@ -75,4 +90,15 @@ export function PhotoCard({ photo, onChange }: PhotoCardProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radius.md } });
+const useStyles = createStyles(({ colors }) => ({
+  preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radius.md },
+  sourceButton: { paddingHorizontal: spacing.xs },
+  removeButton: {
+    position: 'absolute',
+    top: -spacing.md,
+    left: -spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -17,6 +17,7 @@ import {
   createEmptyItemValues,
   createItemSchema,
   getItemChanges,
+  mergeSoldOutChoices,
   toItemFields,
   toItemFormValues,
   type ItemFormValues,
@@ -67,6 +68,9 @@ export function useItemForm(
     onSubmit: async (values, idempotencyHeader) => {
       const fields = toItemFields(values, currencyDigits);
       const changes = getItemChanges(toItemFields(initialValues, currencyDigits), fields);
+      if (item && changes.optionGroups) {
+        changes.optionGroups = mergeSoldOutChoices(initialValues.optionGroups, changes.optionGroups, item.optionGroups);
+      }
       const { id, name } = item
         ? await updateItem({ itemId: item.id, body: changes }).unwrap()
         : await createItem({ ...idempotencyHeader, body: fields }).unwrap();

@@ -1,5 +1,5 @@
 import { object, type Schema } from 'yup';
-import type { EditableItem, OptionGroup, UpdateItemApiArg } from '@/common/api/staffApi.generated';
+import type { EditableItem, OptionChoice, OptionGroup, UpdateItemApiArg } from '@/common/api/staffApi.generated';
 import { formatAmountInput, parseAmount } from '@/common/money';
 import type { PickedFile } from '@/src/adapters/adapters';
 import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
@@ -68,4 +68,22 @@ export function getItemChanges(initialFields: Record<string, unknown>, fields: I
   return Object.fromEntries(
     Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name])),
   );
+}
+
+function findChoice(groups: OptionGroup[], choiceId: string): OptionChoice | undefined {
+  return groups.flatMap((group) => group.choices).find(({ id }) => id === choiceId);
+}
+
+/** optionGroups is saved as a whole, so a choice whose soldOut the form did not change takes it from `latestGroups`. */
+export function mergeSoldOutChoices(
+  initialGroups: OptionGroup[],
+  editedGroups: OptionGroup[],
+  latestGroups: OptionGroup[],
+): OptionGroup[] {
+  function mergeChoice(choice: OptionChoice): OptionChoice {
+    const latestChoice = findChoice(latestGroups, choice.id);
+    const isUnchanged = findChoice(initialGroups, choice.id)?.soldOut === choice.soldOut;
+    return latestChoice && isUnchanged ? { ...choice, soldOut: latestChoice.soldOut } : choice;
+  }
+  return editedGroups.map((group) => ({ ...group, choices: group.choices.map(mergeChoice) }));
 }
