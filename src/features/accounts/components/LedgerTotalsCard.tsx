@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { LedgerPage } from '@/common/api/staffApi.generated';
+import { AppText } from '@/src/components/AppText';
+import { Card } from '@/src/components/Card';
+import { Column } from '@/src/components/layout/Column';
+import { Divider } from '@/src/components/layout/Divider';
+import { Row } from '@/src/components/layout/Row';
+import { useFormatters } from '@/src/hooks/useFormatters';
+
+export function LedgerTotalsCard({
+  totals,
+  isFiltered,
+}: {
+  totals: LedgerPage['totals'];
+  isFiltered: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  return (
+    <Card stripeTone={totals.net < 0 ? 'error' : 'success'}>
+      <Column>
+        <AppText variant="detail" color="textSecondary">
+          {isFiltered ? t('accounts.filteredNet') : t('accounts.net')}
+        </AppText>
+        <AppText variant="headline">{formatMoney(totals.net)}</AppText>
+      </Column>
+      <Divider />
+      <Row wrap>
+        <Column style={styles.total}>
+          <AppText variant="detail" color="textSecondary">
+            {t('accounts.kinds.income')}
+          </AppText>
+          <AppText variant="amount" color={totals.income > 0 ? 'success' : 'text'}>
+            {formatMoney(totals.income)}
+          </AppText>
+        </Column>
+        <Column style={styles.total}>
+          <AppText variant="detail" color="textSecondary">
+            {t('accounts.kinds.expense')}
+          </AppText>
+          <AppText variant="amount">{formatMoney(totals.expenses)}</AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { minWidth: '45%', flexGrow: 1 },
+});

@@ -1,0 +1,52 @@
+import type * as en from '../en/accounts';
+
+export const accounts: typeof en.accounts = {
+  title: 'Cuentas',
+  addExpense: 'Añadir gasto',
+  editEntry: 'Editar movimiento',
+  net: 'Neto, sin el coste de los platos',
+  filteredNet: 'Neto de los movimientos filtrados',
+  kinds: { income: 'Ingresos', expense: 'Gastos' },
+  entryKinds: { income: 'Ingreso', expense: 'Gasto' },
+  categories: {
+    sales: 'Ventas',
+    ingredients: 'Ingredientes',
+    wages: 'Sueldos',
+    rent: 'Alquiler',
+    utilities: 'Suministros',
+    supplies: 'Material',
+    marketing: 'Marketing',
+    other: 'Otros',
+  },
+  refundTitle: 'Reembolso, pedido {{number}}',
+  bonus: 'Bono de recarga',
+  bonusReversed: 'Bono anulado',
+  amount: 'Importe',
+  category: 'Categoría',
+  paymentMethod: 'Forma de pago',
+  date: 'Fecha',
+  optionalNote: 'Nota (opcional)',
+  manualOrigin: 'Anotado por {{name}} · {{time}}',
+  automaticOrigin: 'Movimiento automático · {{name}} · {{time}}',
+  automaticEditMessage: 'Solo cambian tus cuentas e informes. Los pedidos, pagos, puntos y saldos quedan igual.',
+  openOrder: 'Abrir pedido',
+  expenseAdded: 'Gasto añadido',
+  deleteTitle: '¿Eliminar este movimiento?',
+  deleteMessage:
+    '{{title}} ({{amount}}) saldrá de tus cuentas e informes. Quedará una copia en el registro de cambios.',
+  deleted: 'Movimiento eliminado',
+  waiting: 'Pendiente de sincronizar',
+  notInTotals: 'Aún no cuenta en los totales',
+  filters: 'Filtros',
+  applyFilters: 'Ver movimientos',
+  clearFilters: 'Quitar filtros',
+  emptyTitle: 'Sin movimientos en este periodo',
+  emptyMessage: 'Los pedidos pagados y completados aparecen aquí solos. Añade tus gastos para ver tu beneficio real.',
+  noMatchTitle: 'Ningún movimiento coincide',
+  noMatchMessage: 'Prueba otro periodo o quita los filtros.',
+};
+
+export const accountsErrors: typeof en.accountsErrors = {
+  BUSINESS_DATE_IN_FUTURE: 'Elige hoy o un día anterior',
+  LEDGER_REASON_REQUIRED: 'Indica el motivo para cambiar un movimiento automático.',
+};

@@ -1,0 +1,42 @@
+import type * as en from '../en/dayClosing';
+
+export const dayClosing: typeof en.dayClosing = {
+  title: '日结',
+  history: '历史',
+  close: { today: '结算今天', yesterday: '结算昨天' },
+  cashDrawer: '钱箱',
+  openingCash: '备用金',
+  expectedCash: '应有现金',
+  countedCash: '实点现金',
+  previousCount: '上次（{{date}}）实点 {{amount}}。',
+  cash: { payments: '现金收款', topUps: '现金充值', refunds: '现金退款', expenses: '现金支出' },
+  difference: '差额',
+  balanced: '账实相符',
+  over: '长款 {{amount}}',
+  short: '短款 {{amount}}',
+  byMethod: '按支付方式',
+  byStaff: '按员工',
+  breakdown: { payments: '订单 {{amount}}', topUps: '充值 {{amount}}', refunds: '退款 {{amount}}' },
+  inCash: '其中现金 {{amount}}',
+  noPayments: '当天没有收款记录。',
+  openOrders_one: '还有 {{count}} 个订单未完成。',
+  openOrders_other: '还有 {{count}} 个订单未完成。',
+  unpaidOrders_one: '{{count}} 个订单未付款，共 {{amount}}。',
+  unpaidOrders_other: '{{count}} 个订单未付款，共 {{amount}}。',
+  yesterdayOpen: '昨天还没有日结。',
+  showYesterday: '去日结',
+  changedSinceClosing: '日结后当天现金变动了 {{amount}}，已保存的盘点不变。',
+  confirmTitle: '结算 {{date}}？',
+  confirmMessage: '实点 {{counted}}，应有 {{expected}}。保存后不能修改。',
+  closed: '日结完成',
+  savedCount: '已保存的盘点',
+  closedBy: '由 {{name}} 日结 · {{time}}',
+  emptyTitle: '还没有日结记录',
+  emptyMessage: '每天打烊时清点钱箱，记录都会保存在这里。',
+  countToday: '清点今天的现金',
+};
+
+export const dayClosingErrors: typeof en.dayClosingErrors = {
+  DAY_ALREADY_CLOSED: '这一天已经日结过了。',
+  EXPECTED_CASH_CHANGED: '清点期间有现金进出。请核对新的应有现金后再日结。',
+};
