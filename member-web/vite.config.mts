@@ -1,14 +1,34 @@
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { getThemeTags } from './theme/themeTags.ts';
 
 const projectRoot = resolve(import.meta.dirname, '..');
+const preloadEntryPath = resolve(import.meta.dirname, 'preload.ts');
+const basePath = '/s/';
 const developmentServerUrl = 'http://127.0.0.1:4000';
 
+/** Builds preload.ts as its own script. Vite would merge a second script tag in index.html into the main bundle. */
+const preloadScriptPlugin: Plugin = {
+  name: 'preload-script',
+  apply: 'build',
+  buildStart() {
+    this.emitFile({ type: 'chunk', id: preloadEntryPath, name: 'preload' });
+  },
+  transformIndexHtml(_html, { bundle = {} }) {
+    return Object.values(bundle)
+      .filter((output) => output.type === 'chunk' && output.isEntry && output.name === 'preload')
+      .map(({ fileName }) => ({
+        tag: 'script',
+        attrs: { type: 'module', src: basePath + fileName },
+        injectTo: 'head-prepend',
+      }));
+  },
+};
+
 export default defineConfig({
-  base: '/s/',
-  plugins: [react(), { name: 'theme-tags', transformIndexHtml: getThemeTags }],
+  base: basePath,
+  plugins: [react(), { name: 'theme-tags', transformIndexHtml: getThemeTags }, preloadScriptPlugin],
   resolve: { alias: { '@': projectRoot } },
   build: { outDir: '../dist/member', emptyOutDir: true },
   server: {

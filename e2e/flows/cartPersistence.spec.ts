@@ -129,7 +129,7 @@ test('a price that changes at submit is flagged and creates no order', async ({ 
   await runBeforeNextOrder(page, () =>
     ownerClient.callOperation('updateItem', {
       params: { itemId: item.id },
-      body: {  price: 950 },
+      body: { price: 950 },
     }),
   );
 

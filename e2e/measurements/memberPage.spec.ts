@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { createItem, createStore } from '../support/factories';
 import { test } from '../support/fixtures';
+import { createLargeMenuStore } from '../support/largeMenu';
 
 // Prints figures and asserts nothing, because timings depend on the machine.
 
@@ -11,25 +11,15 @@ const FIRST_ITEM_SELECTOR = 'main section li';
 // Throughputs are in bytes per second, and the latency applies to every request.
 const NETWORK_PROFILES = {
   'slow 4G (1.6 Mbit/s, 150 ms)': { latency: 150, downloadThroughput: 200_000, uploadThroughput: 93_750 },
-  'Chrome DevTools "Slow 4G" (1.44 Mbit/s, 563 ms)': { latency: 562.5, downloadThroughput: 180_000, uploadThroughput: 84_375 },
+  'Chrome DevTools "Slow 4G" (1.44 Mbit/s, 563 ms)': {
+    latency: 562.5,
+    downloadThroughput: 180_000,
+    uploadThroughput: 84_375,
+  },
 };
 
 function getPercentile(values, fraction) {
   return Math.round([...values].sort((first, second) => first - second)[Math.floor((values.length - 1) * fraction)]);
-}
-
-async function createStoreWith500Items(request) {
-  const { ownerClient, store } = await createStore(request);
-  for (let categoryIndex = 0; categoryIndex < 20; categoryIndex += 1) {
-    const category = await ownerClient.callOperation('createCategory', { body: { name: `Category ${categoryIndex}` } });
-    const items = Array.from({ length: 25 }, (_value, itemIndex) => ({
-      categoryId: category.id,
-      name: `Item ${categoryIndex}-${itemIndex}`,
-      description: 'Eight-hour broth, braised shin, pickled greens',
-    }));
-    await Promise.all(items.map((item) => createItem(ownerClient, item)));
-  }
-  return store;
 }
 
 /** Milliseconds from navigation start, with an empty cache, to the first frame that has a menu item. */
@@ -40,7 +30,8 @@ async function measureMenuLoad(openPage, path, networkProfile) {
   await session.send('Network.emulateNetworkConditions', { offline: false, ...networkProfile });
   await page.addInitScript((selector) => {
     window.menuTimestamp = new Promise((resolve) => {
-      const checkFrame = () => (document.querySelector(selector) ? resolve(performance.now()) : requestAnimationFrame(checkFrame));
+      const checkFrame = () =>
+        document.querySelector(selector) ? resolve(performance.now()) : requestAnimationFrame(checkFrame);
       checkFrame();
     });
   }, FIRST_ITEM_SELECTOR);
@@ -56,7 +47,9 @@ async function printMenuLoadTimes(openPage, label, path) {
     for (let runIndex = 0; runIndex < RUN_COUNT; runIndex += 1) {
       durations.push(await measureMenuLoad(openPage, path, networkProfile));
     }
-    console.log(`${label}, ${profileName}: median ${getPercentile(durations, 0.5)} ms (runs: ${durations.map(Math.round).join(', ')})`);
+    console.log(
+      `${label}, ${profileName}: median ${getPercentile(durations, 0.5)} ms (runs: ${durations.map(Math.round).join(', ')})`,
+    );
   }
 }
 
@@ -93,11 +86,13 @@ test('load time of the demo menu', async ({ openPage }) => {
 });
 
 test('load time and scroll frames of a 500-item menu', async ({ request, openPage }) => {
-  const path = `/s/${(await createStoreWith500Items(request)).slug}`;
+  const path = `/s/${(await createLargeMenuStore(request)).store.slug}`;
   await printMenuLoadTimes(openPage, '500 items', path);
 
   const page = await openPage(path);
   await page.locator(FIRST_ITEM_SELECTOR).nth(499).waitFor({ state: 'attached' });
   const durations = await measureScrollFrames(page);
-  console.log(`500 items, scroll: ${durations.length} frames, median ${getPercentile(durations, 0.5)} ms, p95 ${getPercentile(durations, 0.95)} ms`);
+  console.log(
+    `500 items, scroll: ${durations.length} frames, median ${getPercentile(durations, 0.5)} ms, p95 ${getPercentile(durations, 0.95)} ms`,
+  );
 });

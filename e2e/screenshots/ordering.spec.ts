@@ -119,7 +119,7 @@ test('coupons, flagged lines and an unanswered submit', async ({ request, openMe
   await page.keyboard.press('Escape');
   await ownerClient.callOperation('updateItem', {
     params: { itemId: curry.id },
-    body: {  price: 1500 },
+    body: { price: 1500 },
   });
   await ownerClient.callOperation('setItemSoldOut', { params: { itemId: item.id }, body: { soldOut: true } });
   await page.getByText('you save $1.50').waitFor();

@@ -25,7 +25,15 @@ export async function createDiningTable(ownerClient, label = '6') {
 
 export async function issueCoupon(ownerClient, overrides = {}) {
   const couponTemplate = await ownerClient.callOperation('createCouponTemplate', {
-    body: { title: '$5 off lunch', type: 'amount', value: 500, minSpend: 3000, validDays: 7, pointsCost: null, ...overrides },
+    body: {
+      title: '$5 off lunch',
+      type: 'amount',
+      value: 500,
+      minSpend: 3000,
+      validDays: 7,
+      pointsCost: null,
+      ...overrides,
+    },
   });
   await ownerClient.callOperation('issueCoupons', {
     params: { couponTemplateId: couponTemplate.id },

@@ -52,8 +52,12 @@
   border-radius: 50%;
   animation: spin 0.8s linear infinite;
 }
+.button:has(.trailingText) {
+  flex-wrap: wrap;
+  place-content: center space-between;
+  row-gap: 0;
+}
 .trailingText {
-  margin-left: auto;
   font-variant-numeric: tabular-nums;
 }
 .iconButton {

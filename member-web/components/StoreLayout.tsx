@@ -2,9 +2,9 @@ import { mdiStoreSearchOutline } from '@mdi/js';
 import { Suspense, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
-import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
 import { useGetStorefrontQuery } from '@/common/api/memberApi.generated';
 import { isFinalRefusal } from '@/common/api/requestError';
+import { POLLING_OPTIONS } from '../hooks/pollingOptions';
 import { useChangeSocket } from '../hooks/useChangeSocket';
 import { useScrollReset } from '../hooks/useScrollReset';
 import { storeSlug } from '../state/storage';
@@ -18,10 +18,7 @@ const APP_NAME = 'Dishbell';
 /** Loads the storefront, which the pages under it read with useStorefront. */
 export function StoreLayout(): ReactNode {
   const { t } = useTranslation();
-  const storefrontQuery = useGetStorefrontQuery(
-    { storeSlug },
-    { pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true },
-  );
+  const storefrontQuery = useGetStorefrontQuery({ storeSlug }, POLLING_OPTIONS);
   const storefront = storefrontQuery.data;
   const title = storefront?.name ?? APP_NAME;
 

@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
 import { useGetDiningTableByTokenQuery } from '@/common/api/memberApi.generated';
 import { isFinalRefusal } from '@/common/api/requestError';
 import { isDiningTableCode } from '@/common/diningTables';
 import { useAppSelector } from '../state/reduxStore';
 import { storeSlug } from '../state/storage';
+import { POLLING_OPTIONS } from './pollingOptions';
 
 export interface ScannedDiningTable {
   token: string | undefined;
@@ -24,10 +24,7 @@ export function useDiningTable(): ScannedDiningTable {
   const token = useAppSelector((state) => state.checkout.diningTableScan?.token);
   const { currentData, error } = useGetDiningTableByTokenQuery(
     token ? { storeSlug, diningTableToken: token } : skipToken,
-    {
-      pollingInterval: POLLING_INTERVAL_MS,
-      skipPollingIfUnfocused: true,
-    },
+    POLLING_OPTIONS,
   );
   const isTokenRefused = isFinalRefusal(error);
   const name = currentData && !isTokenRefused ? formatDiningTableName(currentData.label, t) : undefined;

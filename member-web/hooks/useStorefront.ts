@@ -12,5 +12,8 @@ export function useStorefront(): Storefront {
 export function useFormatters(): Formatters {
   const { i18n } = useTranslation();
   const { timeZone, currencyCode, currencyDigits } = useStorefront();
-  return useMemo(() => createFormatters({ timeZone, currencyCode, currencyDigits }, i18n.language), [timeZone, currencyCode, currencyDigits, i18n.language]);
+  return useMemo(
+    () => createFormatters({ timeZone, currencyCode, currencyDigits }, i18n.language),
+    [timeZone, currencyCode, currencyDigits, i18n.language],
+  );
 }

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
-import { getLanguage, resolveLocale, type Language } from '@/common/languages';
-import { readStoredValue, writeStoredValue } from '../state/storage';
+import type { Language } from '@/common/languages';
+import { writeStoredValue } from '../state/storage';
+import { loadTranslations, type LoadedTranslations } from './loadTranslations';
 import type { en } from './locales/en';
 import { errorPage } from './locales/en/errorPage';
 
@@ -10,20 +11,11 @@ declare module 'i18next' {
   }
 }
 
-// Each language is its own chunk, so a visitor downloads only one.
-const translationLoaders: Record<Language, () => Promise<typeof en>> = {
-  en: async () => (await import('./locales/en')).en,
-  es: async () => (await import('./locales/es')).es,
-  zh: async () => (await import('./locales/zh')).zh,
-};
-
 /** `i18n.language` is a full locale, such as es-MX, and also selects date and number formats. */
 export const i18n = createInstance();
 
-async function applyLanguage(preferredLanguage: Language | undefined): Promise<void> {
-  const locale = resolveLocale(navigator.languages, preferredLanguage);
-  const language = getLanguage(locale) ?? 'en';
-  i18n.addResourceBundle(language, 'translation', await translationLoaders[language]());
+async function applyTranslations({ locale, language, resources }: LoadedTranslations): Promise<void> {
+  i18n.addResourceBundle(language, 'translation', resources);
   await i18n.changeLanguage(locale);
   document.documentElement.lang = locale;
 }
@@ -38,7 +30,7 @@ export async function initializeI18n(): Promise<boolean> {
     interpolation: { escapeValue: false },
   });
   try {
-    await applyLanguage(readStoredValue<Language>('language') ?? undefined);
+    await applyTranslations(await loadTranslations());
     return true;
   } catch {
     return false;
@@ -47,5 +39,5 @@ export async function initializeI18n(): Promise<boolean> {
 
 export async function setLanguagePreference(language: Language): Promise<void> {
   writeStoredValue('language', language);
-  await applyLanguage(language);
+  await applyTranslations(await loadTranslations(language));
 }

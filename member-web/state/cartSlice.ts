@@ -2,8 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { memberApi, type CreateOrderApiArg } from '@/common/api/memberApi.generated';
 import { hasErrorCode, isFinalRefusal } from '@/common/api/requestError';
 import { addLine, setLineQuantity, type CartLine } from '@/common/cart';
+import { reloadStoredState } from './reloadStoredState';
 import { endSession } from './sessionSlice';
-import { readStoredValue, reloadStoredState } from './storage';
+import { readStoredValue } from './storage';
 
 export type OrderBody = CreateOrderApiArg['body'];
 

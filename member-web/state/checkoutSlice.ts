@@ -1,7 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { memberApi, type Coordinates, type OrderMode } from '@/common/api/memberApi.generated';
+import { reloadStoredState } from './reloadStoredState';
 import { endSession } from './sessionSlice';
-import { readStoredValue, reloadStoredState } from './storage';
+import { readStoredValue } from './storage';
 
 const DINING_TABLE_TTL_MS = 4 * 60 * 60 * 1000;
 

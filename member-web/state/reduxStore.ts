@@ -1,4 +1,10 @@
-import { combineSlices, configureStore, createListenerMiddleware, isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+  isRejectedWithValue,
+} from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
 import type { ApiDependencies } from '@/common/api/baseApi';
@@ -8,8 +14,9 @@ import { isFinalRefusal } from '@/common/api/requestError';
 import { i18n } from '../i18n';
 import { cartSlice } from './cartSlice';
 import { checkoutSlice } from './checkoutSlice';
+import { reloadStoredState } from './reloadStoredState';
 import { endSession, sessionSlice, startSession } from './sessionSlice';
-import { getStorageKey, readStoredValue, reloadStoredState, storeSlug, writeStoredValue } from './storage';
+import { getStorageKey, readStoredValue, storeSlug, writeStoredValue } from './storage';
 
 const rootReducer = combineSlices(sessionSlice, cartSlice, checkoutSlice, memberApi);
 

@@ -1,10 +1,5 @@
-import { createAction } from '@reduxjs/toolkit';
-
 /** The page's address is /s/<storeSlug>/... */
 export const storeSlug = location.pathname.split('/')[2] ?? '';
-
-/** Dispatched when another tab has written to localStorage. Each scan of a QR code opens a new tab. */
-export const reloadStoredState = createAction('storage/reloadStoredState');
 
 /** A member belongs to one store, so every stored value is kept per store. */
 export function getStorageKey(name: string): string {

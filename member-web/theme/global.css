@@ -2,8 +2,12 @@
   --height-tab-bar: 60px;
   color-scheme: light dark;
   font:
-    400 16px/22px system-ui,
+    400 16px/22px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
     Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   color: var(--color-text);
   background: var(--color-page);
@@ -85,6 +89,15 @@ header * {
 }
 footer * {
   scroll-margin-bottom: -140px;
+}
+/* A placeholder for the header until the first render. */
+body:not(:has(div > *))::before {
+  content: '';
+  display: block;
+  max-width: var(--width-content);
+  height: 72px;
+  margin: auto;
+  background: var(--color-header);
 }
 html:has(dialog[open]) {
   overflow: hidden;

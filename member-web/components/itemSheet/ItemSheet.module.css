@@ -1,8 +1,8 @@
 .photo {
   display: block;
   width: 100%;
-  max-height: 34dvh;
-  aspect-ratio: 3 / 2;
+  max-height: 40dvh;
+  aspect-ratio: 16 / 9;
   object-fit: cover;
   background: var(--color-neutral-tint) center / cover;
 }

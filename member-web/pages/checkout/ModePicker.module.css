@@ -6,7 +6,7 @@
   position: relative;
   flex: 1;
   display: grid;
-  align-content: start;
+  align-content: center;
   justify-items: center;
   gap: 2px;
   padding: 10px var(--space-xs);

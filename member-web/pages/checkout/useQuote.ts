@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
 import {
   useQuoteGuestOrderQuery,
   useQuoteMemberOrderQuery,
@@ -7,9 +6,8 @@ import {
   type QuoteGuestOrderApiArg,
 } from '@/common/api/memberApi.generated';
 import { isFinalRefusal } from '@/common/api/requestError';
+import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
 import { storeSlug } from '../../state/storage';
-
-const QUERY_OPTIONS = { pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true };
 
 export interface QuoteState {
   /** The quote for exactly the current cart. Submit needs it. */
@@ -26,10 +24,10 @@ export interface QuoteState {
 /** Prices the cart with and without the coupon, so a refused coupon still leaves a total. */
 export function useQuote(body: QuoteGuestOrderApiArg['body'], couponId: string | null): QuoteState {
   const hasLines = body.lines.length > 0;
-  const baseQuery = useQuoteGuestOrderQuery(hasLines ? { storeSlug, body } : skipToken, QUERY_OPTIONS);
+  const baseQuery = useQuoteGuestOrderQuery(hasLines ? { storeSlug, body } : skipToken, POLLING_OPTIONS);
   const couponQuery = useQuoteMemberOrderQuery(
     hasLines && couponId !== null ? { body: { ...body, couponId } } : skipToken,
-    QUERY_OPTIONS,
+    POLLING_OPTIONS,
   );
 
   const isCouponRefused = isFinalRefusal(couponQuery.error) && !isFinalRefusal(baseQuery.error);

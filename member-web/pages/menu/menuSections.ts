@@ -1,28 +1,19 @@
 import type { Category, Menu, MenuItem } from '@/common/api/memberApi.generated';
+import { searchItems } from '@/common/searchItems';
 
 export interface MenuSection {
   category: Category;
   items: MenuItem[];
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase();
-}
-
-/** Groups the items that contain every word of `searchText`, ignoring case and accents. Omits empty categories. */
+/** Groups the items whose name, description or category matches `searchText`. Omits empty categories. */
 export function listMenuSections(menu: Menu, searchText: string): MenuSection[] {
-  const words = normalizeText(searchText).match(/\S+/g) ?? [];
   return menu.categories
-    .map((category) => ({
-      category,
-      items: menu.items.filter(
-        (item) =>
-          item.categoryId === category.id &&
-          words.every((word) => normalizeText(`${item.name} ${item.description} ${category.name}`).includes(word)),
-      ),
-    }))
+    .map((category) => {
+      const candidates = menu.items
+        .filter((item) => item.categoryId === category.id)
+        .map((item) => ({ item, name: `${item.name} ${item.description} ${category.name}` }));
+      return { category, items: searchItems(candidates, searchText).map(({ item }) => item) };
+    })
     .filter((section) => section.items.length > 0);
 }

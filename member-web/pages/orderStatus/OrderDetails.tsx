@@ -1,5 +1,5 @@
 import { mdiMapMarkerOutline, mdiPhoneOutline, mdiSilverwareForkKnife, mdiStorefrontOutline } from '@mdi/js';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import type { MemberOrder } from '@/common/api/memberApi.generated';
@@ -56,6 +56,11 @@ export function OrderDetails({ order, refreshError }: { order: MemberOrder; refr
   const storefront = useStorefront();
   useReadyChime(order.status);
 
+  // The status is at the top of the page.
+  useEffect(() => {
+    scrollTo(0, 0);
+  }, [order.status]);
+
   return (
     <Page header={<StatusHeader order={order} />}>
       <PageContent>
@@ -92,7 +97,6 @@ export function OrderDetails({ order, refreshError }: { order: MemberOrder; refr
             }
           />
         </ListCard>
-        {isInStatusSequence(order) && <MemberPinOffer />}
         {(order.mode === 'dine_in' || !isOrderOpen(order)) && (
           <Button
             variant="tinted"
@@ -101,6 +105,7 @@ export function OrderDetails({ order, refreshError }: { order: MemberOrder; refr
           />
         )}
         <CancelOrderButton order={order} />
+        {isInStatusSequence(order) && <MemberPinOffer />}
       </PageContent>
     </Page>
   );

@@ -91,7 +91,7 @@ export const checkout: typeof en.checkout = {
     emptyTitle: '暂无优惠券',
     emptyMessage: '门店发放的优惠券会显示在这里。',
     lockedTitle: '优惠券已受保护',
-    lockedMessage: '请在“我的账户”中输入 PIN 码后在本设备使用。',
+    lockedMessage: '请在“我的账户”中输入密码后在本设备使用。',
   },
   issues: {
     modeUnavailable: '$t(errors.MODE_UNAVAILABLE)',

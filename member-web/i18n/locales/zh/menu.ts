@@ -26,7 +26,7 @@ export const menu: typeof en.menu = {
   item: {
     addToCart: '加入购物车',
     quantity: '数量',
-    allergens: '含{{allergens}}',
+    allergens: '含有：{{allergens}}',
     note: '给后厨留言',
     chooseUpTo: '最多选 {{max}} 项',
     chooseExactly: '必选 {{min}} 项',

@@ -60,7 +60,10 @@ export function DeliveryCard({
   );
   const areCoordinatesMissing = isValidationShown && deliveryCoordinates === null;
 
-  const setCoordinates = useCallback((coordinates: Coordinates) => dispatch(updateCheckout({ deliveryCoordinates: coordinates })), [dispatch]);
+  const setCoordinates = useCallback(
+    (coordinates: Coordinates) => dispatch(updateCheckout({ deliveryCoordinates: coordinates })),
+    [dispatch],
+  );
 
   return (
     <Card>

@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import { mdiMinus, mdiPlus } from '@mdi/js';
-import { useEffect,  useId, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useId, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '@/common/api/memberApi.generated';
 import { IconButton } from '../../../components/Button';
@@ -38,7 +38,6 @@ export default function DeliveryMap({
   const keyboardHintId = useId();
   const containerRef = useRef<HTMLDivElement>(null);
   const [controller, setController] = useState<MapController>();
-  
 
   useEffect(() => {
     if (!containerRef.current) {
@@ -49,7 +48,8 @@ export default function DeliveryMap({
       radiusMeters: radiusKm * 1000,
       mapArchiveUrl,
       locale: i18n.language,
-      formatDistance, onChange,
+      formatDistance,
+      onChange,
     });
     setController(createdController);
     return () => createdController.destroyMap();
