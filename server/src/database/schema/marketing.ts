@@ -1,17 +1,22 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { AUTOMATION_TRIGGERS, COUPON_STATUSES, MEMBER_SEGMENTS } from '../../domain/marketing.js';
 import { COUPON_TYPES } from '../../domain/pricing.js';
 import { amount, WITH_TIME_ZONE } from './columns.js';
 import { stores } from './stores.js';
-
-export const COUPON_STATUSES = ['issued', 'reserved', 'used', 'expired'] as const;
-export const AUTOMATION_TRIGGERS = ['joined', 'birthday', 'inactive'] as const;
 
 const couponTermColumns = {
   title: text().notNull(),
   type: text({ enum: COUPON_TYPES }).notNull(),
   value: amount().notNull(),
   minSpend: amount().notNull(),
+};
+
+const deliveryCountColumns = {
+  /** Members whose inbox received the notification. */
+  recipientCount: integer().notNull().default(0),
+  /** Pushes that the PushSender accepted. Written after commit, when the sender responds. */
+  pushCount: integer().notNull().default(0),
 };
 
 export const couponTemplates = pgTable(
@@ -62,6 +67,21 @@ export const coupons = pgTable(
   ],
 );
 
+/** One request by staff to issue a template to a segment. */
+export const couponBatches = pgTable(
+  'coupon_batches',
+  {
+    id: uuid().primaryKey(),
+    couponTemplateId: uuid()
+      .notNull()
+      .references(() => couponTemplates.id),
+    segment: text({ enum: MEMBER_SEGMENTS }).notNull(),
+    ...deliveryCountColumns,
+    createdAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index('coupon_batches_template_index').on(table.couponTemplateId, table.createdAt)],
+);
+
 export const automations = pgTable(
   'automations',
   {
@@ -88,6 +108,7 @@ export const announcements = pgTable(
     pinned: boolean().notNull(),
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
     sentAt: timestamp(WITH_TIME_ZONE),
+    ...deliveryCountColumns,
   },
   (table) => [
     index('announcements_store_index').on(table.storeId, table.createdAt),
@@ -99,4 +120,6 @@ export const announcements = pgTable(
 
 export type CouponTemplateRow = typeof couponTemplates.$inferSelect;
 export type CouponRow = typeof coupons.$inferSelect;
+export type CouponBatchRow = typeof couponBatches.$inferSelect;
+export type AutomationRow = typeof automations.$inferSelect;
 export type AnnouncementRow = typeof announcements.$inferSelect;

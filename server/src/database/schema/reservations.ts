@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { RESERVATION_STATUSES } from '../../domain/reservationStatus.js';
 import { WITH_TIME_ZONE } from './columns.js';
@@ -27,6 +28,10 @@ export const reservations = pgTable(
   },
   (table) => [
     index('reservations_start_index').on(table.storeId, table.startsAt),
+    index('reservations_date_index').on(table.storeId, table.businessDate),
+    index('reservations_reminder_index')
+      .on(table.startsAt)
+      .where(sql`${table.status} = 'confirmed' and ${table.remindedAt} is null`),
     index('reservations_member_index').on(table.memberId),
   ],
 );
