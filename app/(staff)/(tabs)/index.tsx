@@ -1,9 +1,14 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BoardNotices } from '@/src/features/alerts/components/BoardNotices';
 import { useAllowedTabs } from '@/src/features/navigation/hooks/useAllowedTabs';
 import { OrdersBoardScreen } from '@/src/features/orders/components/OrdersBoardScreen';
 
 export default function OrdersRoute(): ReactNode {
   const [firstTab] = useAllowedTabs();
-  return firstTab && firstTab.href !== '/' ? <Redirect href={firstTab.href} /> : <OrdersBoardScreen />;
+  return firstTab && firstTab.href !== '/' ? (
+    <Redirect href={firstTab.href} />
+  ) : (
+    <OrdersBoardScreen notices={<BoardNotices />} />
+  );
 }

@@ -1,26 +1,158 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { buildOrder } from '@/src/test/builders';
-import { mockApi } from '@/src/test/mockApi';
-import { renderApp } from '@/src/test/renderApp';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildBoard, buildOrder } from '@/src/test/builders';
+import { disconnectNetwork } from '@/src/test/deviceEvents';
+import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
+import { advanceTime, renderApp } from '@/src/test/renderApp';
 
-async function openPaymentSheet() {
-  mockApi({ getOrder: buildOrder({ status: 'ready', total: 3450 }) });
-  await renderApp('/orders/order-1');
-  await userEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
+const MEMBER = { id: 'member-1', name: 'Mara Quill', phone: '+12025550143', points: 312, balance: 6200 };
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-it('shows change of $5.50 when $40 is received for $34.50', async () => {
-  await openPaymentSheet();
+async function openPaymentSheet(overrides = {}, options?) {
+  const order = buildOrder({ status: 'ready', total: 3450, member: MEMBER, ...overrides });
+  mockApi({ getOrder: order, payOrderByBalance: order });
+  await renderApp('/orders/order-1', options);
+  await pressButton('Record payment');
+}
 
-  await userEvent.press(await screen.findByRole('radio', { name: '$40' }));
+async function selectBalance(overrides?, options?) {
+  await openPaymentSheet(overrides, options);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Balance' }));
+}
 
-  expect(screen.getByText('$5.50')).toBeOnTheScreen();
+describe('cash', () => {
+  it('shows change of $5.50 when $40 is received for $34.50', async () => {
+    await openPaymentSheet();
+
+    await userEvent.press(await screen.findByRole('radio', { name: '$40' }));
+
+    expect(screen.getByText('$5.50')).toBeOnTheScreen();
+  });
+
+  it('disables Confirm when less cash than the total is received', async () => {
+    await openPaymentSheet();
+
+    await userEvent.paste(await screen.findByLabelText('Cash received'), '30');
+
+    expect(screen.getByRole('button', { name: 'Confirm $34.50' })).toBeDisabled();
+  });
 });
 
-it('disables Confirm when less cash than the total is received', async () => {
-  await openPaymentSheet();
+describe('balance', () => {
+  it('is disabled when it does not cover the total', async () => {
+    await openPaymentSheet({ member: { ...MEMBER, balance: 1200 } });
 
-  await userEvent.paste(await screen.findByLabelText('Cash received'), '30');
+    expect(await screen.findByRole('radio', { name: 'Balance' })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: 'Confirm $34.50' })).toBeDisabled();
+  it('says that it needs a connection while offline', async () => {
+    await openPaymentSheet();
+
+    await disconnectNetwork();
+
+    expect(await screen.findByText('Paying by balance needs a connection.')).toBeOnTheScreen();
+  });
+
+  it('pays an order from a verified device without proof', async () => {
+    await selectBalance({ isFromVerifiedDevice: true });
+
+    await pressButton('Confirm $34.50');
+
+    expect(getRequests('payOrderByBalance').map((request) => request.body)).toEqual([{}]);
+  });
+
+  it('disables Confirm for any other order until there is proof', async () => {
+    await selectBalance();
+
+    expect(screen.getByRole('button', { name: 'Confirm $34.50' })).toBeDisabled();
+  });
+
+  it('shows a refused memberCode under its field', async () => {
+    await selectBalance();
+    mockApi({ payOrderByBalance: createRefusal(422, 'PAYER_CODE_INVALID') });
+
+    await userEvent.paste(screen.getByLabelText('Member code'), 'ABCD2345');
+    await pressButton('Confirm $34.50');
+
+    expect(await screen.findByText(/^This code has expired/)).toBeOnTheScreen();
+  });
+
+  it('sends an identity confirmation in place of a memberCode', async () => {
+    await selectBalance();
+
+    fireEvent(screen.getByLabelText('I checked who this is'), 'valueChange', true);
+    await pressButton('Confirm $34.50');
+
+    expect(getRequests('payOrderByBalance')).toMatchObject([{ body: { isIdentityConfirmed: true } }]);
+  });
+
+  it('offers no identity confirmation without members.view', async () => {
+    await selectBalance({}, { permissions: ['orders.manage'] });
+
+    expect(screen.queryByLabelText('I checked who this is')).toBeNull();
+  });
+});
+
+describe('table bills', () => {
+  const tableOrders = [1850, 1250, 990].map((total, index) =>
+    buildOrder({
+      id: `order-${index + 1}`,
+      number: index + 1,
+      status: 'accepted',
+      diningTableId: 'table-1',
+      diningTableLabel: '6',
+      total,
+    }),
+  );
+
+  async function renderTableBills(orders) {
+    mockApi({ listOrders: buildBoard(orders), payTableBill: null });
+    await renderApp('/table-bills');
+  }
+
+  it('omits paid and cancelled orders', async () => {
+    await renderTableBills([
+      { ...tableOrders[0], paid: true },
+      { ...tableOrders[1], status: 'cancelled' },
+    ]);
+
+    expect(await screen.findByText('No open table bills')).toBeOnTheScreen();
+  });
+
+  it('sends only the selected orders', async () => {
+    await renderTableBills(tableOrders);
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: /002/ }));
+    await pressButton('Pay $28.40');
+    await pressButton('Confirm $28.40');
+
+    expect(getRequests('payTableBill')).toMatchObject([
+      { body: { orderIds: ['order-1', 'order-3'], paymentMethod: 'cash' } },
+    ]);
+  });
+
+  it('omits an order that arrives while the payment sheet is open', async () => {
+    await renderTableBills(tableOrders.slice(0, 2));
+    await pressButton('Pay $31.00');
+    mockApi({ listOrders: buildBoard(tableOrders) });
+    await advanceTime(10_500);
+
+    await pressButton('Confirm $31.00');
+
+    await waitFor(() =>
+      expect(getRequests('payTableBill')).toMatchObject([{ body: { orderIds: ['order-1', 'order-2'] } }]),
+    );
+  });
+
+  it('queues one payment per order while offline', async () => {
+    await renderTableBills(tableOrders);
+    await disconnectNetwork();
+
+    await pressButton('Pay $40.90');
+    await pressButton('Confirm $40.90');
+
+    expect(await screen.findByText(/3 changes will sync/)).toBeOnTheScreen();
+  });
 });

@@ -1,61 +1,153 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
+import { AppText } from '@/src/components/AppText';
+import { Card } from '@/src/components/Card';
 import { Column } from '@/src/components/layout/Column';
-import { Row } from '@/src/components/layout/Row';
+import { SCROLL_END_PADDING, useRefreshControl } from '@/src/components/layout/ScrollContent';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
+import { OrderRow } from '@/src/components/orders/OrderRow';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
-import { useIsWide } from '@/src/hooks/useIsWide';
 import { useMembership } from '@/src/hooks/useMembership';
 import type { LocalOrder } from '@/src/hooks/useOrders';
-import type { Tone } from '@/src/theme';
-import { getBoardGroup, OPEN_BOARD_GROUPS, type OpenBoardGroup } from '../utils/boardGroups';
+import { createStyles, radius, spacing } from '@/src/theme';
+import { isClosed } from '../utils/boardGroups';
+import {
+  BOARD_SECTIONS,
+  getColumnSections,
+  listClosedRows,
+  listSectionRows, listTableBillRows,
+  type BoardRow,
+  type BoardSection,
+} from '../utils/boardRows';
+import { ClosedOrdersSummary } from './ClosedOrdersSummary';
+import type { OrderHandlers } from './OrderButtons';
 import { OrderCard } from './OrderCard';
-import type { OrderSheetRequest } from './OrderSheets';
+import { TableBillsLink } from './TableBillsLink';
 
 const MINUTE_MS = 60_000;
-const WIDE_COLUMNS: OpenBoardGroup[][] = [['new', 'scheduled'], ['preparing'], ['ready', 'outForDelivery', 'unpaid']];
-const GROUP_TONES: Record<OpenBoardGroup, Tone> = {
-  new: 'warning',
-  scheduled: 'primary',
-  preparing: 'primary',
-  ready: 'ready',
-  outForDelivery: 'delivery',
-  unpaid: 'warning',
-};
 
-export function BoardColumns({
-  orders,
-  onOpenSheet,
-}: {
+// Reanimated skips these animations when the system asks for reduced motion.
+const ROW_TRANSITION = LinearTransition.duration(250);
+const CARD_ENTRANCE = FadeIn.duration(250);
+
+interface BoardListProps {
+  rows: BoardRow[];
+  header: ReactElement | null;
+  renderRow(row: BoardRow): ReactElement;
+  onRefresh(): unknown;
+}
+
+/** Not a FlashList: a recycled cell cannot animate its card from one section to another. */
+function BoardList({ rows, header, renderRow, onRefresh }: BoardListProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column grow>
+      <Animated.FlatList
+        data={rows}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        ListHeaderComponent={header}
+        initialNumToRender={8}
+        windowSize={7}
+        removeClippedSubviews={false}
+        itemLayoutAnimation={ROW_TRANSITION}
+        skipEnteringExitingAnimations
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={styles.listContent}
+      />
+    </Column>
+  );
+}
+
+interface BoardColumnsProps extends OrderHandlers {
   orders: LocalOrder[];
-  onOpenSheet(request: OrderSheetRequest): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { store } = useMembership();
-  const preparationHorizon = useCurrentTime(MINUTE_MS) + store.preparationMinutes * MINUTE_MS;
-  const columns = useIsWide() ? WIDE_COLUMNS : [OPEN_BOARD_GROUPS];
+  /** Shown in the one-column layout when no order is open. */
+  emptyState: ReactElement;
+  onRefresh(): unknown;
+}
 
-  function renderGroup(group: OpenBoardGroup): ReactNode {
-    const groupOrders = orders.filter((order) => getBoardGroup(order, preparationHorizon) === group);
-    return (
-      groupOrders.length > 0 && (
-        <Column key={group} gap="md">
-          <SectionTitle title={t(`orders.groups.${group}`)} count={groupOrders.length} tone={GROUP_TONES[group]} />
-          {groupOrders.map((order) => (
-            <OrderCard key={order.id} order={order} onOpenSheet={onOpenSheet} />
-          ))}
-        </Column>
-      )
+export function BoardColumns({ orders, emptyState, onRefresh, onOpenSheet, onAdvance }: BoardColumnsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { store } = useMembership();
+  const [isClosedExpanded, setIsClosedExpanded] = useState(false);
+  const preparationHorizon = useCurrentTime(MINUTE_MS) + store.preparationMinutes * MINUTE_MS;
+  const columns = getColumnSections(useWindowDimensions().width);
+  const isSingleColumn = columns.length === 1;
+
+  function listColumnRows(sections: BoardSection[], columnIndex: number): BoardRow[] {
+    const rows = sections.flatMap((section) =>
+      listSectionRows(section, orders, {
+        preparationHorizon,
+        isShownWhenEmpty: !isSingleColumn && section !== 'unpaid',
+      }),
     );
+    return columnIndex === columns.length - 1 ? [...rows, ...listTableBillRows(orders), ...listClosedRows(orders, isClosedExpanded)] : rows;
+  }
+
+  function renderRow(row: BoardRow): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return (
+          <SectionTitle
+            title={t(`orders.sections.${row.section}`)}
+            count={row.orderCount}
+            tone={BOARD_SECTIONS[row.section].tone}
+          />
+        );
+      case 'openOrder':
+        return (
+          <Animated.View entering={CARD_ENTRANCE}>
+            <OrderCard order={row.order} onOpenSheet={onOpenSheet} onAdvance={onAdvance} />
+          </Animated.View>
+        );
+      case 'placeholder':
+        return (
+          <View style={styles.placeholder}>
+            <AppText variant="detail" color="textSecondary" align="center">
+              {t('orders.emptySection')}
+            </AppText>
+          </View>
+        );
+      case 'tableBills':
+        return <TableBillsLink bills={row.bills} />;
+      case 'closedSummary':
+        return <ClosedOrdersSummary orders={row.orders} isExpanded={isClosedExpanded} onChange={setIsClosedExpanded} />;
+      case 'closedOrder':
+        return (
+          <Card style={styles.closedOrder}>
+            <OrderRow order={row.order} />
+          </Card>
+        );
+    }
   }
 
   return (
-    <Row gap="lg" align="flex-start">
-      {columns.map((groups) => (
-        <Column key={groups[0]} grow gap="md">
-          {groups.map(renderGroup)}
-        </Column>
+    <View style={styles.columns}>
+      {columns.map((sections, columnIndex) => (
+        <BoardList
+          key={sections.join()}
+          rows={listColumnRows(sections, columnIndex)}
+          header={isSingleColumn && orders.every(isClosed) ? emptyState : null}
+          renderRow={renderRow}
+          onRefresh={onRefresh}
+        />
       ))}
-    </Row>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.sm },
+  listContent: { paddingHorizontal: spacing.sm, paddingBottom: SCROLL_END_PADDING },
+  row: { paddingTop: spacing.md },
+  placeholder: {
+    padding: spacing.xxl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    borderRadius: radius.card,
+  },
+  closedOrder: { paddingVertical: 0 },
+}));

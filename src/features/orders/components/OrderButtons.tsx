@@ -9,17 +9,23 @@ import { getNextStatus, type ForwardStatus } from '../utils/getNextStatus';
 import { CallButton } from './CallButton';
 import type { OrderSheetRequest } from './OrderSheets';
 
-interface OrderButtonsProps {
+export interface OrderHandlers {
+  onOpenSheet(request: OrderSheetRequest): void;
+  /** Called when a button starts to move the order to its next status. */
+  onAdvance(): void;
+}
+
+interface OrderButtonsProps extends OrderHandlers {
   order: Order;
   placement: 'card' | 'detail';
-  onOpenSheet(request: OrderSheetRequest): void;
 }
 
 /** The next step of an order, and at most one secondary action. */
-export function OrderButtons({ order, placement, onOpenSheet }: OrderButtonsProps): ReactNode {
+export function OrderButtons({ order, placement, onOpenSheet, onAdvance }: OrderButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { changeStatus } = useOrderActions();
   const statusChange = useSubmit(async (_idempotencyHeader, status: ForwardStatus) => {
+    onAdvance();
     await changeStatus(order, status);
     playHaptic('success');
   });

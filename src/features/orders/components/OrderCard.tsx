@@ -10,38 +10,40 @@ import { Icon } from '@/src/components/Icon';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { MODE_ICONS, STATUS_APPEARANCE } from '@/src/components/orders/orderAppearance';
+import { getCustomerName, getModeLabel } from '@/src/components/orders/orderLabels';
 import { Touchable } from '@/src/components/Touchable';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 import { createStyles, radius, spacing } from '@/src/theme';
-import { getCustomerName, getModeLabel } from '../utils/orderLabels';
-import { OrderButtons } from './OrderButtons';
-import type { OrderSheetRequest } from './OrderSheets';
+import { OrderButtons, type OrderHandlers } from './OrderButtons';
 import { OrderTimePill } from './OrderTimePill';
 
-interface OrderCardProps {
+const NO_BREAK_SPACE = '\u00a0';
+
+interface OrderCardProps extends OrderHandlers {
   order: LocalOrder;
-  onOpenSheet(request: OrderSheetRequest): void;
 }
 
-export const OrderCard = memo(function OrderCard({ order, onOpenSheet }: OrderCardProps): ReactNode {
+export const OrderCard = memo(function OrderCard({ order, onOpenSheet, onAdvance }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMoney } = useFormatters();
+  const { formatDistance, formatMoney } = useFormatters();
   const number = formatOrderNumber(order.number);
+  const distanceMeters = order.delivery?.distanceMeters ?? null;
   return (
     <View role="article" aria-label={t('common.orderTitle', { number })}>
       <Card stripeTone={STATUS_APPEARANCE[order.status].tone} style={styles.card}>
         <Touchable style={styles.summary} onPress={() => router.push(`/orders/${order.id}`)}>
-          <Row gap="md">
+          <Row wrap style={styles.heading}>
             <AppText variant="headline" style={styles.number}>
               {number}
             </AppText>
-            <Column grow>
+            <Column style={styles.customer}>
               <Row gap="xs">
                 <Icon name={MODE_ICONS[order.mode]} size={16} />
-                <AppText grow variant="label" numberOfLines={1}>
+                <AppText grow variant="label" numberOfLines={2}>
                   {getModeLabel(t, order)}
+                  {distanceMeters !== null && ` · ${formatDistance(distanceMeters).replace(' ', NO_BREAK_SPACE)}`}
                 </AppText>
               </Row>
               <AppText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -73,6 +75,9 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet }: OrderCa
             ))}
           </View>
           {order.note !== '' && <Banner icon="message-alert-outline" message={order.note} />}
+          {order.delivery && (order.status === 'ready' || order.status === 'out_for_delivery') && (
+            <Banner tone="delivery" icon="map-marker-outline" message={order.delivery.address} />
+          )}
         </Touchable>
         <Row wrap>
           <View style={styles.total}>
@@ -83,7 +88,7 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet }: OrderCa
               {t(order.paid ? 'orders.paid' : 'orders.unpaid')}
             </AppText>
           </View>
-          <OrderButtons order={order} placement="card" onOpenSheet={onOpenSheet} />
+          <Row wrap style={styles.buttons}><OrderButtons order={order} placement="card" onOpenSheet={onOpenSheet} onAdvance={onAdvance} /></Row>
         </Row>
       </Card>
     </View>
@@ -93,7 +98,9 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet }: OrderCa
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: 10, paddingVertical: 14 },
   summary: { gap: 10 },
-  number: { fontSize: 26, fontWeight: '800' },
+  heading: { rowGap: spacing.xs },
+  customer: { flex: 1, minWidth: 80 },
+  number: { marginRight: spacing.xs, fontSize: 26, fontWeight: '800' },
   lines: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
@@ -102,5 +109,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   quantity: { minWidth: 22 },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
   total: { minWidth: '24%' },
 }));

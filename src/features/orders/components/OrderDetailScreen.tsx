@@ -1,68 +1,82 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatOrderNumber } from '@/common/formatters';
+import { Button } from '@/src/components/Button';
 import { QueryState } from '@/src/components/feedback/QueryState';
-import { IconButton } from '@/src/components/IconButton';
+import { Row } from '@/src/components/layout/Row';
 import { Screen } from '@/src/components/layout/Screen';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { useActionMenu } from '@/src/hooks/useActionMenu';
+import { getModeLabel } from '@/src/components/orders/orderLabels';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { useOrderDetail } from '@/src/hooks/useOrders';
-import { getBoardGroup } from '../utils/boardGroups';
-import { getModeLabel } from '../utils/orderLabels';
+import { useTapCooldown } from '@/src/hooks/useTapCooldown';
+import { isClosed } from '../utils/boardGroups';
+import { DeliveryCard } from './DeliveryCard';
 import { OrderButtons } from './OrderButtons';
+import { OrderHistoryCard } from './OrderHistoryCard';
 import { OrderLinesCard } from './OrderLinesCard';
+import { OrderMenuButton } from './OrderMenuButton';
 import { OrderSheets, type OrderSheetRequest } from './OrderSheets';
 import { OrderSummaryCard } from './OrderSummaryCard';
 
-export function OrderDetailScreen({ orderId }: { orderId: string }): ReactNode {
+interface OrderDetailScreenProps {
+  orderId: string;
+  /** Shown beside a list, without a back button. */
+  isPane?: boolean;
+}
+
+export function OrderDetailScreen({ orderId, isPane }: OrderDetailScreenProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime } = useFormatters();
   const canManageOrders = useHasPermission('orders.manage');
-  const showActionMenu = useActionMenu();
+  const canEditAccounts = useHasPermission('accounts.edit');
   const orderQuery = useOrderDetail(orderId);
+  const { pointerEvents, startCooldown } = useTapCooldown();
   const [sheetRequest, setSheetRequest] = useState<OrderSheetRequest | null>(null);
   const order = orderQuery.data;
-  const canCancel = canManageOrders && (order?.status === 'pending' || order?.status === 'accepted');
+
+  function renderFooter(): ReactNode {
+    if (order && canManageOrders && !isClosed(order)) {
+      return (
+        <Row wrap style={[styles.buttons, { pointerEvents }]}>
+          <OrderButtons order={order} placement="detail" onOpenSheet={setSheetRequest} onAdvance={startCooldown} />
+        </Row>
+      );
+    }
+    if (order?.status === 'completed' && order.paid && order.refundedTotal < order.total && canEditAccounts) {
+      return (
+        <Button
+          grow={1}
+          variant="tinted"
+          icon="cash-refund"
+          label={t('orders.refund.action')}
+          onPress={() => setSheetRequest({ type: 'refund', order })}
+        />
+      );
+    }
+    return null;
+  }
 
   return (
     <Screen
+      isRoot={isPane}
       title={t('common.orderTitle', { number: order ? formatOrderNumber(order.number) : '' })}
       subtitle={
-        order && `${getModeLabel(t, order)} · ${formatRelativeDate(order.businessDate)} ${formatTime(order.dueAt)}`
-      }
-      headerActions={
-        canCancel && (
-          <IconButton
-            isOnHeader
-            icon="dots-vertical"
-            label={t('common.moreActions')}
-            onPress={() =>
-              showActionMenu([
-                {
-                  label: t('orders.end.cancelled.confirm'),
-                  isDestructive: true,
-                  onPress: () => setSheetRequest({ type: 'cancelled', order }),
-                },
-              ])
-            }
-          />
-        )
-      }
-      footer={
         order &&
-        canManageOrders &&
-        getBoardGroup(order, 0) !== 'closed' && (
-          <OrderButtons order={order} placement="detail" onOpenSheet={setSheetRequest} />
-        )
+        `${getModeLabel(t, order)} · ${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`
       }
+      headerActions={order && <OrderMenuButton order={order} onOpenSheet={setSheetRequest} />}
+      footer={renderFooter()}
     >
       <QueryState query={orderQuery} skeleton="cards">
         {(loadedOrder) => (
           <ScrollContent onRefresh={orderQuery.refetch}>
             <OrderSummaryCard order={loadedOrder} onOpenSheet={setSheetRequest} />
+            {loadedOrder.delivery && <DeliveryCard delivery={loadedOrder.delivery} />}
             <OrderLinesCard order={loadedOrder} />
+            {loadedOrder.events.length > 0 && <OrderHistoryCard events={loadedOrder.events} />}
           </ScrollContent>
         )}
       </QueryState>
@@ -70,3 +84,5 @@ export function OrderDetailScreen({ orderId }: { orderId: string }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flex: 1 } });

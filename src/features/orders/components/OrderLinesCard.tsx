@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Order } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
@@ -8,9 +9,11 @@ import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { OrderTotals } from '@/src/components/orders/OrderTotals';
 import { Pill } from '@/src/components/Pill';
+import { ValueRow } from '@/src/components/ValueRow';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
 export function OrderLinesCard({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
     <Card>
@@ -36,6 +39,9 @@ export function OrderLinesCard({ order }: { order: Order }): ReactNode {
       {order.note !== '' && <Banner icon="message-alert-outline" message={order.note} />}
       <Divider />
       <OrderTotals totals={order} couponTitle={order.couponTitle} />
+      {order.refundedTotal > 0 && (
+        <ValueRow color="error" label={t('orders.refunded')} value={formatMoney(-order.refundedTotal)} />
+      )}
     </Card>
   );
 }

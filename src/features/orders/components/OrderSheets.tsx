@@ -3,14 +3,24 @@ import type { Order } from '@/common/api/staffApi.generated';
 import { CompleteUnpaidSheet } from './CompleteUnpaidSheet';
 import { EndOrderSheet } from './EndOrderSheet';
 import { PaymentSheet } from './PaymentSheet';
+import { RefundSheet } from './RefundSheet';
 import { VoiceCallSheet } from './VoiceCallSheet';
+import { WriteOffSheet } from './WriteOffSheet';
 
 export interface OrderSheetRequest {
-  type: 'payment' | 'paymentThenComplete' | 'completeUnpaid' | 'voiceCall' | 'rejected' | 'cancelled';
+  type:
+    | 'payment'
+    | 'paymentThenComplete'
+    | 'completeUnpaid'
+    | 'voiceCall'
+    | 'rejected'
+    | 'cancelled'
+    | 'refund'
+    | 'writeOff';
   order: Order;
 }
 
-/** The screen holds the open sheet, because a card is remounted when its order moves to another group. */
+/** The screen holds the open sheet, because a card can unmount when its order moves to another group. */
 export function OrderSheets({
   request: { type, order },
   onChange,
@@ -33,6 +43,10 @@ export function OrderSheets({
       );
     case 'voiceCall':
       return <VoiceCallSheet order={order} onClose={onClose} />;
+    case 'refund':
+      return <RefundSheet order={order} onClose={onClose} />;
+    case 'writeOff':
+      return <WriteOffSheet order={order} onClose={onClose} />;
     case 'rejected':
     case 'cancelled':
       return <EndOrderSheet order={order} status={type} onClose={onClose} />;

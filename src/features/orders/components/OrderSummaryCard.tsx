@@ -8,27 +8,32 @@ import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
 import { Card } from '@/src/components/Card';
 import { Banner } from '@/src/components/feedback/Banner';
+import { IconTile } from '@/src/components/IconTile';
 import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { ListRow } from '@/src/components/ListRow';
+import { getCustomerName } from '@/src/components/orders/orderLabels';
 import { OrderStatusPill } from '@/src/components/orders/OrderStatusPill';
+import { getPaymentState, PAYMENT_STATE_APPEARANCE } from '@/src/components/orders/paymentState';
 import { Pill } from '@/src/components/Pill';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
+import type { LocalOrder } from '@/src/hooks/useOrders';
 import { spacing } from '@/src/theme';
 import { CallButton } from './CallButton';
 import type { OrderSheetRequest } from './OrderSheets';
 
-export function OrderSummaryCard({
-  order,
-  onOpenSheet,
-}: {
-  order: OrderDetail;
+interface OrderSummaryCardProps {
+  order: LocalOrder<OrderDetail>;
   onOpenSheet(request: OrderSheetRequest): void;
-}): ReactNode {
+}
+
+export function OrderSummaryCard({ order, onOpenSheet }: OrderSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
+  const canManageOrders = useHasPermission('orders.manage');
   const canViewMembers = useHasPermission('members.view');
+  const paymentState = getPaymentState(order);
   const { member } = order;
   return (
     <Card>
@@ -36,31 +41,38 @@ export function OrderSummaryCard({
         <AppText variant="display" style={styles.number}>
           {formatOrderNumber(order.number)}
         </AppText>
-        <OrderStatusPill status={order.status} />
-        {order.paid ? (
-          <Pill tone="success" icon="cash-check" label={t('orders.paid')} />
-        ) : (
-          <Pill tone="warning" icon="cash-clock" label={t('orders.unpaid')} />
-        )}
+        <Row wrap style={styles.pills}>
+          <OrderStatusPill status={order.status} />
+          {paymentState && <Pill label={t(`orders.${paymentState}`)} {...PAYMENT_STATE_APPEARANCE[paymentState]} />}
+          {order.isWaitingToSync && (
+            <Pill icon="cloud-upload-outline" tone="warning" label={t('orders.waitingToSync')} />
+          )}
+        </Row>
       </Row>
       {order.statusReason !== null && <Banner tone="neutral" icon="information-outline" message={order.statusReason} />}
-      <CallButton order={order} label={t('orders.callNumber')} onOpenSheet={onOpenSheet} />
-      {member && (
-        <View style={styles.member}>
-          <Divider />
+      {canManageOrders && <CallButton order={order} label={t('orders.callNumber')} onOpenSheet={onOpenSheet} />}
+      <View style={styles.customer}>
+        <Divider />
+        {member ? (
           <ListRow
             leading={<Avatar name={member.name} />}
             title={member.name}
             subtitle={`${formatPhone(member.phone)} · ${t('common.points', { count: member.points })}`}
             onPress={canViewMembers ? () => router.push(`/members/${member.id}`) : undefined}
           />
-        </View>
-      )}
+        ) : (
+          <ListRow
+            leading={<IconTile isRound icon="account-outline" tone="neutral" />}
+            title={getCustomerName(t, order)}
+          />
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   number: { flexGrow: 1, fontSize: 40, lineHeight: 44, fontWeight: '800' },
-  member: { marginBottom: -spacing.md },
+  pills: { maxWidth: '100%' },
+  customer: { marginBottom: -spacing.md },
 });

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/src/components/Pill';
@@ -7,7 +8,14 @@ import { useMembership } from '@/src/hooks/useMembership';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 
 const MINUTE_MS = 60_000;
+const MINUTES_PER_HOUR = 60;
 const REFRESH_INTERVAL_MS = 15_000;
+
+function formatDuration(t: TFunction, totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  return hours > 0 ? t('orders.hoursAndMinutes', { hours, minutes }) : t('orders.minutes', { minutes });
+}
 
 export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
   const { t } = useTranslation();
@@ -26,15 +34,17 @@ export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
       <Pill
         icon="calendar-clock"
         tone={lateMinutes > 0 ? 'error' : 'primary'}
-        label={`${formatRelativeDate(order.businessDate)} ${formatTime(order.dueAt)}`}
+        label={`${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`}
       />
     );
   }
   if (lateMinutes > 0) {
-    return <Pill icon="clock-outline" tone="error" label={t('orders.minutesLate', { minutes: lateMinutes })} />;
+    return (
+      <Pill icon="clock-outline" tone="error" label={t('orders.late', { duration: formatDuration(t, lateMinutes) })} />
+    );
   }
   if (order.scheduledFor !== null) {
     return <Pill icon="calendar-clock" tone="primary" label={formatTime(order.scheduledFor)} />;
   }
-  return <Pill icon="clock-outline" label={t('orders.minutes', { minutes: countMinutesSince(order.createdAt) })} />;
+  return <Pill icon="clock-outline" label={formatDuration(t, countMinutesSince(order.createdAt))} />;
 }

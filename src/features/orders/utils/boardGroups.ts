@@ -1,11 +1,9 @@
 import type { Order } from '@/common/api/staffApi.generated';
 
-export const OPEN_BOARD_GROUPS = ['new', 'scheduled', 'preparing', 'ready', 'outForDelivery', 'unpaid'] as const;
-
-export type OpenBoardGroup = (typeof OPEN_BOARD_GROUPS)[number];
+export type BoardGroup = 'new' | 'scheduled' | 'preparing' | 'ready' | 'outForDelivery' | 'unpaid' | 'closed';
 
 /** An accepted order stays scheduled until its time is no later than `preparationHorizon`, a timestamp. */
-export function getBoardGroup(order: Order, preparationHorizon: number): OpenBoardGroup | 'closed' {
+export function getBoardGroup(order: Order, preparationHorizon: number): BoardGroup {
   switch (order.status) {
     case 'pending':
       return 'new';
@@ -18,6 +16,11 @@ export function getBoardGroup(order: Order, preparationHorizon: number): OpenBoa
     case 'out_for_delivery':
       return 'outForDelivery';
     default:
-      return order.status === 'completed' && !order.paid ? 'unpaid' : 'closed';
+      return isClosed(order) ? 'closed' : 'unpaid';
   }
+}
+
+/** Whether the order needs neither a status change nor a payment. */
+export function isClosed({ status, statusSequence, paid }: Order): boolean {
+  return status === 'completed' ? paid : !statusSequence.includes(status);
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Order } from '@/common/api/staffApi.generated';
-import { getDiningTableName } from '@/src/i18n/getDiningTableName';
+import { getDiningTableName } from '../../i18n/getDiningTableName';
 
 export function getModeLabel(t: TFunction, order: Order): string {
   return order.diningTableLabel === null

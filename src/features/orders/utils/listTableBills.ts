@@ -1,0 +1,21 @@
+import { isPayable } from '@/src/components/orders/paymentState';
+import type { LocalOrder } from '@/src/hooks/useOrders';
+
+export interface TableBill {
+  diningTableId: string;
+  diningTableLabel: string;
+  orders: LocalOrder[];
+}
+
+/** Groups the unpaid orders by dining table, in the sequence of each table's first order. */
+export function listTableBills(orders: LocalOrder[]): TableBill[] {
+  const billsByTableId = new Map<string, TableBill>();
+  for (const order of orders.filter(isPayable)) {
+    const { diningTableId, diningTableLabel } = order;
+    if (diningTableId !== null && diningTableLabel !== null) {
+      const earlierOrders = billsByTableId.get(diningTableId)?.orders ?? [];
+      billsByTableId.set(diningTableId, { diningTableId, diningTableLabel, orders: [...earlierOrders, order] });
+    }
+  }
+  return [...billsByTableId.values()];
+}
