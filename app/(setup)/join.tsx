@@ -1,0 +1,1 @@
+export { JoinStoreScreen as default } from '@/src/features/auth/components/JoinStoreScreen';

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { CURRENT_TIME } from '@/src/test/builders';
+import { mockApi } from '@/src/test/mockApi';
+import { renderApp } from '@/src/test/renderApp';
+
+function renderAuditEntry(overrides) {
+  const entry = {
+    id: 'entry-1',
+    action: 'store.updated',
+    staffName: 'Sam Okoro',
+    targetName: null,
+    oldValues: null,
+    newValues: null,
+    reason: null,
+    createdAt: CURRENT_TIME,
+    ...overrides,
+  };
+  mockApi({ listAuditEntries: { entries: [entry], nextOffset: null } });
+  return renderApp('/audit-log');
+}
+
+it.each([
+  [{ deliveryFee: 300 }, { deliveryFee: 450 }, 'Delivery fee: $3.00 → $4.50'],
+  [{ autoAccept: false }, { autoAccept: true }, 'Auto-accept: No → Yes'],
+  [{ permissions: [] }, { permissions: ['reports.view'] }, 'Permissions: None → Reports'],
+  [{ modes: ['pickup'] }, { modes: ['pickup', 'dine_in'] }, 'Ways to order: Pickup → Pickup, Dine-in'],
+])('shows the change from %j to %j', async (oldValues, newValues, expectedText) => {
+  await renderAuditEntry({ oldValues, newValues });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('names a deleted member as the target', async () => {
+  await renderAuditEntry({ action: 'member.toppedUp', targetName: '' });
+
+  expect(await screen.findByText('Balance topped up · Deleted member')).toBeOnTheScreen();
+});

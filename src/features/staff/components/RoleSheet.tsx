@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import {
+  useCreateRoleMutation,
+  useDeleteRoleMutation,
+  useUpdateRoleMutation,
+  type Role,
+} from '@/common/api/staffApi.generated';
+import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
+import { Chips } from '@/src/components/Chips';
+import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
+import { showToast } from '@/src/components/feedback/toast';
+import { TextField } from '@/src/components/form/TextField';
+import { createRequiredTextSchema } from '@/src/components/form/validation';
+import { Column } from '@/src/components/layout/Column';
+import { Sheet } from '@/src/components/layout/Sheet';
+import { bindTextField, useForm } from '@/src/hooks/useForm';
+import { useMembership } from '@/src/hooks/useMembership';
+import { useSubmit } from '@/src/hooks/useSubmit';
+import { PRESET_PERMISSIONS, ROLE_PRESET_NAMES, type RolePresetName } from '../utils/rolePermissions';
+import { PermissionSwitches } from './PermissionSwitches';
+
+export function RoleSheet({
+  role,
+  onSaved,
+  onClose,
+}: {
+  role: Role | undefined;
+  onSaved(role: Role): void;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const ownPermissions = useMembership().role.permissions;
+  const [createRole] = useCreateRoleMutation();
+  const [updateRole] = useUpdateRoleMutation();
+  const [deleteRole] = useDeleteRoleMutation();
+
+  const form = useForm({
+    initialValues: { name: role?.name ?? '', permissions: role?.permissions ?? [] },
+    validationSchema: object({ name: createRequiredTextSchema() }),
+    errorFields: { ROLE_NAME_TAKEN: 'name' },
+    onSubmit: async (body, idempotencyHeader) => {
+      onSaved(
+        await (role ? updateRole({ roleId: role.id, body }) : createRole({ ...idempotencyHeader, body })).unwrap(),
+      );
+      showToast(t('common.saved'));
+    },
+  });
+  const deletion = useSubmit(async (_idempotencyHeader, roleId: string) => {
+    await deleteRole({ roleId }).unwrap();
+    onClose();
+  });
+
+  async function confirmDeletion({ id, name }: Role): Promise<void> {
+    if (
+      await confirm({
+        title: t('staff.role.deleteTitle', { name }),
+        message: t('staff.role.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    ) {
+      await deletion.submit(id);
+    }
+  }
+
+  function applyPreset(presetName: RolePresetName): void {
+    void form.setValues({
+      name: t(`staff.presets.${presetName}`),
+      permissions: PRESET_PERMISSIONS[presetName].filter((permission) => ownPermissions.includes(permission)),
+    });
+  }
+
+  const presetOptions = ROLE_PRESET_NAMES.map((value) => ({ value, label: t(`staff.presets.${value}`) }));
+  return (
+    <Sheet
+      title={role?.name ?? t('staff.role.new')}
+      hasUnsavedChanges={form.dirty}
+      onClose={onClose}
+      footer={
+        <>
+          {role && (
+            <Button
+              grow={1}
+              variant="tinted"
+              tone="error"
+              label={t('common.delete')}
+              isLoading={deletion.isSubmitting}
+              onPress={() => confirmDeletion(role)}
+            />
+          )}
+          <Button grow={3} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+        </>
+      }
+    >
+      {!role && (
+        <Column gap="xs">
+          <AppText variant="label">{t('staff.role.startFrom')}</AppText>
+          <Chips
+            options={presetOptions}
+            value={presetOptions.find(({ label }) => label === form.values.name)?.value}
+            onChange={applyPreset}
+          />
+        </Column>
+      )}
+      <TextField label={t('staff.role.name')} maxLength={80} {...bindTextField(form, 'name')} />
+      <PermissionSwitches
+        permissions={form.values.permissions}
+        onChange={(permissions) => form.setFieldValue('permissions', permissions)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+export const staff = {
+  title: 'Staff & roles',
+  owner: 'Owner',
+  name: 'Name',
+  you: '{{name}} (you)',
+  sections: { people: 'People', roles: 'Roles' },
+  peopleCount_one: '{{count}} person',
+  peopleCount_other: '{{count}} people',
+  deactivated: 'Deactivated',
+  deactivate: 'Deactivate',
+  reactivate: 'Reactivate',
+  deactivateTitle: 'Deactivate {{name}}?',
+  deactivateMessage: 'They lose access to the store at once. Their past work stays in the reports.',
+  join: {
+    message: 'Enter the 8-character code that your manager gave you.',
+    yourName: 'Your name',
+    submit: 'Join the store',
+  },
+  invite: {
+    title: 'Invite someone',
+    message: 'Choose their role, or make a new one. You get a code to give them.',
+    create: 'Create invite',
+    code: 'Invite code',
+    instructions:
+      "They sign in to Dishbell, tap Join with an invite, and scan or type this code. It works once, until {{time}}, and isn't shown again.",
+    shareText:
+      'Join {{storeName}} on Dishbell: sign in, tap Join with an invite, and enter {{code}}. The code works for 48 hours.',
+    copied: 'Invite copied. Paste it into a message.',
+    listTitle: 'Open invites',
+    validUntil: 'Until {{time}}',
+    revoke: 'Revoke',
+    revokeTitle: 'Revoke this {{roleName}} invite?',
+    revokeMessage: 'The code that {{name}} made will stop working.',
+  },
+  role: {
+    label: 'Role',
+    new: 'New role',
+    name: 'Role name',
+    startFrom: 'Start from',
+    allPermissions: 'Can do everything',
+    noPermissions: 'Can only show the store QR',
+    notGrantable: "You can't grant this, because your own role doesn't have it.",
+    ownerWarning: 'An owner can do everything, including deactivating other owners.',
+    deleteTitle: 'Delete the role {{name}}?',
+    deleteMessage: 'Open invites for this role will stop working.',
+  },
+  presets: { cashier: 'Cashier', kitchen: 'Kitchen', runner: 'Runner', rider: 'Rider' },
+  permissions: {
+    ordersManage: {
+      name: 'Orders',
+      description: 'Take orders and payments, handle reservations, pause ordering and mark dishes sold out.',
+    },
+    menuEdit: { name: 'Menu', description: 'Change and import dishes, prices and costs.' },
+    membersView: { name: 'See members', description: 'Open the member list and see full phone numbers.' },
+    membersAdjust: {
+      name: 'Change members',
+      description: 'Add, edit, delete, import and export members; change points and balances; verify devices.',
+    },
+    marketingSend: { name: 'Marketing', description: 'Send coupons and announcements.' },
+    accountsEdit: { name: 'Accounts', description: 'Keep the books, refund and write off orders, and close the day.' },
+    reportsView: { name: 'Reports', description: 'See and export sales and profit.' },
+    staffManage: {
+      name: 'Staff and settings',
+      description: 'Manage people, roles, tables and store settings, and read the audit log.',
+    },
+  },
+};
+
+export const staffErrors = {
+  ALREADY_IN_STORE: 'This account already works at a store.',
+  ROLE_EXCEEDS_CALLER: "That involves a permission that your own role doesn't have.",
+  LAST_OWNER: 'A store needs an owner. Make someone else an owner first.',
+  ROLE_IN_USE: 'Someone still has this role. Give them another one first, even if they are deactivated.',
+  ROLE_NAME_TAKEN: 'Another role has this name',
+  INVITE_INVALID: "This code doesn't work. Check it, or ask for a new one.",
+  INVITE_ALREADY_USED: 'Someone has already joined with this invite. You can deactivate them.',
+};

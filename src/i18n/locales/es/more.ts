@@ -1,0 +1,27 @@
+import type * as en from '../en/more';
+
+export const more: typeof en.more = {
+  destinations: {
+    menu: { title: 'Carta', description: 'Platos y precios' },
+    reservations: { title: 'Reservas', description: 'Reservas por día' },
+    accounts: { title: 'Cuentas', description: 'Ingresos y gastos' },
+    storeQr: { title: 'QR del local', description: 'Comparte tu página de pedidos' },
+    kitchen: { title: 'Cocina', description: 'Qué cocinar ahora' },
+    tableBills: { title: 'Cuentas de mesa', description: 'Rondas sin pagar' },
+    closeDay: { title: 'Cerrar el día', description: 'Cuenta el efectivo' },
+    staff: { title: 'Personal y roles', description: 'Quién puede hacer qué' },
+    auditLog: { title: 'Registro de cambios', description: 'Quién cambió qué' },
+    settings: { title: 'Ajustes', description: 'Idioma y sonido' },
+  },
+  storeSettings: 'Horario, reparto, voz',
+  itemCount_one: '{{count}} plato',
+  itemCount_other: '{{count}} platos',
+  soldOutCount_one: '{{count}} agotado',
+  soldOutCount_other: '{{count}} agotados',
+  pendingCount_one: '{{count}} por confirmar',
+  pendingCount_other: '{{count}} por confirmar',
+  tableCount_one: '{{count}} mesa',
+  tableCount_other: '{{count}} mesas',
+  incomeToday: '{{amount}} ingresados hoy',
+  lastClosed: 'Último cierre: {{date}}',
+};
