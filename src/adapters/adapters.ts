@@ -52,6 +52,8 @@ export interface Adapters {
   CodeScanner: ComponentType<CodeScannerProps> | null;
   /** Opens the share sheet on a phone, and downloads in a browser. */
   saveFile(file: OutputFile): Promise<void>;
+  /** Opens the share sheet on a phone, and copies to the clipboard in a browser. Returns which it used. */
+  shareText(text: string): Promise<'shareSheet' | 'clipboard'>;
   /** Returns a multipart body with `file` as its part named "file". */
   createUploadBody(file: PickedFile): Promise<FormData>;
   printHtml(html: string): Promise<void>;
@@ -59,6 +61,8 @@ export interface Adapters {
   requestNotificationPermission(): Promise<NotificationPermission>;
   /** Calls `listener` on Android's back button or the Escape key, latest subscriber only. Returns an unsubscribe function. */
   subscribeToDismissKey(listener: () => void): () => void;
+  /** Moves the keyboard focus into a View and keeps it there. Returns a function that releases it. Browsers only. */
+  trapFocus?(container: unknown): (() => void) | undefined;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

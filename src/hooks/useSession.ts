@@ -1,9 +1,8 @@
-import { staffApi, type Session } from '@/common/api/staffApi.generated';
+import type { Session } from '@/common/api/staffApi.generated';
+import { selectSession } from '../state/authSlice';
 import { useAppSelector } from '../state/reduxStore';
-
-const selectSessionQuery = staffApi.endpoints.getSession.select();
 
 /** Undefined while signed out. */
 export function useSession(): Session | undefined {
-  return useAppSelector((state) => (state.auth.token === null ? undefined : selectSessionQuery(state).data));
+  return useAppSelector(selectSession);
 }

@@ -4,9 +4,10 @@ import {
   ThemeProvider as NavigationThemeProvider,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
-import { useTheme, type Theme } from './theme';
+import { darkTheme, lightTheme, ThemeContext, type Theme } from './theme';
 
 function toPaperTheme({ colors, tones, isDark }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -45,11 +46,23 @@ function toNavigationTheme({ colors, tones, isDark }: Theme): NavigationTheme {
   };
 }
 
+// react-native-web's useColorScheme subscribes again on every render, and misses a change that happens meanwhile.
+function subscribeToColorScheme(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const theme = useTheme();
+  const theme = useSyncExternalStore(subscribeToColorScheme, getSystemTheme);
   return (
-    <NavigationThemeProvider value={toNavigationTheme(theme)}>
-      <PaperProvider theme={toPaperTheme(theme)}>{children}</PaperProvider>
-    </NavigationThemeProvider>
+    <ThemeContext value={theme}>
+      <NavigationThemeProvider value={toNavigationTheme(theme)}>
+        <PaperProvider theme={toPaperTheme(theme)}>{children}</PaperProvider>
+      </NavigationThemeProvider>
+    </ThemeContext>
   );
 }

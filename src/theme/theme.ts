@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkPalette, lightPalette, type Palette, type Tone } from '@/common/tokens';
 
 export interface Theme extends Palette {
@@ -7,11 +8,13 @@ export interface Theme extends Palette {
 
 export type ColorName = Tone | keyof Palette['colors'];
 
-const lightTheme: Theme = { ...lightPalette, isDark: false };
-const darkTheme: Theme = { ...darkPalette, isDark: true };
+export const lightTheme: Theme = { ...lightPalette, isDark: false };
+export const darkTheme: Theme = { ...darkPalette, isDark: true };
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 function isTone(name: ColorName): name is Tone {

@@ -15,7 +15,7 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
       value={draft ?? value}
       onBlur={() => setDraft(null)}
       onChange={({ target }) => {
-        setDraft(target.validity.valid ? null : target.value);
+        setDraft(target.value);
         if (target.validity.valid) {
           onChange(target.value);
         }
@@ -27,7 +27,9 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
         padding: 0,
         border: 0,
         background: 'none',
-        font: '16px system-ui, Roboto, sans-serif',
+        // The browser highlights the focused part of the value.
+        outline: 0,
+        font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
         color: colors.text,
         colorScheme: isDark ? 'dark' : 'light',
       }}

@@ -1,8 +1,10 @@
+import { setStringAsync } from 'expo-clipboard';
 import { TextInput } from 'react-native';
 import type { Adapters } from '../adapters';
 import { DateTimeInput } from './DateTimeInput';
 import { subscribeToDismissKey } from './dismissKey';
 import { createUploadBody, printHtml, saveFile } from './files';
+import { trapFocus } from './focusTrap';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 
 const TOKEN_KEY = 'dishbell.staff.token';
@@ -21,9 +23,11 @@ export const browserAdapters: Adapters = {
   DeliveryMap: null,
   CodeScanner: null,
   saveFile,
+  shareText: (text) => setStringAsync(text).then(() => 'clipboard'),
   createUploadBody,
   printHtml,
   getNotificationPermission,
   requestNotificationPermission,
   subscribeToDismissKey,
+  trapFocus,
 };

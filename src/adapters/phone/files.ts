@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { OutputFile, PickedFile } from '../adapters';
 
@@ -20,4 +21,15 @@ export async function createUploadBody({ uri, name, mimeType }: PickedFile): Pro
   const formData = new FormData();
   formData.append('file', { uri, name, type: mimeType });
   return formData;
+}
+
+export async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    // iOS rejects with this code when the user closes the print dialog.
+    if (!(error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE')) {
+      throw error;
+    }
+  }
 }

@@ -1,13 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Constants from 'expo-constants';
-import { printAsync } from 'expo-print';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 import type { Adapters } from '../adapters';
 import { CodeScanner } from './CodeScanner';
 import { DateTimeInput } from './DateTimeInput';
 import { DeliveryMap } from './DeliveryMap';
-import { createUploadBody, saveFile } from './files';
+import { createUploadBody, printHtml, saveFile } from './files';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 import { getServerUrl } from './serverUrl';
 
@@ -28,8 +27,9 @@ export const phoneAdapters: Adapters = {
   DeliveryMap: isMapAvailable ? DeliveryMap : null,
   CodeScanner,
   saveFile,
+  shareText: (message) => Share.share({ message }).then(() => 'shareSheet'),
   createUploadBody,
-  printHtml: (html) => printAsync({ html }),
+  printHtml,
   getNotificationPermission,
   requestNotificationPermission,
   subscribeToDismissKey(listener) {

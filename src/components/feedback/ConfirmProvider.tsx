@@ -6,7 +6,7 @@ import { useDismissKey } from '../../hooks/useDismissKey';
 import { radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Column } from '../layout/Column';
+import { FocusTrapView } from '../layout/FocusTrapView';
 import { Row } from '../layout/Row';
 
 export interface ConfirmOptions {
@@ -57,7 +57,7 @@ function ConfirmDialog({
   return (
     <Portal>
       <Dialog visible style={styles.dialog} onDismiss={() => onAnswer(false)}>
-        <Column role="alertdialog" aria-modal aria-label={title} gap="sm" style={styles.content}>
+        <FocusTrapView role="alertdialog" aria-modal aria-label={title} style={styles.content}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -76,7 +76,7 @@ function ConfirmDialog({
               onPress={() => onAnswer(true)}
             />
           </Row>
-        </Column>
+        </FocusTrapView>
       </Dialog>
     </Portal>
   );
@@ -106,6 +106,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
 const styles = StyleSheet.create({
   dialog: { width: '90%', maxWidth: 420, alignSelf: 'center', marginHorizontal: 0, borderRadius: radius.sheet },
-  content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   buttons: { marginTop: spacing.md },
 });

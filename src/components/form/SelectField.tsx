@@ -84,6 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: 46,
     borderWidth: 0,
+    fontFamily: 'System',
     fontSize: 16,
     color: colors.text,
     backgroundColor: colors.card,

@@ -16,7 +16,9 @@ export function AppSwitch({ label, value, disabled, onChange }: AppSwitchProps):
   const thumbColors = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader };
   return (
     <Switch
+      accessible
       aria-label={label}
+      accessibilityState={{ checked: value, disabled }}
       value={value}
       disabled={disabled}
       hitSlop={12}

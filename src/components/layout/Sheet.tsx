@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -9,6 +9,7 @@ import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { useConfirmDiscard } from '../feedback/ConfirmProvider';
 import { IconButton } from '../IconButton';
+import { FocusTrapView } from './FocusTrapView';
 import { Row } from './Row';
 
 const MAX_SHEET_WIDTH = 560;
@@ -20,7 +21,7 @@ interface SheetProps {
   title: string;
   /** Asks before the sheet is dismissed. */
   hasUnsavedChanges?: boolean;
-  /** Buttons in a row under the content. */
+  /** Buttons in a row, fixed under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
   onClose(): void;
@@ -41,6 +42,9 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const confirmDiscard = useConfirmDiscard();
+  // The sheet sizes itself from the scrolling content, so that content reserves the space that the footer covers.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = spacing.lg + insets.bottom;
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) {
@@ -52,7 +56,7 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <FocusTrapView role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
         <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={requestClose} />
         <BottomSheet
           accessible={false}
@@ -67,7 +71,7 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}>
+            <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}>
               <Row style={styles.titleRow}>
                 <AppText grow role="heading" variant="title">
                   {title}
@@ -75,11 +79,19 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
                 <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
               </Row>
               <IsInSheetContext value>{children}</IsInSheetContext>
-              {footer ? <Row wrap>{footer}</Row> : null}
             </View>
           </BottomSheetScrollView>
+          {footer ? (
+            <Row
+              wrap
+              style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+              onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
+            >
+              {footer}
+            </Row>
+          ) : null}
         </BottomSheet>
-      </View>
+      </FocusTrapView>
     </Portal>
   );
 }
@@ -104,5 +116,6 @@ const useStyles = createStyles(({ colors }) => ({
     opacity: 0.4,
   },
   content: { gap: spacing.md, paddingHorizontal: 20 },
+  footer: { paddingHorizontal: 20, paddingTop: spacing.md, backgroundColor: colors.card },
   titleRow: { marginRight: -spacing.md, marginBottom: -spacing.xs },
 }));
