@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+import { advanceOrder, createPendingOrder } from '../support/orderFactories.js';
+
+async function createPolledBoard() {
+  const fixture = await createPendingOrder();
+  const { headers } = await fixture.ownerClient.sendRequest('listOrders');
+  return {
+    ...fixture,
+    pollBoard: () => fixture.ownerClient.sendRequest('listOrders', { headers: { 'If-None-Match': headers.etag } }),
+  };
+}
+
+it('sends no body for a poll that finds no change', async () => {
+  const { pollBoard } = await createPolledBoard();
+
+  expect(await pollBoard()).toMatchObject({ status: 304, text: '' });
+});
+
+it('sends the board again after a status change', async () => {
+  const { ownerClient, order, pollBoard } = await createPolledBoard();
+
+  await advanceOrder(ownerClient, order, 'accepted');
+
+  expect((await pollBoard()).body.orders).toMatchObject([{ status: 'accepted' }]);
+});
+
+it('sends the board again after a member is renamed', async () => {
+  const { ownerClient, member, pollBoard } = await createPolledBoard();
+
+  await ownerClient.callOperation('updateMember', { params: { memberId: member.id }, body: { name: 'Mara Varn' } });
+
+  expect((await pollBoard()).body.orders).toMatchObject([{ memberName: 'Mara Varn' }]);
+});
