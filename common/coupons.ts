@@ -1,0 +1,7 @@
+import type { Coupon } from './api/memberApi.generated';
+import type { Formatters } from './formatters';
+
+/** "10%" or "$5". */
+export function formatCouponValue({ type, value }: Pick<Coupon, 'type' | 'value'>, formatters: Formatters): string {
+  return type === 'percent' ? `${value}%` : formatters.formatShortMoney(value);
+}

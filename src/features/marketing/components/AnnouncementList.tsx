@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '@/src/components/Button';
+import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { QueryState } from '@/src/components/feedback/QueryState';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { useAnnouncements } from '../hooks/useAnnouncements';
+import { AnnouncementCard } from './AnnouncementCard';
+
+export function AnnouncementList({ createAction }: { createAction: ButtonProps }): ReactNode {
+  const { t } = useTranslation();
+  const announcementList = useAnnouncements();
+  return (
+    <QueryState query={announcementList} skeleton="cards">
+      {(announcements) => (
+        <ScrollContent onRefresh={announcementList.refetch}>
+          {announcements.length === 0 && (
+            <EmptyState
+              icon="bullhorn-outline"
+              title={t('marketing.announcements.emptyTitle')}
+              message={t('marketing.announcements.emptyMessage')}
+              action={createAction}
+            />
+          )}
+          {announcements.map((announcement) => (
+            <AnnouncementCard key={announcement.id} announcement={announcement} />
+          ))}
+          {announcementList.hasMore && (
+            <Button
+              variant="tinted"
+              label={t('common.showMore')}
+              isLoading={announcementList.isLoadingMore}
+              onPress={announcementList.loadMore}
+            />
+          )}
+        </ScrollContent>
+      )}
+    </QueryState>
+  );
+}

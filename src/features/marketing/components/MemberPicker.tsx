@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSearchMembersQuery, type MemberSummary } from '@/common/api/staffApi.generated';
+import { AppText } from '@/src/components/AppText';
+import { QueryState } from '@/src/components/feedback/QueryState';
+import { SearchField } from '@/src/components/form/SearchField';
+import { Column } from '@/src/components/layout/Column';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useFormatters } from '@/src/hooks/useFormatters';
+import { SelectableRow } from './SelectableRow';
+
+const MAX_VISIBLE_MATCH_COUNT = 5;
+
+interface MemberPickerProps {
+  selectedMembers: MemberSummary[];
+  onChange(selectedMembers: MemberSummary[]): void;
+}
+
+export function MemberPicker({ selectedMembers, onChange }: MemberPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPhone } = useFormatters();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useSearchMembersQuery({ text: useDebouncedValue(searchText.trim()) });
+  const isSelected = (member: MemberSummary): boolean => selectedMembers.some(({ id }) => id === member.id);
+
+  function toggleMember(member: MemberSummary): void {
+    onChange(isSelected(member) ? selectedMembers.filter(({ id }) => id !== member.id) : [...selectedMembers, member]);
+  }
+
+  return (
+    <>
+      <SearchField label={t('marketing.issue.search')} value={searchText} onChangeText={setSearchText} />
+      <QueryState query={searchQuery}>
+        {({ entries }) => (
+          <Column style={styles.matches}>
+            {entries.slice(0, MAX_VISIBLE_MATCH_COUNT).map((member) => (
+              <SelectableRow
+                key={member.id}
+                role="checkbox"
+                title={member.name}
+                subtitle={formatPhone(member.phone)}
+                isChecked={isSelected(member)}
+                onPress={() => toggleMember(member)}
+              />
+            ))}
+            {entries.length === 0 && <AppText color="textSecondary">{t('marketing.issue.noMatch')}</AppText>}
+            {entries.length > MAX_VISIBLE_MATCH_COUNT && (
+              <AppText variant="detail" color="textSecondary">
+                {t('marketing.issue.moreMatches')}
+              </AppText>
+            )}
+          </Column>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+// The minimum height keeps the sheet from resizing while the matches change.
+const styles = StyleSheet.create({ matches: { minHeight: 310 } });
