@@ -1,0 +1,56 @@
+import { mdiBellOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Navigate } from 'react-router';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Page, PageContent, PageHeader } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { NotificationRow } from './NotificationRow';
+import { useNotifications } from './useNotifications';
+
+function NotificationList(): ReactNode {
+  const { t } = useTranslation();
+  const notificationList = useNotifications();
+  return (
+    <QueryState query={notificationList}>
+      {(notifications) =>
+        notifications.length === 0 ? (
+          <EmptyState icon={mdiBellOutline} title={t('inbox.emptyTitle')} message={t('inbox.emptyMessage')} />
+        ) : (
+          <>
+            <ListCard>
+              {notifications.map((notification) => (
+                <NotificationRow key={notification.id} notification={notification} />
+              ))}
+            </ListCard>
+            {notificationList.hasMore && (
+              <Button
+                variant="tinted"
+                label={t('common.showMore')}
+                isLoading={notificationList.isLoadingMore}
+                onClick={notificationList.loadMore}
+              />
+            )}
+          </>
+        )
+      }
+    </QueryState>
+  );
+}
+
+export default function InboxPage(): ReactNode {
+  const { t } = useTranslation();
+  if (!useIsSignedIn()) {
+    return <Navigate to="/account" replace />;
+  }
+  return (
+    <Page header={<PageHeader title={t('inbox.title')} backPath="/account" />}>
+      <PageContent>
+        <NotificationList />
+      </PageContent>
+    </Page>
+  );
+}
