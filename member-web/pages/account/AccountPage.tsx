@@ -1,6 +1,7 @@
 import { mdiCheckCircleOutline, mdiStarOutline } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'react-router';
 import { useGetMemberAccountQuery } from '@/common/api/memberApi.generated';
 import { Banner } from '../../components/Banner';
 import { Card, ListCard, ListRow } from '../../components/Card';
@@ -31,8 +32,8 @@ function SignedInAccount({ onDeleted }: { onDeleted(): void }): ReactNode {
           <MemberCard account={account} />
           {!account.isVerified && <UnverifiedDeviceCard hasMemberPin={account.hasMemberPin} />}
           <RewardsSection />
-<CouponsSection />
-<ReservationsSection />
+          <CouponsSection />
+          <ReservationsSection />
           <OrderHistory isVerified={account.isVerified} />
           <AccountSettings account={account} />
           <SessionActions account={account} onDeleted={onDeleted} />
@@ -46,7 +47,8 @@ export default function AccountPage(): ReactNode {
   const { t } = useTranslation();
   const storefront = useStorefront();
   const isSignedIn = useIsSignedIn();
-  const [isDeleted, setIsDeleted] = useState(false);
+  // Ending the session resets the API cache, which remounts the page, so the URL carries the deletion's outcome.
+  const [searchParams, setSearchParams] = useSearchParams();
   return (
     <Page
       header={
@@ -58,10 +60,10 @@ export default function AccountPage(): ReactNode {
     >
       <PageContent>
         {isSignedIn ? (
-          <SignedInAccount onDeleted={() => setIsDeleted(true)} />
+          <SignedInAccount onDeleted={() => setSearchParams({ deleted: 'true' }, { replace: true })} />
         ) : (
           <>
-            {isDeleted && (
+            {searchParams.has('deleted') && (
               <Banner tone="primary" icon={mdiCheckCircleOutline}>
                 {t('account.deletion.done')}
               </Banner>
@@ -74,7 +76,7 @@ export default function AccountPage(): ReactNode {
               />
             </ListCard>
             <Card>
-              <RegistrationForm onRegistered={() => setIsDeleted(false)} />
+              <RegistrationForm onRegistered={() => setSearchParams({}, { replace: true })} />
             </Card>
           </>
         )}

@@ -47,7 +47,7 @@
   min-width: 40%;
 }
 .value {
-  font-size: 32px;
+  font-size: clamp(24px, 8vw, 32px);
   line-height: 40px;
   font-weight: 800;
   font-variant-numeric: tabular-nums;

@@ -15,3 +15,9 @@
   border-radius: var(--radius-md);
   object-fit: cover;
 }
+
+@media (width < 360px) {
+  .row > button {
+    max-width: 64px;
+  }
+}

@@ -1,4 +1,4 @@
-import { mdiReceiptTextOutline } from '@mdi/js';
+import { mdiChevronRight, mdiReceiptTextOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
@@ -6,7 +6,7 @@ import { useGetMenuQuery, type MemberOrder, type OrderLine } from '@/common/api/
 import { toPagedList } from '@/common/api/paging';
 import { Button } from '../../components/Button';
 import { ListCard, ListRow, SectionTitle } from '../../components/Card';
-import { IconTile } from '../../components/Icon';
+import { Icon, IconTile } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
 import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
@@ -96,9 +96,9 @@ export function OrderHistory({ isVerified }: { isVerified: boolean }): ReactNode
               <ListRow
                 leading={<IconTile path={mdiReceiptTextOutline} tone="neutral" />}
                 title={t(isVerified ? 'account.orders.emptyTitle' : 'account.orders.emptyOnDeviceTitle')}
-                trailing={
-                  <Button variant="text" label={t('account.orders.browseMenu')} onClick={() => navigate('/')} />
-                }
+                subtitle={t('account.orders.browseMenu')}
+                trailing={<Icon path={mdiChevronRight} />}
+                onClick={() => navigate('/')}
               />
             )}
             {orders.slice(0, rowCount).map((order) => (

@@ -15,25 +15,57 @@ import { useAppDispatch } from '../../state/reduxStore';
 import { endSession } from '../../state/sessionSlice';
 import styles from './SessionActions.module.css';
 
-export function SessionActions({ account, onDeleted }: { account: MemberAccount; onDeleted(): void }): ReactNode {
+function SignOutSheet({ account, onClose }: { account: MemberAccount; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const storefront = useStorefront();
   const [signOutMember] = useSignOutMemberMutation();
-  const [deleteAccount] = useDeleteMemberAccountMutation();
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
   const signOut = useSubmit(async () => {
     // The result is ignored: the device drops its token even when the server is unreachable.
     await signOutMember();
     dispatch(endSession());
   });
+  return (
+    <FormSheet
+      title={t('account.signOut.title')}
+      message={t(
+        account.isVerified && !account.hasMemberPin ? 'account.signOut.messageWithoutPin' : 'account.signOut.message',
+      )}
+      submitLabel={t('account.signOut.action')}
+      isSubmitting={signOut.isSubmitting}
+      onSubmit={signOut.submit}
+      onClose={onClose}
+    />
+  );
+}
+
+function DeleteAccountSheet({ onDeleted, onClose }: { onDeleted(): void; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const storefront = useStorefront();
+  const [deleteAccount] = useDeleteMemberAccountMutation();
   const deletion = useSubmit(async () => {
     await deleteAccount().unwrap();
     onDeleted();
     dispatch(endSession());
   });
-  const closeSheet = (): void => setOpenSheet(undefined);
+  return (
+    <FormSheet
+      isDestructive
+      title={t('account.deletion.title')}
+      message={t('account.deletion.message', { storeName: storefront.name })}
+      submitLabel={t('account.deletion.action')}
+      isSubmitting={deletion.isSubmitting}
+      error={deletion.error}
+      onSubmit={deletion.submit}
+      onClose={onClose}
+    />
+  );
+}
 
+export function SessionActions({ account, onDeleted }: { account: MemberAccount; onDeleted(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
   return (
     <>
       <ListCard>
@@ -52,32 +84,8 @@ export function SessionActions({ account, onDeleted }: { account: MemberAccount;
           </div>
         )}
       </ListCard>
-      {openSheet === 'signOut' && (
-        <FormSheet
-          title={t('account.signOut.title')}
-          message={t(
-            account.isVerified && !account.hasMemberPin
-              ? 'account.signOut.messageWithoutPin'
-              : 'account.signOut.message',
-          )}
-          submitLabel={t('account.signOut.action')}
-          isSubmitting={signOut.isSubmitting}
-          onSubmit={signOut.submit}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'deletion' && (
-        <FormSheet
-          isDestructive
-          title={t('account.deletion.title')}
-          message={t('account.deletion.message', { storeName: storefront.name })}
-          submitLabel={t('account.deletion.action')}
-          isSubmitting={deletion.isSubmitting}
-          error={deletion.error}
-          onSubmit={deletion.submit}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'signOut' && <SignOutSheet account={account} onClose={closeSheet} />}
+      {openSheet === 'deletion' && <DeleteAccountSheet onDeleted={onDeleted} onClose={closeSheet} />}
     </>
   );
 }

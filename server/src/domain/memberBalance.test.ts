@@ -15,7 +15,11 @@ it('spends the bonus once the paid-in money is gone', () => {
 });
 
 it('does not count a spent bonus against a later top-up', () => {
-  const changes = [...TOP_UP_WITH_BONUS, { kind: 'payment', amount: -11_000, orderId: 'a' }, { kind: 'top_up', amount: 5000 }];
+  const changes = [
+    ...TOP_UP_WITH_BONUS,
+    { kind: 'payment', amount: -11_000, orderId: 'a' },
+    { kind: 'top_up', amount: 5000 },
+  ];
 
   expect(calculateBonusBalance(changes)).toBe(0);
 });

@@ -2,7 +2,13 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { auditEntries, members } from '../../src/database/schema/index.js';
 import { createStore, registerMember } from '../support/factories.js';
-import { createMemberCode, createMemberStore, MEMBER_PIN, setMemberPin, signInSecondDevice } from '../support/memberFactories.js';
+import {
+  createMemberCode,
+  createMemberStore,
+  MEMBER_PIN,
+  setMemberPin,
+  signInSecondDevice,
+} from '../support/memberFactories.js';
 import { database } from '../support/testServer.js';
 
 /** The member has a PIN, a verified `memberClient` and an unverified `secondClient`. */
@@ -21,14 +27,19 @@ function submitFiveWrongPins(memberClient) {
 }
 
 async function verifyByStaff({ ownerClient, params }, memberClient) {
-  return ownerClient.sendRequest('verifyMemberDevice', { params, body: { memberCode: await createMemberCode(memberClient) } });
+  return ownerClient.sendRequest('verifyMemberDevice', {
+    params,
+    body: { memberCode: await createMemberCode(memberClient) },
+  });
 }
 
 describe('signing in', () => {
   it('treats three spellings of a phone as one member', async () => {
     const { ownerClient, store } = await createStore();
 
-    await Promise.all(['(202) 555-0143', '202 555 0143', '+1 202-555-0143'].map((phone) => registerMember(store, { phone })));
+    await Promise.all(
+      ['(202) 555-0143', '202 555 0143', '+1 202-555-0143'].map((phone) => registerMember(store, { phone })),
+    );
 
     expect((await ownerClient.callOperation('searchMembers')).entries).toMatchObject([{ phone: '+12025550143' }]);
   });
@@ -45,7 +56,10 @@ describe('signing in', () => {
 
     await signInSecondDevice(store);
 
-    expect(await memberClient.callOperation('getMemberAccount')).toMatchObject({ name: 'Mara Quill', notificationsEnabled: false });
+    expect(await memberClient.callOperation('getMemberAccount')).toMatchObject({
+      name: 'Mara Quill',
+      notificationsEnabled: false,
+    });
   });
 
   it('refuses the token of a device that has signed out', async () => {
@@ -63,7 +77,10 @@ describe('verification by PIN', () => {
 
     await submitMemberPin(secondClient, MEMBER_PIN);
 
-    expect(await secondClient.callOperation('getMemberAccount')).toMatchObject({ isVerified: true, name: 'Mara Quill' });
+    expect(await secondClient.callOperation('getMemberAccount')).toMatchObject({
+      isVerified: true,
+      name: 'Mara Quill',
+    });
   });
 
   it('refuses a wrong PIN', async () => {
@@ -98,7 +115,10 @@ describe('verification by PIN', () => {
     const { store } = await createTwoDevices();
     await setMemberPin((await registerMember(store)).memberClient);
 
-    const hashes = await database.selectDistinct({ hash: members.memberPinHash }).from(members).where(eq(members.storeId, store.id));
+    const hashes = await database
+      .selectDistinct({ hash: members.memberPinHash })
+      .from(members)
+      .where(eq(members.storeId, store.id));
 
     expect(hashes).toHaveLength(2);
   });
@@ -110,7 +130,10 @@ describe('verification by staff', () => {
 
     await verifyByStaff(fixture, fixture.secondClient);
 
-    expect(await fixture.secondClient.callOperation('getMemberAccount')).toMatchObject({ isVerified: true, hasMemberPin: false });
+    expect(await fixture.secondClient.callOperation('getMemberAccount')).toMatchObject({
+      isVerified: true,
+      hasMemberPin: false,
+    });
   });
 
   it('signs the other devices out', async () => {
@@ -126,7 +149,9 @@ describe('verification by staff', () => {
 
     await verifyByStaff(fixture, fixture.secondClient);
 
-    expect(await database.select().from(auditEntries).where(eq(auditEntries.targetId, fixture.member.id))).toMatchObject([{ action: 'member.deviceVerified' }]);
+    expect(
+      await database.select().from(auditEntries).where(eq(auditEntries.targetId, fixture.member.id)),
+    ).toMatchObject([{ action: 'member.deviceVerified' }]);
   });
 
   it("refuses another member's code", async () => {
@@ -139,7 +164,10 @@ describe('verification by staff', () => {
   it('leaves no PIN when a device sets one while it is being signed out', async () => {
     const fixture = await createTwoDevices();
 
-    await Promise.all([fixture.memberClient.sendRequest('setMemberPin', { body: { memberPin: '902714' } }), verifyByStaff(fixture, fixture.secondClient)]);
+    await Promise.all([
+      fixture.memberClient.sendRequest('setMemberPin', { body: { memberPin: '902714' } }),
+      verifyByStaff(fixture, fixture.secondClient),
+    ]);
 
     expect((await fixture.secondClient.callOperation('getMemberAccount')).hasMemberPin).toBe(false);
   });

@@ -15,7 +15,10 @@ describe('createMember', () => {
   it('stores the phone as E.164 and the consent as given', async () => {
     const { ownerClient } = await createStore();
 
-    expect(await ownerClient.callOperation('createMember', { body: MEMBER_INPUT })).toMatchObject({ phone: '+12025550143', notificationsEnabled: false });
+    expect(await ownerClient.callOperation('createMember', { body: MEMBER_INPUT })).toMatchObject({
+      phone: '+12025550143',
+      notificationsEnabled: false,
+    });
   });
 
   it('refuses a phone in use', async () => {
@@ -32,10 +35,16 @@ describe('createMember', () => {
     expect((await ownerClient.callOperation('createMember', request)).id).toBe(member.id);
   });
 
-  it.each([['02-29', 200], ['02-30', 400], ['1990-02-01', 400]])('answers birthday %s with %i', async (birthday, status) => {
+  it.each([
+    ['02-29', 200],
+    ['02-30', 400],
+    ['1990-02-01', 400],
+  ])('answers birthday %s with %i', async (birthday, status) => {
     const { ownerClient } = await createStore();
 
-    expect((await ownerClient.sendRequest('createMember', { body: { ...MEMBER_INPUT, birthday } })).status).toBe(status);
+    expect((await ownerClient.sendRequest('createMember', { body: { ...MEMBER_INPUT, birthday } })).status).toBe(
+      status,
+    );
   });
 
   it('leaves the first device that signs in unverified', async () => {
@@ -99,14 +108,19 @@ describe.each([
 ])('%s', (operationId, field, listOperationId) => {
   async function createAdjustedMember() {
     const fixture = await createMemberStore();
-    await fixture.ownerClient.callOperation(operationId, { params: fixture.params, body: { amount: 5000, reason: 'Paper card' } });
+    await fixture.ownerClient.callOperation(operationId, {
+      params: fixture.params,
+      body: { amount: 5000, reason: 'Paper card' },
+    });
     return fixture;
   }
 
   it('lists the change with its reason and staff member', async () => {
     const { ownerClient, params } = await createAdjustedMember();
 
-    expect((await ownerClient.callOperation(listOperationId, { params })).entries).toMatchObject([{ kind: 'adjustment', amount: 5000, reason: 'Paper card', staffName: 'Sam Okoro' }]);
+    expect((await ownerClient.callOperation(listOperationId, { params })).entries).toMatchObject([
+      { kind: 'adjustment', amount: 5000, reason: 'Paper card', staffName: 'Sam Okoro' },
+    ]);
   });
 
   it('audits the old and the new value', async () => {
@@ -119,12 +133,18 @@ describe.each([
     const { ownerClient, params } = await createAdjustedMember();
     const request = { params, body: { amount: -3000, reason: 'Mistake' } };
 
-    const responses = await Promise.all([ownerClient.sendRequest(operationId, request), ownerClient.sendRequest(operationId, request)]);
+    const responses = await Promise.all([
+      ownerClient.sendRequest(operationId, request),
+      ownerClient.sendRequest(operationId, request),
+    ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
-  it.each([{ amount: 100, reason: ' ' }, { amount: 0, reason: 'Mistake' }])('refuses %j', async (body) => {
+  it.each([
+    { amount: 100, reason: ' ' },
+    { amount: 0, reason: 'Mistake' },
+  ])('refuses %j', async (body) => {
     const { ownerClient, params } = await createMemberStore();
 
     expect((await ownerClient.sendRequest(operationId, { params, body })).body.code).toBe('VALIDATION_FAILED');

@@ -2,11 +2,22 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { ledgerEntries, payments } from '../../src/database/schema/index.js';
 import { registerMember } from '../support/factories.js';
-import { createMemberCode, createMemberStore, setMemberPin, signInSecondDevice, spendBalance, topUpBalance } from '../support/memberFactories.js';
+import {
+  createMemberCode,
+  createMemberStore,
+  setMemberPin,
+  signInSecondDevice,
+  spendBalance,
+  topUpBalance,
+} from '../support/memberFactories.js';
 import { database } from '../support/testServer.js';
 
 function listLedgerEntries({ store }) {
-  return database.select().from(ledgerEntries).where(eq(ledgerEntries.storeId, store.id)).orderBy(ledgerEntries.sequenceNumber);
+  return database
+    .select()
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.storeId, store.id))
+    .orderBy(ledgerEntries.sequenceNumber);
 }
 
 async function listPayments({ store }, kind) {
@@ -27,11 +38,17 @@ async function createToppedUpMember() {
 }
 
 function voidTopUp({ ownerClient, member, topUp }) {
-  return ownerClient.sendRequest('voidTopUp', { params: { memberId: member.id, topUpId: topUp.id }, body: { paymentMethod: 'card', reason: 'Wrong member' } });
+  return ownerClient.sendRequest('voidTopUp', {
+    params: { memberId: member.id, topUpId: topUp.id },
+    body: { paymentMethod: 'card', reason: 'Wrong member' },
+  });
 }
 
 function payOutBalance({ ownerClient, params }, amount) {
-  return ownerClient.sendRequest('createPayout', { params, body: { amount, paymentMethod: 'cash', reason: 'Moving away' } });
+  return ownerClient.sendRequest('createPayout', {
+    params,
+    body: { amount, paymentMethod: 'cash', reason: 'Moving away' },
+  });
 }
 
 describe('createTopUp', () => {
@@ -181,7 +198,10 @@ describe('createPayout', () => {
     const fixture = await createToppedUpMember();
     await spendBalance(fixture, 4800);
 
-    expect((await payOutBalance(fixture, 5201)).body).toMatchObject({ code: 'PAYOUT_TOO_LARGE', details: { maxAmount: 5200 } });
+    expect((await payOutBalance(fixture, 5201)).body).toMatchObject({
+      code: 'PAYOUT_TOO_LARGE',
+      details: { maxAmount: 5200 },
+    });
   });
 
   it('records the money that is handed back', async () => {
@@ -197,13 +217,19 @@ describe('createPayout', () => {
   });
 
   it('keeps the bonus after a partial payout', async () => {
-    expect((await payOutBalance(await createToppedUpMember(), 3000)).body).toMatchObject({ balance: 8000, bonusBalance: 1000 });
+    expect((await payOutBalance(await createToppedUpMember(), 3000)).body).toMatchObject({
+      balance: 8000,
+      bonusBalance: 1000,
+    });
   });
 
   it('does not pay out a bonus that was spent and then refunded', async () => {
     const fixture = await createToppedUpMember();
     const order = await spendBalance(fixture, 11_000);
-    await fixture.ownerClient.callOperation('refundOrder', { params: { orderId: order.id }, body: { amount: 11_000, reason: 'Cold' } });
+    await fixture.ownerClient.callOperation('refundOrder', {
+      params: { orderId: order.id },
+      body: { amount: 11_000, reason: 'Cold' },
+    });
 
     expect((await payOutBalance(fixture, 11_000)).body.details).toEqual({ maxAmount: 10_000 });
   });

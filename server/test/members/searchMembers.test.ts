@@ -11,12 +11,31 @@ async function searchNames(staffClient, text) {
 }
 
 function insertImportedMembers(store, memberCount) {
-  const values = { storeId: store.id, name: 'Imported', notificationsEnabled: false, source: 'import', registeredAt: clock.now(), registeredBusinessDate: '2027-02-01' };
-  return database.insert(members).values(Array.from({ length: memberCount }, () => ({ ...values, phone: generatePhone() })));
+  const values = {
+    storeId: store.id,
+    name: 'Imported',
+    notificationsEnabled: false,
+    source: 'import',
+    registeredAt: clock.now(),
+    registeredBusinessDate: '2027-02-01',
+  };
+  return database
+    .insert(members)
+    .values(Array.from({ length: memberCount }, () => ({ ...values, phone: generatePhone() })));
 }
 
 describe('searchMembers', () => {
-  it.each(['555-0143', '0143', '(202) 555-0143', '+1 202-555-0143', '011 1 202 555 0143', '０１４３', 'mara', 'QUILL mar'])('finds the member by "%s"', async (text) => {
+  it.each([
+    '555-0143',
+    '0143',
+    '014',
+    '(202) 555-0143',
+    '+1 202-555-0143',
+    '011 1 202 555 0143',
+    '０１４３',
+    'mara',
+    'QUILL mar',
+  ])('finds the member by "%s"', async (text) => {
     const { ownerClient, store } = await createMemberStore();
     await registerMember(store, { phone: '202 555 1437', name: 'Teo Varn' });
 
@@ -30,7 +49,11 @@ describe('searchMembers', () => {
     expect(await searchNames(ownerClient, text)).toEqual(['Mara Quill']);
   });
 
-  it.each([['zoe', 'Zoë Lind'], ['JOSÉ', 'Jose Mora'], ['伟', '林伟']])('finds by "%s" the name %s', async (text, name) => {
+  it.each([
+    ['zoe', 'Zoë Lind'],
+    ['JOSÉ', 'Jose Mora'],
+    ['伟', '林伟'],
+  ])('finds by "%s" the name %s', async (text, name) => {
     const { ownerClient, store } = await createMemberStore();
     await registerMember(store, { name });
 
@@ -64,7 +87,9 @@ describe('searchMembers', () => {
     await insertImportedMembers(store, 60);
 
     const firstPage = await ownerClient.callOperation('searchMembers', { query: { text } });
-    const secondPage = await ownerClient.callOperation('searchMembers', { query: { text, offset: firstPage.nextOffset } });
+    const secondPage = await ownerClient.callOperation('searchMembers', {
+      query: { text, offset: firstPage.nextOffset },
+    });
 
     expect(new Set([...firstPage.entries, ...secondPage.entries].map(({ id }) => id)).size).toBe(60);
   });
@@ -99,7 +124,10 @@ describe('lookUpMember', () => {
     expect(member).toMatchObject({ name: 'Mara Quill', phone: '•••• 0143' });
   });
 
-  it.each([['0143', 'PHONE_INVALID'], ['202 555 0199', 'NOT_FOUND']])('refuses phone %s with %s', async (phone, code) => {
+  it.each([
+    ['0143', 'PHONE_INVALID'],
+    ['202 555 0199', 'NOT_FOUND'],
+  ])('refuses phone %s with %s', async (phone, code) => {
     const { ownerClient } = await createMemberStore();
 
     expect((await ownerClient.sendRequest('lookUpMember', { body: { phone } })).body.code).toBe(code);
@@ -117,13 +145,17 @@ describe('lookUpMember', () => {
     const memberCode = await createMemberCode(memberClient);
     clock.setTime('2027-02-01T17:10:00Z');
 
-    expect((await ownerClient.sendRequest('lookUpMember', { body: { memberCode } })).body.code).toBe('MEMBER_CODE_INVALID');
+    expect((await ownerClient.sendRequest('lookUpMember', { body: { memberCode } })).body.code).toBe(
+      'MEMBER_CODE_INVALID',
+    );
   });
 
   it("refuses another store's code", async () => {
     const memberCode = await createMemberCode((await createMemberStore()).memberClient);
     const { ownerClient } = await createStore();
 
-    expect((await ownerClient.sendRequest('lookUpMember', { body: { memberCode } })).body.code).toBe('MEMBER_CODE_INVALID');
+    expect((await ownerClient.sendRequest('lookUpMember', { body: { memberCode } })).body.code).toBe(
+      'MEMBER_CODE_INVALID',
+    );
   });
 });

@@ -11,16 +11,26 @@ const MEMBER_READ_ROUTES = routes.filter(({ accessRule, method }) => accessRule 
 async function createMemberWithHistory() {
   const fixture = await createMemberStore();
   const { ownerClient, memberClient, params } = fixture;
-  const delivery = { address: '7 Larkspur Lane', coordinates: { latitude: 40.00123, longitude: -75 }, phone: '202 555 0188' };
+  const delivery = {
+    address: '7 Larkspur Lane',
+    coordinates: { latitude: 40.00123, longitude: -75 },
+    phone: '202 555 0188',
+  };
   const order = await memberClient.callOperation('createOrder', {
     body: buildOrderInput(await createItem(ownerClient), { mode: 'delivery', delivery }),
     idempotencyKey: 'order-key',
   });
-  await payOrder(ownerClient, await advanceOrder(ownerClient, order, 'accepted', 'ready', 'out_for_delivery', 'completed'));
+  await payOrder(
+    ownerClient,
+    await advanceOrder(ownerClient, order, 'accepted', 'ready', 'out_for_delivery', 'completed'),
+  );
   const { body: reservation } = await requestReservation(memberClient);
   await updateReservationStatus(ownerClient, reservation, 'pending', 'confirmed');
   await memberClient.callOperation('updateMemberAccount', { body: { birthday: '07-19' } });
-  await ownerClient.callOperation('adjustMemberBalance', { params, body: { amount: 98_765_432, reason: 'Paper card' } });
+  await ownerClient.callOperation('adjustMemberBalance', {
+    params,
+    body: { amount: 98_765_432, reason: 'Paper card' },
+  });
   return {
     ...fixture,
     routeParams: { orderId: order.id, reservationId: reservation.id, idempotencyKey: 'order-key' },
@@ -39,7 +49,9 @@ async function createMemberWithHistory() {
 
 /** Calls every member GET route, and returns the names of the private values in the responses. */
 async function listExposedValues(memberClient, { routeParams, privateValues }) {
-  const responses = await Promise.all(MEMBER_READ_ROUTES.map(({ operationId }) => memberClient.sendRequest(operationId, { params: routeParams })));
+  const responses = await Promise.all(
+    MEMBER_READ_ROUTES.map(({ operationId }) => memberClient.sendRequest(operationId, { params: routeParams })),
+  );
   // A 404 only repeats the id from the request's own path.
   const bodies = responses.filter(({ status }) => status !== 404).map(({ text }) => text);
   return Object.keys(privateValues).filter((name) => bodies.some((body) => body.includes(privateValues[name])));
@@ -64,7 +76,13 @@ it('keeps delivery details from a second device even after it is verified', asyn
 
   await secondClient.callOperation('verifyDeviceByPin', { body: { memberPin: '902714' } });
 
-  expect(await listExposedValues(secondClient, fixture)).toEqual(['name', 'birthday', 'balance', 'order', 'reservation']);
+  expect(await listExposedValues(secondClient, fixture)).toEqual([
+    'name',
+    'birthday',
+    'balance',
+    'order',
+    'reservation',
+  ]);
 });
 
 it('shows an unverified device the typed name and the points', async () => {

@@ -26,13 +26,22 @@ export function setMemberPin(memberClient, memberPin = MEMBER_PIN) {
 
 /** Tops up 100.00 in cash with a 10.00 bonus, unless overridden. */
 export function topUpBalance({ ownerClient, params }, overrides = {}, options = {}) {
-  return ownerClient.sendRequest('createTopUp', { params, body: { amount: 10_000, bonus: 1000, paymentMethod: 'cash', ...overrides }, ...options });
+  return ownerClient.sendRequest('createTopUp', {
+    params,
+    body: { amount: 10_000, bonus: 1000, paymentMethod: 'cash', ...overrides },
+    ...options,
+  });
 }
 
 /** Completes a manual order of `total` that the member pays from the balance. */
 export async function spendBalance({ ownerClient, member }, total) {
   const item = await createItem(ownerClient, { price: total });
-  const order = await ownerClient.callOperation('createManualOrder', { body: buildOrderInput(item, { memberId: member.id }) });
-  await ownerClient.callOperation('payOrderByBalance', { params: { orderId: order.id }, body: { isIdentityConfirmed: true } });
+  const order = await ownerClient.callOperation('createManualOrder', {
+    body: buildOrderInput(item, { memberId: member.id }),
+  });
+  await ownerClient.callOperation('payOrderByBalance', {
+    params: { orderId: order.id },
+    body: { isIdentityConfirmed: true },
+  });
   return advanceOrder(ownerClient, order, 'ready', 'completed');
 }

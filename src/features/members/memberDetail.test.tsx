@@ -4,11 +4,29 @@ import { buildMemberDetail, buildPage } from '@/src/test/memberBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
-const TOP_UP = { id: 'top-up-1', kind: 'top_up', amount: 5000, bonus: 1000, paymentMethod: 'card', isVoided: false, reason: '', orderId: null, staffName: 'Sam Okoro', createdAt: CURRENT_TIME };
+const TOP_UP = {
+  id: 'top-up-1',
+  kind: 'top_up',
+  amount: 5000,
+  bonus: 1000,
+  paymentMethod: 'card',
+  isVoided: false,
+  reason: '',
+  orderId: null,
+  staffName: 'Sam Okoro',
+  createdAt: CURRENT_TIME,
+};
 
 function renderMember(overrides = {}, options = {}) {
   const member = buildMemberDetail(overrides);
-  mockApi({ getMember: member, searchOrders: buildPage(), listBalanceTransactions: buildPage([TOP_UP]), createTopUp: member, voidTopUp: member, adjustMemberPoints: member });
+  mockApi({
+    getMember: member,
+    searchOrders: buildPage(),
+    listBalanceTransactions: buildPage([TOP_UP]),
+    createTopUp: member,
+    voidTopUp: member,
+    adjustMemberPoints: member,
+  });
   return renderApp('/members/member-1', options);
 }
 
@@ -103,7 +121,9 @@ it('voids a top-up by its original method', async () => {
   await pressControl('Void top-up');
   await screen.findByText('Top-up voided. Hand back $50.00.');
 
-  expect(getRequests('voidTopUp')).toMatchObject([{ params: { topUpId: 'top-up-1' }, body: { paymentMethod: 'card' } }]);
+  expect(getRequests('voidTopUp')).toMatchObject([
+    { params: { topUpId: 'top-up-1' }, body: { paymentMethod: 'card' } },
+  ]);
 });
 
 it('omits Void once the balance no longer covers the top-up and its bonus', async () => {

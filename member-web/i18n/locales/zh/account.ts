@@ -31,8 +31,8 @@ export const account: typeof en.account = {
     change: '修改密码',
     purpose: '保护积分，并可在其他设备上查看账户',
     setMessage: '只用手机号就能随时点餐。在其他设备上，输入密码才能查看积分、优惠券和余额。',
-    offerTitle: '保护你的积分',
-    offerMessage: '设置密码后，只有你能在其他设备上使用积分和优惠券。',
+    offerTitle: '保护您的积分',
+    offerMessage: '设置密码后，只有您能在其他设备上使用积分和优惠券。',
     notNow: '暂不设置',
     saved: '密码已设置。',
     submit: '继续',
@@ -79,25 +79,25 @@ export const account: typeof en.account = {
     month: '月',
     day: '日',
     birthdayInvalid: '请选择月份和该月的一天',
-    phoneHint: '你的手机号是 {{phone}}，如需更换请联系柜台。',
+    phoneHint: '您的手机号是 {{phone}}，如需更换请联系柜台。',
   },
   signOut: {
     action: '退出登录',
     title: '在此设备上退出登录？',
     message: '随时可以用手机号重新登录。',
-    messageWithoutPin: '你还没有设置密码。重新登录后可以点餐，但要查看余额和历史订单需联系柜台。',
+    messageWithoutPin: '您还没有设置密码。重新登录后可以点餐，但要查看余额和历史订单需联系柜台。',
   },
   deletion: {
     action: '注销账户',
-    title: '注销你的账户？',
-    message: '{{storeName}}将清除你的姓名、手机号、生日、地址和备注。积分和优惠券作废，订座将被取消。此操作无法撤销。',
-    done: '你的账户已注销。',
+    title: '注销您的账户？',
+    message: '{{storeName}}将清除您的姓名、手机号、生日、地址和备注。积分和优惠券作废，订座将被取消。此操作无法撤销。',
+    done: '您的账户已注销。',
   },
 };
 
 export const accountErrors: typeof en.accountErrors = {
   DEVICE_NOT_VERIFIED: '请先在“我的账户”中输入密码，或联系柜台。',
   MEMBER_PIN_INVALID: '密码不正确',
-  MEMBER_HAS_BALANCE: '你还有余额，请先用完或到柜台办理退还。',
-  MEMBER_HAS_OPEN_ORDERS: '你有未完成或未付款的订单，订单结束后才能注销账户。',
+  MEMBER_HAS_BALANCE: '您还有余额，请先用完或到柜台办理退还。',
+  MEMBER_HAS_OPEN_ORDERS: '您有未完成或未付款的订单，订单结束后才能注销账户。',
 };

@@ -64,6 +64,11 @@ async function anonymizeOrders(transaction: Transaction, member: MemberRow): Pro
       statusReason: null,
     })
     .where(eq(orders.memberId, member.id));
+  // Another customer may have given the member's phone for the rider.
+  await transaction
+    .update(orders)
+    .set({ deliveryPhone: null })
+    .where(and(eq(orders.storeId, member.storeId), eq(orders.deliveryPhone, member.phone)));
   await transaction.update(orderLines).set({ note: '' }).where(inArray(orderLines.orderId, orderIds));
   await transaction.update(orderEvents).set({ reason: null }).where(inArray(orderEvents.orderId, orderIds));
 }

@@ -1,10 +1,12 @@
-import { and, count, like, sql } from 'drizzle-orm';
+import { and, count, like, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery, getOnlyRow, toContainsPattern } from '../../database/queryHelpers.js';
 import { members, toSearchableName } from '../../database/schema/index.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
 import { isStoreMember } from './members.repository.js';
 import type { MemberSummary, MemberTotals } from './members.schemas.js';
+
+const MIN_SELECTIVE_FRAGMENT_LENGTH = 4;
 
 const SUMMARY_COLUMNS = {
   id: members.id,
@@ -36,13 +38,33 @@ const getPhoneSearchQuery = definePreparedQuery((executor) =>
     .prepare('search_members_by_phone'),
 );
 
+function listMemberPage(
+  executor: Executor,
+  storeId: string,
+  condition: SQL | undefined,
+  offset: number,
+): Promise<MemberSummary[]> {
+  return executor
+    .select(SUMMARY_COLUMNS)
+    .from(members)
+    .where(and(isStoreMember(storeId), condition))
+    .orderBy(...LATEST_VISIT_FIRST)
+    .limit(PAGE_SIZE + 1)
+    .offset(offset);
+}
+
 export function searchMembersByPhone(
   executor: Executor,
   storeId: string,
   phoneFragments: string[],
   offset: number,
 ): Promise<MemberSummary[]> {
-  return getPhoneSearchQuery(executor).execute({ storeId, patterns: phoneFragments.map(toContainsPattern), offset });
+  const patterns = phoneFragments.map(toContainsPattern);
+  // A short fragment matches so many members that reading them in order fills a page sooner than sorting them all.
+  if (phoneFragments.some((fragment) => fragment.length < MIN_SELECTIVE_FRAGMENT_LENGTH)) {
+    return listMemberPage(executor, storeId, or(...patterns.map((pattern) => like(members.phone, pattern))), offset);
+  }
+  return getPhoneSearchQuery(executor).execute({ storeId, patterns, offset });
 }
 
 /** Matches names that contain all of `words`, in any sequence. Without words it lists every member. */
@@ -55,13 +77,7 @@ export function searchMembersByName(
   const wordConditions = words.map((word) =>
     like(toSearchableName(members.name), toSearchableName(toContainsPattern(word))),
   );
-  return executor
-    .select(SUMMARY_COLUMNS)
-    .from(members)
-    .where(and(isStoreMember(storeId), ...wordConditions))
-    .orderBy(...LATEST_VISIT_FIRST)
-    .limit(PAGE_SIZE + 1)
-    .offset(offset);
+  return listMemberPage(executor, storeId, and(...wordConditions), offset);
 }
 
 export async function sumMemberTotals(

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { adjustMemberBalance, adjustMemberPoints } from './memberAdjustments.service.js';
+import { adjustMember } from './adjustMember.js';
 import { createPayout, createTopUp, voidTopUp } from './memberBalance.service.js';
 import { listBalanceTransactions, listPointTransactions } from './memberHistory.service.js';
 import { memberDetailSchema, memberParamsSchema } from './members.schemas.js';
@@ -57,7 +57,7 @@ export const memberTransactionsRoutes = [
       responseSchema: memberDetailSchema,
     },
     ({ context, caller, params, body, idempotencyScope }) =>
-      adjustMemberPoints(context, caller, params.memberId, body, idempotencyScope),
+      adjustMember(context, caller, params.memberId, { ...body, field: 'points' }, idempotencyScope),
   ),
   defineRoute(
     {
@@ -73,7 +73,7 @@ export const memberTransactionsRoutes = [
       responseSchema: memberDetailSchema,
     },
     ({ context, caller, params, body, idempotencyScope }) =>
-      adjustMemberBalance(context, caller, params.memberId, body, idempotencyScope),
+      adjustMember(context, caller, params.memberId, { ...body, field: 'balance' }, idempotencyScope),
   ),
   defineRoute(
     {

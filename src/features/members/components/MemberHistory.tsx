@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   useListCouponsOfMemberQuery,
   type BalanceTransaction,
@@ -12,7 +13,6 @@ import { Pill } from '@/src/components/Pill';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { usePolling } from '@/src/hooks/usePolling';
-import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 import { useBalanceTransactions, useMemberOrders, usePointTransactions } from '../hooks/useMemberLists';
 import { HistoryList } from './HistoryList';
@@ -130,22 +130,31 @@ export function MemberHistory({ member }: HistoryProps): ReactNode {
   const Section = SECTIONS[sectionName];
   return (
     <>
-      <Chips<SectionName>
-        options={[
-          { value: 'orders', label: t('members.history.orders') },
-          { value: 'balance', label: t('members.balance') },
-          { value: 'points', label: t('members.points') },
-          { value: 'coupons', label: t('members.history.coupons') },
-        ]}
-        value={sectionName}
-        onChange={setSectionName}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.sectionBar}
+        contentContainerStyle={styles.sectionBarContent}
+      >
+        <Chips<SectionName>
+          options={[
+            { value: 'orders', label: t('members.history.orders') },
+            { value: 'balance', label: t('members.balance') },
+            { value: 'points', label: t('members.points') },
+            { value: 'coupons', label: t('members.history.coupons') },
+          ]}
+          value={sectionName}
+          onChange={setSectionName}
+        />
+      </ScrollView>
       <Section member={member} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  sectionBar: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  sectionBarContent: { paddingHorizontal: spacing.lg },
   voidButton: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

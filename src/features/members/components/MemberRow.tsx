@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { MemberSummary } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
@@ -31,9 +32,16 @@ export function MemberRow({ member, isSelected, onPress }: MemberRowProps): Reac
           <AppText variant="amount">{formatMoney(member.balance)}</AppText>
         </Row>
         <Row align="baseline">
-          <AppText grow variant="detail" color="textSecondary">
-            {[formatPhone(member.phone), visitText].filter(Boolean).join(' · ')}
-          </AppText>
+          <View style={styles.details}>
+            <AppText variant="detail" color="textSecondary">
+              {formatPhone(member.phone)}
+            </AppText>
+            {visitText ? (
+              <AppText variant="detail" color="textSecondary">
+                {visitText}
+              </AppText>
+            ) : null}
+          </View>
           <AppText variant="caption" color="textSecondary">
             {t('common.points', { count: member.points })}
           </AppText>
@@ -54,5 +62,6 @@ const useStyles = createStyles(({ tones }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
   },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   selectedRow: { backgroundColor: tones.primary.tint },
 }));

@@ -25,7 +25,6 @@ export const members = {
   points: 'Points',
   includesBonus: 'Includes {{amount}} bonus',
   lastVisit: 'Last visit',
-  birthday: 'Birthday',
   birthMonth: 'Birthday month',
   birthDay: 'Day',
   birthdayInvalid: 'Choose a month and one of its days',
@@ -89,7 +88,7 @@ export const members = {
     done: 'Balance is now {{amount}}',
     firstTitle: 'First top-up',
     firstMessage:
-      'Someone else could have registered this number. Enter the code on the phone in their hand to keep it signed in.',
+      'Someone else could have registered this number. The code keeps the phone in their hand signed in; other devices are signed out and the PIN is cleared.',
     verifyDevice: 'Verify their device',
     noDevice: 'No device here',
     noDeviceMessage: 'All their devices will be signed out and their PIN cleared. You can verify one later.',

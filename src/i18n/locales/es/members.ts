@@ -27,7 +27,6 @@ export const members: typeof en.members = {
   points: 'Puntos',
   includesBonus: 'Incluye {{amount}} de regalo',
   lastVisit: 'Última visita',
-  birthday: 'Cumpleaños',
   birthMonth: 'Mes de cumpleaños',
   birthDay: 'Día',
   birthdayInvalid: 'Elige un mes y uno de sus días',
@@ -91,7 +90,7 @@ export const members: typeof en.members = {
     done: 'El saldo es ahora {{amount}}',
     firstTitle: 'Primera recarga',
     firstMessage:
-      'Otra persona pudo registrar este número. Introduce el código del teléfono que lleva para que conserve la sesión.',
+      'Otra persona pudo registrar este número. El código mantiene la sesión en el teléfono que lleva; se cierra en los demás y se borra el PIN.',
     verifyDevice: 'Verificar dispositivo',
     noDevice: 'No lo lleva',
     noDeviceMessage:
