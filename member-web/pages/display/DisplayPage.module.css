@@ -40,10 +40,26 @@
   gap: var(--display-gap);
   padding: var(--display-gap);
 }
+.skeletonPanel {
+  flex: 2;
+  border-radius: var(--radius-sheet);
+  background: var(--color-card);
+  box-shadow: var(--shadow-card);
+  animation: fade 0.8s ease-in-out infinite alternate;
+}
+.skeletonPanel:last-child {
+  flex: 3;
+}
 .fallback {
   width: min(100%, var(--width-content));
   margin: auto;
   padding: var(--space-lg);
+}
+
+@keyframes fade {
+  to {
+    opacity: 0.4;
+  }
 }
 
 @media (orientation: portrait) {

@@ -52,6 +52,14 @@ function DisplayContent(): ReactNode {
       </main>
     );
   }
+  if (!query.data && !query.error) {
+    return (
+      <div role="progressbar" aria-label={t('common.loading')} className={styles.panels}>
+        <span className={styles.skeletonPanel} />
+        <span className={styles.skeletonPanel} />
+      </div>
+    );
+  }
   if (!query.data) {
     return (
       <main className={styles.fallback}>

@@ -6,7 +6,6 @@ import { formatOrderNumber } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
-import { Banner } from '@/src/components/feedback/Banner';
 import { playHaptic } from '@/src/components/feedback/toast';
 import { Icon } from '@/src/components/Icon';
 import { Column } from '@/src/components/layout/Column';
@@ -18,7 +17,7 @@ import { Pill } from '@/src/components/Pill';
 import { useOrderActions } from '@/src/hooks/useOrderActions';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 import { useSubmit } from '@/src/hooks/useSubmit';
-import { spacing } from '@/src/theme';
+import { radius, spacing, useTheme } from '@/src/theme';
 import { TicketHeader } from './TicketHeader';
 
 function TicketLine({ line }: { line: OrderLine }): ReactNode {
@@ -40,6 +39,18 @@ function TicketLine({ line }: { line: OrderLine }): ReactNode {
           </AppText>
         )}
       </Column>
+    </Row>
+  );
+}
+
+function TicketNote({ note }: { note: string }): ReactNode {
+  const { tones } = useTheme();
+  return (
+    <Row style={[styles.note, { backgroundColor: tones.warning.tint }]}>
+      <Icon name="message-alert-outline" color="warning" />
+      <AppText grow variant="subtitle" color="warning">
+        {note}
+      </AppText>
     </Row>
   );
 }
@@ -74,7 +85,7 @@ export function KitchenTicket({ order, onReady }: KitchenTicketProps): ReactNode
           {order.lines.map((line, lineIndex) => (
             <TicketLine key={lineIndex} line={line} />
           ))}
-          {order.note !== '' && <Banner icon="message-alert-outline" message={order.note} />}
+          {order.note !== '' && <TicketNote note={order.note} />}
           {order.isWaitingToSync && (
             <Row>
               <Pill icon="cloud-upload-outline" tone="warning" label={t('kitchen.waitingToSync')} />
@@ -96,6 +107,7 @@ export function KitchenTicket({ order, onReady }: KitchenTicketProps): ReactNode
 const styles = StyleSheet.create({
   card: { padding: 0 },
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  note: { padding: spacing.md, borderRadius: radius.md },
   quantity: { minWidth: 32 },
   button: { minHeight: 60 },
 });

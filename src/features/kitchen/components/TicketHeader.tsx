@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Order } from '@/common/api/staffApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
+import { Icon, type IconName } from '@/src/components/Icon';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
@@ -15,13 +16,13 @@ import { formatElapsedTime, getStartTime } from '../utils/kitchenTickets';
 const TICK_INTERVAL_MS = 1000;
 const DUE_SOON_THRESHOLD_MS = 3 * 60_000;
 
-function useTicketTimer(order: Order): { tone: Tone; time: string; label?: string } {
+function useTicketTimer(order: Order): { tone: Tone; time: string; label?: string; icon?: IconName } {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const startTime = getStartTime(order, useMembership().store.preparationMinutes);
   const currentTime = useCurrentTime(TICK_INTERVAL_MS);
   if (order.scheduledFor !== null && currentTime < startTime) {
-    return { tone: 'neutral', time: formatTime(order.scheduledFor), label: t('kitchen.due') };
+    return { tone: 'neutral', time: formatTime(order.scheduledFor), label: t('kitchen.due'), icon: 'calendar-clock' };
   }
   const time = formatElapsedTime(currentTime - startTime);
   const remainingMs = Date.parse(order.dueAt) - currentTime;
@@ -35,7 +36,7 @@ function useTicketTimer(order: Order): { tone: Tone; time: string; label?: strin
 
 export function TicketHeader({ order }: { order: Order }): ReactNode {
   const { tones } = useTheme();
-  const { tone, time, label } = useTicketTimer(order);
+  const { tone, time, label, icon = 'timer-outline' } = useTicketTimer(order);
   return (
     <Row style={[styles.header, { backgroundColor: tones[tone].tint }]}>
       <AppText variant="display" style={styles.number}>
@@ -47,9 +48,12 @@ export function TicketHeader({ order }: { order: Order }): ReactNode {
             {label}
           </AppText>
         )}
-        <AppText variant="headline" color={tone}>
-          {time}
-        </AppText>
+        <Row gap="xs">
+          <Icon name={icon} size={20} color={tone} />
+          <AppText variant="headline" color={tone}>
+            {time}
+          </AppText>
+        </Row>
       </Column>
     </Row>
   );
