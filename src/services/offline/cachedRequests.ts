@@ -85,6 +85,8 @@ export function createCachingClient({
       return sendRequest(request);
     }
     // A query keeps its loaded data through a failed refresh, and that data is never older than the cache.
-    return hasLoadedData(queryCacheKey) ? fetchAndStore(request) : fetchOrReadCache(request);
+    // A later page of a list is not part of that data yet.
+    const isRefresh = hasLoadedData(queryCacheKey) && !request.params?.offset;
+    return isRefresh ? fetchAndStore(request) : fetchOrReadCache(request);
   };
 }

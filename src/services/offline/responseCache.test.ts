@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { infiniteQueryOptions } from '@/common/api/paging';
 import { staffApi } from '@/common/api/staffApi.generated';
 import { refreshSession, signOut } from '@/src/state/authSlice';
 import { enqueueAction } from '@/src/state/syncThunks';
@@ -61,6 +62,28 @@ it('deletes the responses that another cache version stored', async () => {
   await createResponseCache().load();
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('answers the second page of a list from the cache', async () => {
+  const { endpoints } = staffApi.injectEndpoints({
+    endpoints: (build) => ({
+      listPages: build.infiniteQuery({
+        infiniteQueryOptions,
+        query: ({ pageParam }) => ({ url: '/members', params: { offset: pageParam } }),
+      }),
+    }),
+  });
+  async function fetchTwoPages(response) {
+    mockApi({ searchMembers: response });
+    const reduxStore = await startReduxStore();
+    await reduxStore.dispatch(endpoints.listPages.initiate());
+    return reduxStore.dispatch(endpoints.listPages.initiate(undefined, { direction: 'forward' }));
+  }
+  await fetchTwoPages(({ query }) => ({ entries: [], nextOffset: query.offset + 50 }));
+
+  const { data } = await fetchTwoPages(NETWORK_FAILURE);
+
+  expect(data.pageParams).toEqual([0, 50]);
 });
 
 it('does not answer a 403 from the cache', async () => {

@@ -8,7 +8,7 @@ const KEY_PREFIX = 'dishbell.staff.cache.';
 const VERSIONED_KEY_PREFIX = `${KEY_PREFIX}v1.`;
 
 // On Android, AsyncStorage holds 6 MB in total and cannot read a value above 2 MB.
-export const MAX_CACHE_BYTES = 2_000_000;
+const MAX_CACHE_BYTES = 2_000_000;
 const MAX_ENTRY_BYTES = 1_500_000;
 
 const WRITE_TIME_KEY = `${VERSIONED_KEY_PREFIX}writeTime`;

@@ -10,7 +10,7 @@ function hasAutoplayPolicy(): boolean {
   return globalThis.navigator?.userActivation !== undefined;
 }
 
-/** True in a browser until a sound has played. Safari wants the first one to come from a tap. */
+/** True in a browser until a sound has played. Safari requires the first one to come from a tap. */
 export function isSoundUnconfirmed(): boolean {
   return hasAutoplayPolicy() && !hasPlayed;
 }
