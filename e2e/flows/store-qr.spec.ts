@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { chooseMenuAction } from '../support/actionMenu';
 import { decodeQr, decodeQrImage } from '../support/decodeQr';
 import { createStore } from '../support/factories';
 import { expect, test } from '../support/fixtures';
@@ -14,7 +15,7 @@ async function openTables({ request, openStaffApp }, label) {
 async function selectTableAction(page, tableName, actionName) {
   await page.getByRole('button', { name: tableName }).click();
   await page.getByRole('button', { name: 'Edit table' }).click();
-  await page.getByRole('button', { name: actionName }).click();
+  await chooseMenuAction(page, actionName);
 }
 
 /** Clicks Print all, and returns a page that shows the document which the app sent to the print dialog. */

@@ -1,4 +1,5 @@
 import { buildQrCardsHtml } from '../../src/features/storeQr/utils/qrCardsHtml';
+import { chooseMenuAction } from '../support/actionMenu';
 import { createStore, signIn } from '../support/factories';
 import { test } from '../support/fixtures';
 import { continueToStep, fillStoreDetails } from '../support/storeWizard';
@@ -73,12 +74,12 @@ test('store QR', async ({ request, openStaffApp }) => {
   await clickButton(page, 'Table 2');
   await captureScreen(page, 'store/qr-table');
   await clickButton(page, 'Edit table');
-  await clickButton(page, 'Replace QR');
+  await chooseMenuAction(page, 'Replace QR');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'store/qr-table-replace');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Edit table');
-  await clickButton(page, 'Rename');
+  await chooseMenuAction(page, 'Rename');
   await page.getByLabel('Table name').waitFor();
   await captureScreen(page, 'store/qr-table-rename');
 });
