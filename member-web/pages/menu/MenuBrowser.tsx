@@ -16,7 +16,7 @@ import { MenuNotices } from './MenuNotices';
 import { listMenuSections } from './menuSections';
 import { MenuToolbar } from './MenuToolbar';
 
-const FIRST_RENDER_SECTION_COUNT = 2;
+const FIRST_RENDER_ITEM_COUNT = 12;
 
 export function MenuBrowser({ menu, refreshError }: { menu: Menu; refreshError: unknown }): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +27,11 @@ export function MenuBrowser({ menu, refreshError }: { menu: Menu; refreshError: 
   const openItem = menu.items.find((item) => item.id === openItemId);
 
   const matchingSections = useMemo(() => listMenuSections(menu, searchText ?? ''), [menu, searchText]);
+  const [firstSections] = useState(() =>
+    listMenuSections({ ...menu, items: menu.items.slice(0, FIRST_RENDER_ITEM_COUNT) }, ''),
+  );
   // A long menu renders in the background, so it delays neither the first paint nor a keystroke.
-  const sections = useDeferredValue(matchingSections, matchingSections.slice(0, FIRST_RENDER_SECTION_COUNT));
+  const sections = useDeferredValue(matchingSections, firstSections);
 
   return (
     <>
