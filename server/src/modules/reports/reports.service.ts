@@ -16,9 +16,11 @@ import type { Report, ReportTotals } from './reports.schemas.js';
 function readSnapshot<Result>(database: Database, read: (executor: Executor) => Promise<Result>): Promise<Result> {
   return runTransaction(database, async (transaction) => {
     // A year's hash tables exceed the default work_mem, and JIT compilation costs these queries more than it saves.
+    // random_page_cost is set for solid-state storage, which favours index reads for short periods.
     await transaction.execute(sql`
       set transaction isolation level repeatable read, read only;
       set local work_mem = '64MB';
+      set local random_page_cost = 1.1;
       set local jit = off
     `);
     return read(transaction);
