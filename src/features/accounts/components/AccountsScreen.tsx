@@ -52,11 +52,15 @@ export function AccountsScreen(): ReactNode {
           <CardList
             entries={entries}
             header={
-              <>
-                <LedgerTotalsCard totals={totals} isFiltered={isFiltered} />
-                {queuedSection}
-                <LedgerFilterBar filter={filter} onChange={setFilter} onOpenSheet={() => setOpenSheet('filters')} />
-              </>
+              entries.length === 0 && !isFiltered ? (
+                queuedSection
+              ) : (
+                <>
+                  <LedgerTotalsCard totals={totals} isFiltered={isFiltered} />
+                  {queuedSection}
+                  <LedgerFilterBar filter={filter} onChange={setFilter} onOpenSheet={() => setOpenSheet('filters')} />
+                </>
+              )
             }
             emptyState={emptyState}
             footer={

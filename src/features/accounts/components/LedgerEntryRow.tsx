@@ -10,12 +10,13 @@ import { getEntryAppearance, getEntryTitle, getNetAmount } from '../utils/ledger
 
 export function LedgerEntryRow({ entry, onPress }: { entry: LedgerEntry; onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatRelativeDate } = useFormatters();
+  const { formatMoney, formatRelativeDate, formatTime } = useFormatters();
   const netAmount = getNetAmount(entry);
+  const detail = entry.note || (entry.source !== 'manual' && formatTime(entry.occurredAt));
   return (
     <ListRow
       title={getEntryTitle(t, entry)}
-      subtitle={[formatRelativeDate(entry.businessDate), entry.note].filter(Boolean).join(' · ')}
+      subtitle={[formatRelativeDate(entry.businessDate), detail].filter(Boolean).join(' · ')}
       leading={<IconTile size={40} {...getEntryAppearance(entry)} />}
       trailing={
         <Column align="flex-end">

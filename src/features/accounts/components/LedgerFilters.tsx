@@ -49,7 +49,7 @@ export function LedgerFilterBar({ filter, onChange, onOpenSheet }: FilterProps &
           <FilterChips
             options={LEDGER_KINDS.map((value) => ({ value, label: t(`accounts.kinds.${value}`) }))}
             value={filter.kind}
-            onChange={(kind) => onChange({ ...filter, kind })}
+            onChange={(kind) => onChange({ ...filter, kind, category: kind === 'expense' ? category : undefined })}
           />
         </Column>
         <IconButton icon="filter-variant" color="primary" label={t('accounts.filters')} onPress={onOpenSheet} />

@@ -30,7 +30,7 @@ export function CashCountCard({ summary, cashCount }: { summary: DaySummary; cas
           {...bindTextField(form, 'openingCash')}
           value={openingCashText}
         />
-        <AmountField grow label={t('dayClosing.countedCash')} {...bindTextField(form, 'countedCash')} />
+        <AmountField grow placeholder="" label={t('dayClosing.countedCash')} {...bindTextField(form, 'countedCash')} />
       </Row>
       {previousClosing && (
         <AppText variant="detail" color="textSecondary">

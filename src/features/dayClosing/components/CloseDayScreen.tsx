@@ -74,7 +74,7 @@ export function CloseDayScreen(): ReactNode {
             icon="lock-outline"
             label={t(`dayClosing.close.${summaryQuery.selectedDay}`)}
             isLoading={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={cashCount.submitCount}
           />
         )
       }

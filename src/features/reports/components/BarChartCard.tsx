@@ -13,11 +13,13 @@ const CHART_HEIGHT = 180;
 /** Up to this many bars carry their values. More get a y-axis instead. */
 const MAX_LABELLED_BAR_COUNT = 7;
 /** chart-kit reserves at least this width for the y-axis labels, also when they are hidden. */
-const Y_AXIS_WIDTH = 20;
+const Y_AXIS_WIDTH = 28;
 /** Leaves room above the tallest bar for its value. */
 const VALUE_LABEL_SCALE = 1.15;
+/** Keeps the ticks of a small count at whole numbers. */
+const MIN_AXIS_MAXIMUM = 4;
 // A browser draws SVG text in a serif font unless one is named.
-const FONT_FAMILY = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
+const FONT_FAMILY = Platform.select({ web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif' });
 
 export interface ChartBar {
   axisLabel: string;
@@ -38,6 +40,7 @@ export function BarChartCard({ title, bars }: { title: string; bars: ChartBar[] 
   const maxValue = Math.max(...values);
   const selectedBar = bars.find(({ label }) => label === tappedLabel) ?? bars.find(({ value }) => value === maxValue);
   const hasValueLabels = bars.length <= MAX_LABELLED_BAR_COUNT;
+  const scale = hasValueLabels ? VALUE_LABEL_SCALE : 1;
   const hiddenWidth = hasValueLabels ? Y_AXIS_WIDTH : 0;
 
   function formatCompactNumber(value: number): string {
@@ -70,11 +73,11 @@ export function BarChartCard({ title, bars }: { title: string; bars: ChartBar[] 
             yKey="value"
             width={width + hiddenWidth}
             height={CHART_HEIGHT}
-            yDomain={
-              hasValueLabels
-                ? [Math.min(0, ...values) * VALUE_LABEL_SCALE, Math.max(1, maxValue) * VALUE_LABEL_SCALE]
-                : undefined
-            }
+            yDomain={{
+              min: Math.min(0, ...values) * scale,
+              max: Math.max(MIN_AXIS_MAXIMUM, maxValue) * scale,
+              nice: !hasValueLabels,
+            }}
             yTickCount={4}
             barRadius={radius.sm}
             barWidthRatio={0.9}

@@ -26,8 +26,7 @@ export const accounts = {
   optionalNote: 'Note (optional)',
   manualOrigin: 'Entered by {{name}} · {{time}}',
   automaticOrigin: 'Automatic entry · {{name}} · {{time}}',
-  automaticEditMessage:
-    'This changes your accounts and reports only. Orders, payments, points and balances stay as they are.',
+  automaticEditMessage: 'Only this entry is affected. Orders, payments, points and balances stay as they are.',
   openOrder: 'Open order',
   expenseAdded: 'Expense added',
   deleteTitle: 'Delete this entry?',

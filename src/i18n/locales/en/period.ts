@@ -8,4 +8,4 @@ export const period = {
   apply: 'Show these dates',
 };
 
-export const periodErrors = { PERIOD_INVALID: 'Choose a last day from the first day up to three years after it' };
+export const periodErrors = { PERIOD_INVALID: 'Choose a day on or after the first day, within three years' };

@@ -28,7 +28,7 @@ export const accounts: typeof en.accounts = {
   optionalNote: 'Nota (opcional)',
   manualOrigin: 'Anotado por {{name}} · {{time}}',
   automaticOrigin: 'Movimiento automático · {{name}} · {{time}}',
-  automaticEditMessage: 'Solo cambian tus cuentas e informes. Los pedidos, pagos, puntos y saldos quedan igual.',
+  automaticEditMessage: 'Solo afecta a este movimiento. Los pedidos, pagos, puntos y saldos quedan igual.',
   openOrder: 'Abrir pedido',
   expenseAdded: 'Gasto añadido',
   deleteTitle: '¿Eliminar este movimiento?',

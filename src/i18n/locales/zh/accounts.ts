@@ -28,7 +28,7 @@ export const accounts: typeof en.accounts = {
   optionalNote: '备注（选填）',
   manualOrigin: '由 {{name}} 录入 · {{time}}',
   automaticOrigin: '自动记账 · {{name}} · {{time}}',
-  automaticEditMessage: '此操作只影响账目和报表，订单、收款、积分和余额保持不变。',
+  automaticEditMessage: '只影响这笔账目，订单、收款、积分和余额保持不变。',
   openOrder: '查看订单',
   expenseAdded: '已记支出',
   deleteTitle: '删除这笔账目？',
