@@ -22,7 +22,7 @@ const DAY_PERIOD_START_TIMES = { night: '00:00', morning: '05:00', afternoon: '1
 const STAFF_TRANSITIONS: Record<ReservationStatus, ReservationStatus[]> = {
   pending: ['confirmed', 'declined'],
   confirmed: ['seated', 'no_show', 'cancelled'],
-  // A party can arrive after staff have given up on it.
+  // A party can arrive after staff have set no_show.
   no_show: ['seated'],
   seated: [],
   declined: [],

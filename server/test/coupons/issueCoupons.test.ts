@@ -1,7 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createStaff, createStore, registerMember } from '../support/factories.js';
+import { createStaff, registerMember } from '../support/factories.js';
 import {
-  createCouponTemplate,
   createMarketingStore,
   issueCoupons,
   listInboxContents,
