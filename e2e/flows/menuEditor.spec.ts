@@ -1,3 +1,4 @@
+import { chooseMenuAction } from '../support/actionMenu';
 import { createItem, createStore } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 
@@ -87,7 +88,7 @@ test('deleting the only category returns to the empty state', async ({ request, 
   const page = await openStaffApp(ownerClient, '/menu');
 
   await page.getByRole('button', { name: 'Actions for Popular' }).click();
-  await page.getByText('Delete category').click();
+  await chooseMenuAction(page, 'Delete category');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(page.getByText('Add your first category')).toBeVisible();

@@ -1,3 +1,4 @@
+import { chooseMenuAction } from '../support/actionMenu';
 import { createItem, createStore } from '../support/factories';
 import { test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen, getDemoOwnerClient } from './capture';
@@ -8,7 +9,7 @@ test('menu editor and item form', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'menu/list');
   await page.getByRole('button', { name: 'Actions for Popular' }).click();
   await captureScreen(page, 'menu/category-actions');
-  await page.getByText('Reorder items').click();
+  await chooseMenuAction(page, 'Reorder items');
   await page.getByLabel('Move Katsu curry up').waitFor();
   await captureScreen(page, 'menu/reorder');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -53,7 +54,7 @@ test('menu with long names', async ({ request, openStaffApp }) => {
   await page.getByText(name).waitFor();
   await captureScreen(page, 'menu/long-names');
   await page.getByRole('button', { name: /^Actions for/ }).click();
-  await page.getByText('Delete category').click();
+  await chooseMenuAction(page, 'Delete category');
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'menu/delete-category');
   await page.getByRole('button', { name: 'Cancel' }).click();
