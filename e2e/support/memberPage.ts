@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createItem, createStore, registerMember } from './factories';
+import { issueCouponToAll } from './marketingFactories';
 
 /** Creates an open store with one item, "Pork dumplings", and one member. */
 export async function createOrderingFixture(request, itemOverrides = {}, storeOverrides = {}) {
@@ -23,22 +24,8 @@ export async function createDiningTable(ownerClient, label = '6') {
   return { ...diningTable, queryString: new URL(diningTable.url).search };
 }
 
-export async function issueCoupon(ownerClient, overrides = {}) {
-  const couponTemplate = await ownerClient.callOperation('createCouponTemplate', {
-    body: {
-      title: '$5 off lunch',
-      type: 'amount',
-      value: 500,
-      minSpend: 3000,
-      validDays: 7,
-      pointsCost: null,
-      ...overrides,
-    },
-  });
-  await ownerClient.callOperation('issueCoupons', {
-    params: { couponTemplateId: couponTemplate.id },
-    body: { segment: 'all' },
-  });
+export function issueCoupon(ownerClient, overrides = {}) {
+  return issueCouponToAll(ownerClient, { minSpend: 3000, ...overrides });
 }
 
 /** It is midday in a store from createStore, so these hours close it until 08:00 on the next date. */
