@@ -73,11 +73,11 @@ describe('searchOrders', () => {
     ]);
   });
 
-  it("finds part of a member's name in any letter case", async () => {
+  it("finds part of a member's name whatever its letter case and diacritics", async () => {
     const fixture = await createPendingOrder();
-    await submitOrder({ ...fixture, ...(await registerMember(fixture.store, { name: 'Teo Varn' })) });
+    await submitOrder({ ...fixture, ...(await registerMember(fixture.store, { name: 'Zoë Lind' })) });
 
-    expect(await searchOrders(fixture.ownerClient, { text: 'QUIL' })).toMatchObject([{ memberName: 'Mara Quill' }]);
+    expect(await searchOrders(fixture.ownerClient, { text: 'ZOE' })).toMatchObject([{ memberName: 'Zoë Lind' }]);
   });
 
   it('matches % literally', async () => {

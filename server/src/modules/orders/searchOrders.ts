@@ -1,8 +1,8 @@
-import { and, eq, ilike, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, like, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import type { Executor } from '../../database/connection.js';
 import { toContainsPattern } from '../../database/queryHelpers.js';
-import { members, orders } from '../../database/schema/index.js';
+import { members, orders, toSearchableName } from '../../database/schema/index.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { getMember, isStoreMember } from '../members/members.repository.js';
@@ -17,10 +17,11 @@ function buildTextCondition(executor: Executor, storeId: string, text: string): 
   if (digits !== undefined) {
     return eq(orders.number, Number(digits));
   }
+  const namePattern = toSearchableName(toContainsPattern(text));
   const matchingMemberIds = executor
     .select({ id: members.id })
     .from(members)
-    .where(and(isStoreMember(storeId), ilike(members.name, toContainsPattern(text))));
+    .where(and(isStoreMember(storeId), like(toSearchableName(members.name), namePattern)));
   return inArray(orders.memberId, matchingMemberIds);
 }
 
