@@ -17,7 +17,8 @@ import {
   BOARD_SECTIONS,
   getColumnSections,
   listClosedRows,
-  listSectionRows, listTableBillRows,
+  listSectionRows,
+  listTableBillRows,
   type BoardRow,
   type BoardSection,
 } from '../utils/boardRows';
@@ -83,7 +84,9 @@ export function BoardColumns({ orders, emptyState, onRefresh, onOpenSheet, onAdv
         isShownWhenEmpty: !isSingleColumn && section !== 'unpaid',
       }),
     );
-    return columnIndex === columns.length - 1 ? [...rows, ...listTableBillRows(orders), ...listClosedRows(orders, isClosedExpanded)] : rows;
+    return columnIndex === columns.length - 1
+      ? [...rows, ...listTableBillRows(orders), ...listClosedRows(orders, isClosedExpanded)]
+      : rows;
   }
 
   function renderRow(row: BoardRow): ReactElement {

@@ -88,7 +88,9 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet, onAdvance
               {t(order.paid ? 'orders.paid' : 'orders.unpaid')}
             </AppText>
           </View>
-          <Row wrap style={styles.buttons}><OrderButtons order={order} placement="card" onOpenSheet={onOpenSheet} onAdvance={onAdvance} /></Row>
+          <Row wrap style={styles.buttons}>
+            <OrderButtons order={order} placement="card" onOpenSheet={onOpenSheet} onAdvance={onAdvance} />
+          </Row>
         </Row>
       </Card>
     </View>

@@ -66,7 +66,11 @@ export function OrderSearchScreen(): ReactNode {
                   )
                 }
                 renderRow={(order) => (
-                  <OrderRow order={order} isSelected={isWide && order.id === selectedOrderId} onPress={isWide ? () => setSelectedOrderId(order.id) : undefined} />
+                  <OrderRow
+                    order={order}
+                    isSelected={isWide && order.id === selectedOrderId}
+                    onPress={isWide ? () => setSelectedOrderId(order.id) : undefined}
+                  />
                 )}
                 onRefresh={results.refetch}
                 onEndReached={results.loadMore}
