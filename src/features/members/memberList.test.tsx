@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { Pressable } from 'react-native';
 import { buildMemberDetail, buildPage } from '@/src/test/memberBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
 function FakeCodeScanner({ onScan }) {
-  return <Button title="Camera" aria-label="Camera" onPress={() => onScan('ABCD2345')} />;
+  return <Pressable role="button" aria-label="Camera" onPress={() => onScan('ABCD2345')} />;
 }
 
 function renderMembers(responses = {}, options = {}) {
