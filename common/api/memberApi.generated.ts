@@ -143,7 +143,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ["Members"],
+        invalidatesTags: ["Members", "Orders", "Reservations"],
       }),
       deleteMemberAccount: build.mutation<
         DeleteMemberAccountApiResponse,
@@ -715,6 +715,40 @@ export type ApiError =
     }
   | {
       code: "EMAIL_UNAVAILABLE";
+      message: string;
+    }
+  | {
+      code: "IMPORT_CONTENT_TOO_LARGE";
+      message: string;
+    }
+  | {
+      code: "IMPORT_TOO_MANY_ROWS";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "IMPORT_FILE_EMPTY";
+      message: string;
+    }
+  | {
+      code: "IMPORT_NOT_UTF8";
+      message: string;
+    }
+  | {
+      code: "IMPORT_QUOTES_INVALID";
+      message: string;
+      details: {
+        rowNumber: number;
+      };
+    }
+  | {
+      code: "IMPORT_WORKBOOK_INVALID";
+      message: string;
+    }
+  | {
+      code: "IMPORT_QUEUE_FULL";
       message: string;
     }
   | {

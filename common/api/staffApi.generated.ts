@@ -1,15 +1,15 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Marketing",
-  "Audit",
   "Store",
+  "Audit",
   "Staff",
   "Orders",
   "Members",
   "Ledger",
   "DiningTables",
-  "Reservations",
   "Menu",
+  "Reservations",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -41,7 +41,7 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["Marketing"],
+        invalidatesTags: ["Marketing", "Store"],
       }),
       sendAnnouncement: build.mutation<
         SendAnnouncementApiResponse,
@@ -65,7 +65,7 @@ const injectedRtkApi = api
           method: "PUT",
           body: queryArg.body,
         }),
-        invalidatesTags: ["Marketing"],
+        invalidatesTags: ["Marketing", "Store"],
       }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
@@ -327,6 +327,207 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["DiningTables", "Audit"],
+      }),
+      exportMembers: build.query<ExportMembersApiResponse, ExportMembersApiArg>(
+        {
+          query: () => ({ url: `/exports/members` }),
+          providesTags: ["Members"],
+        },
+      ),
+      exportMenu: build.query<ExportMenuApiResponse, ExportMenuApiArg>({
+        query: () => ({ url: `/exports/menu` }),
+        providesTags: ["Menu"],
+      }),
+      exportOrders: build.query<ExportOrdersApiResponse, ExportOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/orders`,
+          params: {
+            periodType: queryArg.periodType,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["Orders"],
+      }),
+      exportLedger: build.query<ExportLedgerApiResponse, ExportLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/ledger`,
+          params: {
+            periodType: queryArg.periodType,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            kind: queryArg.kind,
+            category: queryArg.category,
+            paymentMethod: queryArg.paymentMethod,
+          },
+        }),
+        providesTags: ["Ledger"],
+      }),
+      exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/report`,
+          params: {
+            periodType: queryArg.periodType,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["Ledger"],
+      }),
+      previewMemberImport: build.mutation<
+        PreviewMemberImportApiResponse,
+        PreviewMemberImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/members/preview`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            name: queryArg.name,
+            lastName: queryArg.lastName,
+            phone: queryArg.phone,
+            points: queryArg.points,
+            balance: queryArg.balance,
+            birthday: queryArg.birthday,
+            category: queryArg.category,
+            price: queryArg.price,
+            cost: queryArg.cost,
+            description: queryArg.description,
+            allergens: queryArg.allergens,
+            handle: queryArg.handle,
+            optionName1: queryArg.optionName1,
+            optionValue1: queryArg.optionValue1,
+            optionName2: queryArg.optionName2,
+            optionValue2: queryArg.optionValue2,
+            optionName3: queryArg.optionName3,
+            optionValue3: queryArg.optionValue3,
+            optionGroups: queryArg.optionGroups,
+            soldOut: queryArg.soldOut,
+            available: queryArg.available,
+            archived: queryArg.archived,
+            sheetIndex: queryArg.sheetIndex,
+            dateOrder: queryArg.dateOrder,
+            decimalMark: queryArg.decimalMark,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      importMembers: build.mutation<
+        ImportMembersApiResponse,
+        ImportMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/members`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+          params: {
+            name: queryArg.name,
+            lastName: queryArg.lastName,
+            phone: queryArg.phone,
+            points: queryArg.points,
+            balance: queryArg.balance,
+            birthday: queryArg.birthday,
+            category: queryArg.category,
+            price: queryArg.price,
+            cost: queryArg.cost,
+            description: queryArg.description,
+            allergens: queryArg.allergens,
+            handle: queryArg.handle,
+            optionName1: queryArg.optionName1,
+            optionValue1: queryArg.optionValue1,
+            optionName2: queryArg.optionName2,
+            optionValue2: queryArg.optionValue2,
+            optionName3: queryArg.optionName3,
+            optionValue3: queryArg.optionValue3,
+            optionGroups: queryArg.optionGroups,
+            soldOut: queryArg.soldOut,
+            available: queryArg.available,
+            archived: queryArg.archived,
+            sheetIndex: queryArg.sheetIndex,
+            dateOrder: queryArg.dateOrder,
+            decimalMark: queryArg.decimalMark,
+          },
+        }),
+        invalidatesTags: ["Members", "Marketing", "Ledger", "Audit"],
+      }),
+      previewMenuImport: build.mutation<
+        PreviewMenuImportApiResponse,
+        PreviewMenuImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/menu/preview`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            name: queryArg.name,
+            lastName: queryArg.lastName,
+            phone: queryArg.phone,
+            points: queryArg.points,
+            balance: queryArg.balance,
+            birthday: queryArg.birthday,
+            category: queryArg.category,
+            price: queryArg.price,
+            cost: queryArg.cost,
+            description: queryArg.description,
+            allergens: queryArg.allergens,
+            handle: queryArg.handle,
+            optionName1: queryArg.optionName1,
+            optionValue1: queryArg.optionValue1,
+            optionName2: queryArg.optionName2,
+            optionValue2: queryArg.optionValue2,
+            optionName3: queryArg.optionName3,
+            optionValue3: queryArg.optionValue3,
+            optionGroups: queryArg.optionGroups,
+            soldOut: queryArg.soldOut,
+            available: queryArg.available,
+            archived: queryArg.archived,
+            sheetIndex: queryArg.sheetIndex,
+            dateOrder: queryArg.dateOrder,
+            decimalMark: queryArg.decimalMark,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      importMenu: build.mutation<ImportMenuApiResponse, ImportMenuApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/menu`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+          params: {
+            name: queryArg.name,
+            lastName: queryArg.lastName,
+            phone: queryArg.phone,
+            points: queryArg.points,
+            balance: queryArg.balance,
+            birthday: queryArg.birthday,
+            category: queryArg.category,
+            price: queryArg.price,
+            cost: queryArg.cost,
+            description: queryArg.description,
+            allergens: queryArg.allergens,
+            handle: queryArg.handle,
+            optionName1: queryArg.optionName1,
+            optionValue1: queryArg.optionValue1,
+            optionName2: queryArg.optionName2,
+            optionValue2: queryArg.optionValue2,
+            optionName3: queryArg.optionName3,
+            optionValue3: queryArg.optionValue3,
+            optionGroups: queryArg.optionGroups,
+            soldOut: queryArg.soldOut,
+            available: queryArg.available,
+            archived: queryArg.archived,
+            sheetIndex: queryArg.sheetIndex,
+            dateOrder: queryArg.dateOrder,
+            decimalMark: queryArg.decimalMark,
+          },
+        }),
+        invalidatesTags: ["Menu", "Audit"],
       }),
       listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
         query: () => ({ url: `/invites` }),
@@ -1208,6 +1409,177 @@ export type ReplaceDiningTableTokenApiResponse =
 export type ReplaceDiningTableTokenApiArg = {
   diningTableId: string;
 };
+export type ExportMembersApiResponse = /** status 200 Success */ Blob;
+export type ExportMembersApiArg = void;
+export type ExportMenuApiResponse = /** status 200 Success */ Blob;
+export type ExportMenuApiArg = void;
+export type ExportOrdersApiResponse = /** status 200 Success */ Blob;
+export type ExportOrdersApiArg = {
+  periodType?: PeriodType;
+  /** The first date of a custom period, or any date inside another. Defaults to today */
+  startDate?: string;
+  /** The last date of a custom period. Defaults to today */
+  endDate?: string;
+};
+export type ExportLedgerApiResponse = /** status 200 Success */ Blob;
+export type ExportLedgerApiArg = {
+  periodType?: PeriodType;
+  /** The first date of a custom period, or any date inside another. Defaults to today */
+  startDate?: string;
+  /** The last date of a custom period. Defaults to today */
+  endDate?: string;
+  kind?: LedgerKind;
+  category?: LedgerCategory;
+  paymentMethod?: PaymentMethod;
+};
+export type ExportReportApiResponse = /** status 200 Success */ Blob;
+export type ExportReportApiArg = {
+  periodType?: PeriodType;
+  /** The first date of a custom period, or any date inside another. Defaults to today */
+  startDate?: string;
+  /** The last date of a custom period. Defaults to today */
+  endDate?: string;
+};
+export type PreviewMemberImportApiResponse =
+  /** status 200 Success */ MemberImportPreview;
+export type PreviewMemberImportApiArg = {
+  name?: number;
+  lastName?: number;
+  phone?: number;
+  points?: number;
+  balance?: number;
+  birthday?: number;
+  category?: number;
+  price?: number;
+  cost?: number;
+  description?: number;
+  allergens?: number;
+  handle?: number;
+  optionName1?: number;
+  optionValue1?: number;
+  optionName2?: number;
+  optionValue2?: number;
+  optionName3?: number;
+  optionValue3?: number;
+  optionGroups?: number;
+  soldOut?: number;
+  available?: number;
+  archived?: number;
+  /** Defaults to the best matching sheet */
+  sheetIndex?: number;
+  /** Resolves dates such as 01/02/1990 */
+  dateOrder?: DateOrder;
+  /** Resolves numbers such as 1.234 */
+  decimalMark?: DecimalMark;
+  body: {
+    file: Blob;
+  };
+};
+export type ImportMembersApiResponse = /** status 200 Success */ ImportResult;
+export type ImportMembersApiArg = {
+  name?: number;
+  lastName?: number;
+  phone?: number;
+  points?: number;
+  balance?: number;
+  birthday?: number;
+  category?: number;
+  price?: number;
+  cost?: number;
+  description?: number;
+  allergens?: number;
+  handle?: number;
+  optionName1?: number;
+  optionValue1?: number;
+  optionName2?: number;
+  optionValue2?: number;
+  optionName3?: number;
+  optionValue3?: number;
+  optionGroups?: number;
+  soldOut?: number;
+  available?: number;
+  archived?: number;
+  /** Defaults to the best matching sheet */
+  sheetIndex?: number;
+  /** Resolves dates such as 01/02/1990 */
+  dateOrder?: DateOrder;
+  /** Resolves numbers such as 1.234 */
+  decimalMark?: DecimalMark;
+  "Idempotency-Key": string;
+  body: {
+    file: Blob;
+  };
+};
+export type PreviewMenuImportApiResponse =
+  /** status 200 Success */ MenuImportPreview;
+export type PreviewMenuImportApiArg = {
+  name?: number;
+  lastName?: number;
+  phone?: number;
+  points?: number;
+  balance?: number;
+  birthday?: number;
+  category?: number;
+  price?: number;
+  cost?: number;
+  description?: number;
+  allergens?: number;
+  handle?: number;
+  optionName1?: number;
+  optionValue1?: number;
+  optionName2?: number;
+  optionValue2?: number;
+  optionName3?: number;
+  optionValue3?: number;
+  optionGroups?: number;
+  soldOut?: number;
+  available?: number;
+  archived?: number;
+  /** Defaults to the best matching sheet */
+  sheetIndex?: number;
+  /** Resolves dates such as 01/02/1990 */
+  dateOrder?: DateOrder;
+  /** Resolves numbers such as 1.234 */
+  decimalMark?: DecimalMark;
+  body: {
+    file: Blob;
+  };
+};
+export type ImportMenuApiResponse = /** status 200 Success */ ImportResult;
+export type ImportMenuApiArg = {
+  name?: number;
+  lastName?: number;
+  phone?: number;
+  points?: number;
+  balance?: number;
+  birthday?: number;
+  category?: number;
+  price?: number;
+  cost?: number;
+  description?: number;
+  allergens?: number;
+  handle?: number;
+  optionName1?: number;
+  optionValue1?: number;
+  optionName2?: number;
+  optionValue2?: number;
+  optionName3?: number;
+  optionValue3?: number;
+  optionGroups?: number;
+  soldOut?: number;
+  available?: number;
+  archived?: number;
+  /** Defaults to the best matching sheet */
+  sheetIndex?: number;
+  /** Resolves dates such as 01/02/1990 */
+  dateOrder?: DateOrder;
+  /** Resolves numbers such as 1.234 */
+  decimalMark?: DecimalMark;
+  "Idempotency-Key": string;
+  body: {
+    file: Blob;
+  };
+};
 export type ListInvitesApiResponse = /** status 200 Success */ Invite[];
 export type ListInvitesApiArg = void;
 export type CreateInviteApiResponse = /** status 200 Success */ InviteCode;
@@ -1503,7 +1875,7 @@ export type UpdateOrderStatusApiArg = {
       | "rejected";
     expectedStatus: OrderStatus;
     reason?: string;
-    /** When a queued action happened; capped at the server's time */
+    /** When a queued action happened; clamped between the order's creation and the server's time */
     occurredAt?: string;
   };
 };
@@ -1513,7 +1885,7 @@ export type RecordPaymentApiArg = {
   "Idempotency-Key": string;
   body: {
     paymentMethod: ExternalPaymentMethod;
-    /** When a queued action happened; capped at the server's time */
+    /** When a queued action happened; clamped between the order's creation and the server's time */
     occurredAt?: string;
   };
 };
@@ -1906,6 +2278,40 @@ export type ApiError =
     }
   | {
       code: "EMAIL_UNAVAILABLE";
+      message: string;
+    }
+  | {
+      code: "IMPORT_CONTENT_TOO_LARGE";
+      message: string;
+    }
+  | {
+      code: "IMPORT_TOO_MANY_ROWS";
+      message: string;
+      details: {
+        maxCount: number;
+      };
+    }
+  | {
+      code: "IMPORT_FILE_EMPTY";
+      message: string;
+    }
+  | {
+      code: "IMPORT_NOT_UTF8";
+      message: string;
+    }
+  | {
+      code: "IMPORT_QUOTES_INVALID";
+      message: string;
+      details: {
+        rowNumber: number;
+      };
+    }
+  | {
+      code: "IMPORT_WORKBOOK_INVALID";
+      message: string;
+    }
+  | {
+      code: "IMPORT_QUEUE_FULL";
       message: string;
     }
   | {
@@ -2518,6 +2924,161 @@ export type DiningTable = {
   /** The text of the table's QR code */
   url: string;
 };
+export type PeriodType = "day" | "week" | "month" | "custom";
+export type LedgerKind = "income" | "expense";
+export type LedgerCategory =
+  | "sales"
+  | "ingredients"
+  | "wages"
+  | "rent"
+  | "utilities"
+  | "supplies"
+  | "marketing"
+  | "other";
+export type ImportField =
+  | "name"
+  | "lastName"
+  | "phone"
+  | "points"
+  | "balance"
+  | "birthday"
+  | "category"
+  | "price"
+  | "cost"
+  | "description"
+  | "allergens"
+  | "handle"
+  | "optionName1"
+  | "optionValue1"
+  | "optionName2"
+  | "optionValue2"
+  | "optionName3"
+  | "optionValue3"
+  | "optionGroups"
+  | "soldOut"
+  | "available"
+  | "archived";
+export type ColumnMapping = {
+  name?: number;
+  lastName?: number;
+  phone?: number;
+  points?: number;
+  balance?: number;
+  birthday?: number;
+  category?: number;
+  price?: number;
+  cost?: number;
+  description?: number;
+  allergens?: number;
+  handle?: number;
+  optionName1?: number;
+  optionValue1?: number;
+  optionName2?: number;
+  optionValue2?: number;
+  optionName3?: number;
+  optionValue3?: number;
+  optionGroups?: number;
+  soldOut?: number;
+  available?: number;
+  archived?: number;
+};
+export type ImportLayout = {
+  sheetNames: string[];
+  sheetIndex: number;
+  /** Non-empty rows below the header */
+  rowCount: number;
+  columns: {
+    header: string;
+    sampleValues: string[];
+  }[];
+  fields: {
+    field: ImportField;
+    isRequired: boolean;
+  }[];
+  mapping: ColumnMapping;
+};
+export type ImportIssueReason =
+  | "extra_cells"
+  | "value_missing"
+  | "text_damaged"
+  | "text_too_long"
+  | "phone_scientific"
+  | "phone_invalid"
+  | "number_ambiguous"
+  | "number_invalid"
+  | "number_out_of_range"
+  | "too_many_decimals"
+  | "currency_mismatch"
+  | "price_variable"
+  | "date_ambiguous"
+  | "date_invalid"
+  | "boolean_invalid"
+  | "options_invalid"
+  | "variant_invalid"
+  | "duplicate"
+  | "archived"
+  | "history_exists"
+  | "description_truncated"
+  | "member_exists"
+  | "item_exists";
+export type ImportIssueGroup = {
+  reason: ImportIssueReason;
+  field: ImportField | null;
+  rows: {
+    rowNumber: number;
+    value: string;
+  }[];
+};
+export type MemberImportPreview = {
+  addedCount: number;
+  /** Existing members who receive an opening balance or opening points */
+  updatedCount: number;
+  /** The total of opening balances */
+  balance: number;
+  /** The total of opening points */
+  points: number;
+  layout: ImportLayout;
+  skippedRowCount: number;
+  issueGroups: ImportIssueGroup[];
+  sampleMembers: {
+    rowNumber: number;
+    name: string;
+    phone: string;
+    points: number;
+    balance: number;
+    birthday: string | null;
+  }[];
+};
+export type DateOrder = "day_first" | "month_first";
+export type DecimalMark = "." | ",";
+export type ImportResult = {
+  addedCount: number;
+  /** Existing members who receive an opening balance or opening points */
+  updatedCount: number;
+  /** The total of opening balances */
+  balance: number;
+  /** The total of opening points */
+  points: number;
+};
+export type MenuImportPreview = {
+  addedCount: number;
+  /** Existing members who receive an opening balance or opening points */
+  updatedCount: number;
+  /** The total of opening balances */
+  balance: number;
+  /** The total of opening points */
+  points: number;
+  layout: ImportLayout;
+  skippedRowCount: number;
+  issueGroups: ImportIssueGroup[];
+  addedCategoryCount: number;
+  sampleItems: {
+    name: string;
+    categoryName: string;
+    price: number;
+    choiceNames: string[];
+  }[];
+};
 export type Role = {
   id: string;
   name: string;
@@ -2538,7 +3099,6 @@ export type InviteCode = {
   code: string;
   expiresAt: string;
 };
-export type PeriodType = "day" | "week" | "month" | "custom";
 export type DateRange = {
   startDate: string;
   endDate: string;
@@ -2551,16 +3111,6 @@ export type Period = {
   previous: DateRange;
   next: DateRange | null;
 };
-export type LedgerKind = "income" | "expense";
-export type LedgerCategory =
-  | "sales"
-  | "ingredients"
-  | "wages"
-  | "rent"
-  | "utilities"
-  | "supplies"
-  | "marketing"
-  | "other";
 export type LedgerEntry = {
   id: string;
   kind: LedgerKind;
@@ -2914,6 +3464,20 @@ export const {
   useRenameDiningTableMutation,
   useDeleteDiningTableMutation,
   useReplaceDiningTableTokenMutation,
+  useExportMembersQuery,
+  useLazyExportMembersQuery,
+  useExportMenuQuery,
+  useLazyExportMenuQuery,
+  useExportOrdersQuery,
+  useLazyExportOrdersQuery,
+  useExportLedgerQuery,
+  useLazyExportLedgerQuery,
+  useExportReportQuery,
+  useLazyExportReportQuery,
+  usePreviewMemberImportMutation,
+  useImportMembersMutation,
+  usePreviewMenuImportMutation,
+  useImportMenuMutation,
   useListInvitesQuery,
   useLazyListInvitesQuery,
   useCreateInviteMutation,

@@ -1,5 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  pino,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+} from 'pino';
 
 /** Drizzle's message lists the query parameters and PostgreSQL's `detail` quotes row values, so both are dropped. */
 export function serializeError(error: unknown): Record<string, unknown> {
@@ -19,4 +25,9 @@ export function serializeError(error: unknown): Record<string, unknown> {
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+/** Standard output, written in batches so that a request costs no system call of its own. pino flushes it at exit. */
+export function createBufferedDestination(): DestinationStream {
+  return createDestination({ sync: false, minLength: 8192, periodicFlush: 200 });
 }

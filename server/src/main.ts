@@ -3,7 +3,7 @@ import { createSmtpEmailSender } from './adapters/emailSender.js';
 import { createApp } from './app.js';
 import { readServerConfiguration, readSmtpConfiguration } from './configuration.js';
 import { createContext } from './context.js';
-import { createLogger } from './logger.js';
+import { createBufferedDestination, createLogger } from './logger.js';
 import { runEntryPoint, stopOnSignal } from './process.js';
 import { startServer } from './server.js';
 
@@ -11,7 +11,7 @@ runEntryPoint(async () => {
   const context = createContext({
     configuration: readServerConfiguration(process.env),
     clock: systemClock,
-    logger: createLogger('info'),
+    logger: createLogger('info', createBufferedDestination()),
     emailSender: createSmtpEmailSender(readSmtpConfiguration(process.env)),
     pushSender: null,
   });

@@ -9,6 +9,8 @@ import { couponTemplatesRoutes } from './modules/coupons/couponTemplates.routes.
 import { dayClosingsRoutes } from './modules/dayClosings/dayClosings.routes.js';
 import { diningTablesRoutes } from './modules/diningTables/diningTables.routes.js';
 import { displayRoutes } from './modules/display/display.routes.js';
+import { exportsRoutes } from './modules/exports/exports.routes.js';
+import { importsRoutes } from './modules/imports/imports.routes.js';
 import { invitesRoutes } from './modules/invites/invites.routes.js';
 import { ledgerRoutes } from './modules/ledger/ledger.routes.js';
 import { memberAccountRoutes } from './modules/memberAccount/memberAccount.routes.js';
@@ -37,6 +39,8 @@ export const routes: Route[] = [
   ...dayClosingsRoutes,
   ...diningTablesRoutes,
   ...displayRoutes,
+  ...exportsRoutes,
+  ...importsRoutes,
   ...invitesRoutes,
   ...ledgerRoutes,
   ...memberAccountRoutes,

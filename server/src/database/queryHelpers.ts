@@ -1,3 +1,4 @@
+import { sql, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import type { Executor } from './connection.js';
 
@@ -25,6 +26,12 @@ export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Q
     queries.set(executor, query);
     return query;
   };
+}
+
+/** A placeholder named after each column. The driver encodes the values, because Drizzle's encoders fail on null. */
+export function createColumnPlaceholders<Name extends string>(columns: Record<Name, unknown>): Record<Name, SQL> {
+  const entries = Object.keys(columns).map((name) => [name, sql`${sql.placeholder(name)}`]);
+  return Object.fromEntries(entries);
 }
 
 /** Returns a LIKE pattern that matches `text` literally, anywhere in a value. */

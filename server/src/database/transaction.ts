@@ -1,10 +1,20 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
+import type { PoolClient } from 'pg';
 import type { Database, Executor } from './connection.js';
 
 export type Transaction = Executor & {
   /** Registers a callback that runs only if the transaction commits. */
   afterCommit(callback: () => void): void;
 };
+
+// Each connection keeps one executor, so that definePreparedQuery reuses its queries across transactions.
+const executorsByClient = new WeakMap<PoolClient, Executor>();
+
+function getClientExecutor(client: PoolClient): Executor {
+  const executor = executorsByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  executorsByClient.set(client, executor);
+  return executor;
+}
 
 /**
  * Runs `operation` in a transaction. It must query through `transaction` alone:
@@ -16,11 +26,21 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const callbacks: (() => void)[] = [];
   const afterCommit = (callback: () => void): void => void callbacks.push(callback);
-  // The client is checked out here so that it is released even when BEGIN fails on a broken connection.
   const client = await database.$client.connect();
-  const result = await drizzle(client, { casing: 'snake_case' })
-    .transaction((transaction) => operation(Object.assign(transaction, { afterCommit })))
-    .finally(() => client.release());
+  let result: Result;
+  try {
+    await client.query('begin');
+    result = await operation(Object.assign(getClientExecutor(client), { afterCommit }));
+    await client.query('commit');
+  } catch (error) {
+    // A connection that cannot roll back is discarded, and the original error is the one reported.
+    await client.query('rollback').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+  client.release();
   callbacks.forEach((callback) => callback());
   return result;
 }

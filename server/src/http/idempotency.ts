@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { AppContext } from '../context.js';
-import { getOnlyRow } from '../database/queryHelpers.js';
+import { createColumnPlaceholders, definePreparedQuery, getOnlyRow } from '../database/queryHelpers.js';
 import { idempotencyKeys } from '../database/schema/index.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
 import { DomainError } from '../domain/errors/DomainError.js';
@@ -16,6 +16,14 @@ export interface IdempotencyScope {
   key: string;
   requestHash: string;
 }
+
+const getInsertKeyQuery = definePreparedQuery((executor) =>
+  executor
+    .insert(idempotencyKeys)
+    .values(createColumnPlaceholders(getTableColumns(idempotencyKeys)))
+    .onConflictDoNothing()
+    .prepare('insert_idempotency_key'),
+);
 
 function getCallerId(caller: NonNullable<CallerOf<AccessRule>>): string {
   if ('member' in caller) {
@@ -56,10 +64,11 @@ export function runIdempotent(
   return runTransaction(context.database, async (transaction) => {
     const resourceId = randomUUID();
     // A concurrent request with the same key blocks on this insert until the first one commits or rolls back.
-    const { rowCount } = await transaction
-      .insert(idempotencyKeys)
-      .values({ ...scope, resourceId, createdAt: context.clock.now() })
-      .onConflictDoNothing();
+    const { rowCount } = await getInsertKeyQuery(transaction).execute({
+      ...scope,
+      resourceId,
+      createdAt: context.clock.now(),
+    });
     if (rowCount === 1) {
       await operation(transaction, resourceId);
       return resourceId;

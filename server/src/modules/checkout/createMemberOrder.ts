@@ -7,8 +7,9 @@ import type { MemberCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.js';
 import { findDiningTableByToken } from '../diningTables/diningTables.repository.js';
-import { getMemberOrder } from '../orders/memberOrders.service.js';
 import { createOrderAction } from '../orders/orderAction.js';
+import { toMemberOrder } from '../orders/orders.mappers.js';
+import { getOrder } from '../orders/orders.repository.js';
 import type { MemberOrder } from '../orders/orders.schemas.js';
 import { findSubmittedOrderId } from './checkout.repository.js';
 import type { MemberOrderInput, OrderSubmission } from './checkout.schemas.js';
@@ -64,7 +65,7 @@ export async function createMemberOrder(
       input.mode === 'dine_in' ? await getDiningTableByToken(transaction, store.id, input.diningTableToken) : undefined;
     await saveOrder(action, { ...input, id, memberId: member.id, memberDeviceId: device.id, diningTable });
   });
-  return getMemberOrder(context, caller, orderId);
+  return toMemberOrder(await getOrder(context.database, store.id, orderId), caller);
 }
 
 /** Lets a device learn the outcome of an unanswered submit without sending that order again. */

@@ -4,11 +4,9 @@ import type { DeliveryEligibility } from '../../domain/delivery.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { normalizePhone } from '../../domain/phone.js';
 import { pushNewOrderToStaff } from '../changes/pushNewOrderToStaff.js';
-import { updateMember } from '../members/members.repository.js';
-import { getActionColumns, type OrderAction } from '../orders/orderAction.js';
+import type { OrderAction } from '../orders/orderAction.js';
 import { reserveCoupon } from '../orders/orderCoupons.repository.js';
-import { insertOrderEvent } from '../orders/orders.repository.js';
-import { allocateOrderNumber, insertOrder } from './checkout.repository.js';
+import { insertOrder, recordMemberVisit } from './checkout.repository.js';
 import type { OrderInput } from './checkout.schemas.js';
 import { priceOrder } from './priceOrder.js';
 
@@ -53,50 +51,51 @@ export async function saveOrder(action: OrderAction<string | null>, order: NewOr
       total: totals.total,
     });
   }
-  const deliveryPhone = order.delivery?.phone && normalizePhone(order.delivery.phone, store.countryCode);
+  const deliveryPhone = order.delivery?.phone ? normalizePhone(order.delivery.phone, store.countryCode) : null;
   if (coupon) {
     await reserveCoupon(transaction, coupon.id, order.id);
   }
   if (order.memberId !== undefined) {
     // The update also locks the member, so a concurrent deletion either sees this order or refuses it.
-    await updateMember(transaction, store.id, order.memberId, { lastVisitAt: now });
+    await recordMemberVisit(transaction, store.id, order.memberId, now);
   }
   const status = staffId !== null || store.autoAccept ? 'accepted' : 'pending';
   const businessDate = getBusinessDate(order.scheduledFor ?? now, store);
-  // The counter row stays locked until commit, so the number is allocated after all validation.
-  const number = await allocateOrderNumber(transaction, store.id, businessDate);
-  await insertOrder(
+  const number = await insertOrder(
     transaction,
     {
       ...totals,
       id: order.id,
       storeId: store.id,
       businessDate,
-      number,
       mode: order.mode,
       status,
-      memberId: order.memberId,
-      memberDeviceId: order.memberDeviceId,
+      memberId: order.memberId ?? null,
+      memberDeviceId: order.memberDeviceId ?? null,
       staffId,
-      diningTableId: order.diningTable?.id,
-      diningTableLabel: order.diningTable?.label,
-      deliveryAddress: order.delivery?.address,
-      deliveryCoordinates: order.delivery?.coordinates,
-      deliveryDistanceMeters: delivery?.distanceMeters,
-      deliveryInstructions: order.delivery?.instructions,
+      diningTableId: order.diningTable?.id ?? null,
+      diningTableLabel: order.diningTable?.label ?? null,
+      deliveryAddress: order.delivery?.address ?? null,
+      deliveryCoordinates: order.delivery?.coordinates ?? null,
+      deliveryDistanceMeters: delivery?.distanceMeters ?? null,
+      deliveryInstructions: order.delivery?.instructions ?? null,
       deliveryPhone,
       note: order.note,
-      scheduledFor: order.scheduledFor,
+      scheduledFor: order.scheduledFor ?? null,
       dueAt: order.scheduledFor ?? new Date(now.getTime() + store.preparationMinutes * MINUTE_MS),
-      couponId: coupon?.id,
-      couponTitle: coupon?.title,
+      couponId: coupon?.id ?? null,
+      couponTitle: coupon?.title ?? null,
       paid: totals.total === 0,
+      paymentMethod: null,
+      refundedTotal: 0,
+      statusReason: null,
+      settledBusinessDate: null,
       createdAt: now,
       updatedAt: now,
     },
     lines,
+    action.businessDate,
   );
-  await insertOrderEvent(transaction, { ...getActionColumns(action, order.id), type: 'created', status });
   if (staffId === null) {
     pushNewOrderToStaff(action.context, transaction, store, number);
   }

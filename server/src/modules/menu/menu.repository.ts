@@ -116,11 +116,16 @@ export function listItems(executor: Executor, storeId: string): Promise<ItemRow[
   return executor.select().from(items).where(eq(items.storeId, storeId)).orderBy(items.sortIndex, items.id);
 }
 
-export function listItemsByIds(executor: Executor, storeId: string, itemIds: string[]): Promise<ItemRow[]> {
-  return executor
+const getItemsByIdsQuery = definePreparedQuery((executor) =>
+  executor
     .select()
     .from(items)
-    .where(and(eq(items.storeId, storeId), sql`${items.id} = any(${sql.param(itemIds)})`));
+    .where(and(eq(items.storeId, sql.placeholder('storeId')), sql`${items.id} = any(${sql.placeholder('itemIds')})`))
+    .prepare('list_items_by_ids'),
+);
+
+export function listItemsByIds(executor: Executor, storeId: string, itemIds: string[]): Promise<ItemRow[]> {
+  return getItemsByIdsQuery(executor).execute({ storeId, itemIds });
 }
 
 export async function getItem(executor: Executor, storeId: string, itemId: string): Promise<ItemRow> {

@@ -1,13 +1,13 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { orders } from '../../database/schema/index.js';
-import { DomainError } from '../../domain/errors/DomainError.js';
+import { DomainError, requireFound } from '../../domain/errors/DomainError.js';
 import type { MemberCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { createOrderAction } from './orderAction.js';
 import { toMemberOrder } from './orders.mappers.js';
-import { getOrder, listOrderPage, lockOrder } from './orders.repository.js';
+import { listOrderPage, lockOrder } from './orders.repository.js';
 import type { MemberOrder } from './orders.schemas.js';
 import { transitionOrder } from './updateOrderStatus.js';
 
@@ -17,7 +17,9 @@ function isVisibleTo({ member, device }: MemberCaller): SQL | undefined {
 }
 
 export async function getMemberOrder(context: AppContext, caller: MemberCaller, orderId: string): Promise<MemberOrder> {
-  return toMemberOrder(await getOrder(context.database, caller.store.id, orderId, isVisibleTo(caller)), caller);
+  const condition = and(eq(orders.id, orderId), isVisibleTo(caller));
+  const [order] = await listOrderPage(context.database, caller.store.id, condition, 0);
+  return toMemberOrder(requireFound(order, 'order', orderId), caller);
 }
 
 export async function listMemberOrders(

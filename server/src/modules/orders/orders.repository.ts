@@ -25,17 +25,36 @@ function selectOrders(executor: Executor) {
     .leftJoin(members, eq(members.id, orders.memberId));
 }
 
-const getBoardOrdersQuery = definePreparedQuery((executor) =>
-  selectOrders(executor)
-    .where(
-      and(
-        eq(orders.storeId, sql.placeholder('storeId')),
-        or(eq(orders.businessDate, sql.placeholder('businessDate')), isUnsettled),
-      ),
-    )
-    .orderBy(orders.dueAt, orders.number)
-    .prepare('list_board_orders'),
+const isOnBoard = and(
+  eq(orders.storeId, sql.placeholder('storeId')),
+  or(eq(orders.businessDate, sql.placeholder('businessDate')), isUnsettled),
 );
+
+const getBoardOrdersQuery = definePreparedQuery((executor) =>
+  selectOrders(executor).where(isOnBoard).orderBy(orders.dueAt, orders.number).prepare('list_board_orders'),
+);
+
+// PostgreSQL's xmin is the id of the transaction that last wrote a row, so no write has to maintain this version.
+const rowVersions = sql`concat(orders.xmin, ':', (select xmin from members where id = orders.member_id))`;
+
+const getBoardVersionQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ version: sql<string>`md5(coalesce(string_agg(${rowVersions}, ','), ''))` })
+    .from(orders)
+    .where(isOnBoard)
+    .prepare('get_board_version'),
+);
+
+const getOrderQuery = definePreparedQuery((executor) =>
+  selectOrders(executor)
+    .where(and(eq(orders.storeId, sql.placeholder('storeId')), eq(orders.id, sql.placeholder('orderId'))))
+    .prepare('get_order'),
+);
+
+/** A hash that changes whenever an order on the board, or its member, is written. Order lines change only with their order. */
+export async function getBoardVersion(executor: Executor, storeId: string, businessDate: string): Promise<string> {
+  return getOnlyRow(await getBoardVersionQuery(executor).execute({ storeId, businessDate })).version;
+}
 
 export function listBoardOrders(executor: Executor, storeId: string, businessDate: string): Promise<OrderRecord[]> {
   return getBoardOrdersQuery(executor).execute({ storeId, businessDate });
@@ -55,15 +74,8 @@ export function listOrderPage(
     .offset(offset);
 }
 
-export async function getOrder(
-  executor: Executor,
-  storeId: string,
-  orderId: string,
-  condition?: SQL,
-): Promise<OrderRecord> {
-  const [order] = await selectOrders(executor).where(
-    and(eq(orders.storeId, storeId), eq(orders.id, orderId), condition),
-  );
+export async function getOrder(executor: Executor, storeId: string, orderId: string): Promise<OrderRecord> {
+  const [order] = await getOrderQuery(executor).execute({ storeId, orderId });
   return requireFound(order, 'order', orderId);
 }
 

@@ -2,17 +2,23 @@ import type { AppContext } from '../../context.js';
 import type { Executor } from '../../database/connection.js';
 import { getBusinessDate } from '../../domain/calendar.js';
 import type { StaffCaller } from '../../http/callers.js';
+import type { RawResponse } from '../../http/defineRoute.js';
+import { getCachedResponse } from '../../http/responseCache.js';
 import { toMemberSummary } from '../members/members.mappers.js';
 import { getMember } from '../members/members.repository.js';
 import { isFromVerifiedDevice } from './orderMembers.repository.js';
 import { toOrder } from './orders.mappers.js';
-import { getOrder, listBoardOrders, listOrderEvents } from './orders.repository.js';
+import { getBoardVersion, getOrder, listBoardOrders, listOrderEvents } from './orders.repository.js';
 import type { OrderBoard, OrderDetail } from './orders.schemas.js';
 
-export async function listOrders(context: AppContext, { store, role }: StaffCaller): Promise<OrderBoard> {
-  const businessDate = getBusinessDate(context.clock.now(), store);
-  const orders = await listBoardOrders(context.database, store.id, businessDate);
-  return { businessDate, orders: orders.map((order) => toOrder(order, role.permissions)) };
+export async function listOrders({ database, clock }: AppContext, { store, role }: StaffCaller): Promise<RawResponse> {
+  const businessDate = getBusinessDate(clock.now(), store);
+  const version = `${businessDate}:${await getBoardVersion(database, store.id, businessDate)}`;
+  // Phones are masked by permission, so roles with different permissions never share an entry.
+  return getCachedResponse(`board:${store.id}:${role.permissions.join()}`, version, async (): Promise<OrderBoard> => {
+    const orders = await listBoardOrders(database, store.id, businessDate);
+    return { businessDate, orders: orders.map((order) => toOrder(order, role.permissions)) };
+  });
 }
 
 export async function getOrderDetail(

@@ -4,6 +4,8 @@ import { audit } from './audit';
 import { auth, authErrors } from './auth';
 import { common, commonErrors } from './common';
 import { dayClosing, dayClosingErrors } from './dayClosing';
+import { exports } from './exports';
+import { imports, importsErrors } from './imports';
 import { kitchen } from './kitchen';
 import { manualOrder, manualOrderErrors } from './manualOrder';
 import { marketing, marketingErrors } from './marketing';
@@ -26,6 +28,8 @@ export const en = {
   auth,
   common,
   dayClosing,
+  exports,
+  imports,
   kitchen,
   manualOrder,
   marketing,
@@ -45,6 +49,7 @@ export const en = {
     ...authErrors,
     ...commonErrors,
     ...dayClosingErrors,
+    ...importsErrors,
     ...manualOrderErrors,
     ...marketingErrors,
     ...membersErrors,
