@@ -88,9 +88,8 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet, onAdvance
               {t(order.paid ? 'orders.paid' : 'orders.unpaid')}
             </AppText>
           </View>
-          <Row wrap style={styles.buttons}>
-            <OrderButtons order={order} placement="card" onOpenSheet={onOpenSheet} onAdvance={onAdvance} />
-          </Row>
+          {/* Not in a nested row: Yoga measures a row of growing children at full width, so it would always wrap. */}
+          <OrderButtons order={order} placement="card" onOpenSheet={onOpenSheet} onAdvance={onAdvance} />
         </Row>
       </Card>
     </View>
@@ -111,6 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   quantity: { minWidth: 22 },
-  buttons: { flexGrow: 1, maxWidth: '100%' },
   total: { minWidth: '24%' },
 }));
