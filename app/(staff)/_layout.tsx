@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { OverlayHost } from '@/src/components/layout/Overlay';
 import { OrderAlerts } from '@/src/features/alerts/components/OrderAlerts';
 import { ReservationAlerts } from '@/src/features/alerts/components/ReservationAlerts';
 import { QueueSheet } from '@/src/features/sync/components/QueueSheet';
@@ -27,12 +27,12 @@ export default function StaffLayout(): ReactNode {
         </>
       )}
       {/* Sheets render in this host, so that they can read the membership. */}
-      <Portal.Host>
+      <OverlayHost>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
         <QueueSheet />
-      </Portal.Host>
+      </OverlayHost>
     </MembershipContext>
   );
 }

@@ -1,5 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
+import { Dimensions, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radius, spacing, typography, useTheme } from '../theme';
 
@@ -17,6 +18,7 @@ export function useActionMenu(): (entries: (MenuAction | false)[], title?: strin
   const { showActionSheetWithOptions } = useActionSheet();
   return (entries, title) => {
     const actions = entries.filter((entry) => entry !== false);
+    Keyboard.dismiss();
     showActionSheetWithOptions(
       {
         title,
@@ -29,6 +31,7 @@ export function useActionMenu(): (entries: (MenuAction | false)[], title?: strin
         containerStyle: {
           width: '100%',
           maxWidth: MAX_CONTENT_WIDTH,
+          maxHeight: Dimensions.get('window').height - insets.top - spacing.lg,
           marginHorizontal: 'auto',
           paddingTop: spacing.sm,
           paddingBottom: insets.bottom,

@@ -2,7 +2,7 @@ import { getIn, useFormik, type FormikValues } from 'formik';
 import { useState } from 'react';
 import type { Schema } from 'yup';
 import { isRequestError, type RequestErrorCode } from '@/common/api/requestError';
-import { showErrorToast } from '../components/feedback/toast';
+import { playHaptic, showErrorToast } from '../components/feedback/toast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useSubmit, type IdempotencyHeader } from './useSubmit';
 
@@ -39,6 +39,7 @@ export function useForm<Values extends FormikValues>({
     (error) => {
       const fieldName = isRequestError(error) ? errorFields?.[error.code] : undefined;
       if (fieldName) {
+        playHaptic('error');
         setRefusal({ fieldName, message: getErrorMessage(error) });
       } else {
         showErrorToast(error);

@@ -2,11 +2,12 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { formatCalendarDate, formatClockTime } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import { Touchable } from '@/src/components/Touchable';
+import { MIN_TOUCH_SIZE } from '@/src/theme';
 import type { DateTimeInputProps } from '../adapters';
 
 // The native picker needs a full date; no time zone changes its offset on this one.
@@ -19,9 +20,15 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
     mode === 'time'
       ? formatClockTime(value, i18n.language)
       : formatCalendarDate(value, i18n.language, { year: 'numeric', month: 'short', day: 'numeric' });
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      <Touchable aria-label={label} aria-valuetext={text} style={styles.value} onPress={() => setIsOpen(true)}>
+      <Touchable aria-label={label} aria-valuetext={text} style={styles.value} onPress={openPicker}>
         <AppText>{text}</AppText>
       </Touchable>
       <DateTimePickerModal
@@ -42,5 +49,5 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  value: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

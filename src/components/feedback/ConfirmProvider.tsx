@@ -1,12 +1,13 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FocusTrapView } from '../layout/FocusTrapView';
+import { Overlay, OverlayHost } from '../layout/Overlay';
 import { Row } from '../layout/Row';
 
 export interface ConfirmOptions {
@@ -55,7 +56,7 @@ function ConfirmDialog({
   const { t } = useTranslation();
   useDismissKey(() => onAnswer(false));
   return (
-    <Portal>
+    <Overlay>
       <Dialog visible style={styles.dialog} onDismiss={() => onAnswer(false)}>
         <FocusTrapView role="alertdialog" aria-modal aria-label={title} style={styles.content}>
           <AppText role="heading" variant="title">
@@ -78,7 +79,7 @@ function ConfirmDialog({
           </Row>
         </FocusTrapView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -86,7 +87,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
   function confirm(options: ConfirmOptions): Promise<boolean> {
-    Keyboard.dismiss();
     return new Promise((resolve) => {
       const onAnswer = (isConfirmed: boolean): void => {
         setRequest(null);
@@ -98,8 +98,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>{children}</Portal.Host>
-      {request && <ConfirmDialog {...request} />}
+      <OverlayHost>
+        {/* The inner host puts sheets under the dialog. */}
+        <OverlayHost>{children}</OverlayHost>
+        {request && <ConfirmDialog {...request} />}
+      </OverlayHost>
     </ConfirmContext>
   );
 }

@@ -13,7 +13,7 @@ const TOAST_ICONS: Record<ToastTone, IconName> = { success: 'check-circle', warn
 function ToastMessage({ tone, message }: { tone: ToastTone; message: string | undefined }): ReactNode {
   const styles = useStyles();
   return (
-    <Row role="alert" aria-live="polite" gap="md" style={styles.toast}>
+    <Row role="alert" gap="md" style={styles.toast}>
       <Icon name={TOAST_ICONS[tone]} color={tone} />
       <AppText grow variant="label">
         {message}

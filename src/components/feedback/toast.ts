@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 
@@ -16,6 +17,7 @@ export function playHaptic(tone: ToastTone): void {
 
 export function showToast(message: string, tone: ToastTone = 'success'): void {
   playHaptic(tone);
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type: tone, text1: message, visibilityTime: tone === 'success' ? 2500 : 6000 });
 }
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -14,6 +14,12 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  // Only a browser announces the alert role by itself.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
   return message ? (
     <AppText role="alert" variant="detail" color="error">
       {message}

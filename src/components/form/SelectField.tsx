@@ -36,7 +36,8 @@ export function SelectField<Value extends string>({
 
   const picker = (
     <Picker
-      aria-label={fieldProps.label}
+      // The native pickers ignore aria-label.
+      accessibilityLabel={fieldProps.label}
       prompt={fieldProps.label}
       selectedValue={value}
       dropdownIconColor={colors.textSecondary}

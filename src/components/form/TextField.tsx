@@ -1,4 +1,5 @@
 import { use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import { createStyles, spacing, useTheme } from '../../theme';
@@ -22,6 +23,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { SheetTextInput } = useAdapters();
@@ -41,6 +43,8 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={1.6}
+        // iOS shows this button above number and phone pads, which have no return key.
+        inputAccessoryViewButtonLabel={t('common.done')}
         style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { createStyles, radius, shadows, spacing } from '../../theme';
@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '../Button';
 import { SyncBanner } from '../feedback/SyncBanner';
 import { ActionBar } from './ActionBar';
 import { Header, type HeaderProps } from './Header';
+import { KeyboardAvoidingPage } from './KeyboardAvoidingPage';
 
 interface ScreenProps extends HeaderProps {
   /** Fixed under the header, such as a ChipBar. */
@@ -35,8 +36,8 @@ export function Screen({
     bottom: spacing.lg + (headerProps.isRoot ? 0 : insets.bottom),
   };
   return (
-    // Android draws edge to edge and does not resize for the keyboard, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard may cover the footer's padding for the home bar.
+    <KeyboardAvoidingPage keyboardVerticalOffset={footer ? -insets.bottom : 0} style={styles.screen}>
       <Header
         {...headerProps}
         headerActions={
@@ -57,7 +58,7 @@ export function Screen({
         )}
       </View>
       {footer ? <ActionBar>{footer}</ActionBar> : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingPage>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type DimensionValue, type RefreshControlProps } from 'react-native';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '../../theme';
 
 /** Lets the last row scroll clear of a floating button and the home bar. */
@@ -35,6 +36,7 @@ interface ScrollContentProps {
 export function ScrollContent({ maxWidth = MAX_CONTENT_WIDTH, children, onRefresh }: ScrollContentProps): ReactNode {
   return (
     <ScrollView
+      {...useScrollToFocusedInput()}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, { maxWidth }]}

@@ -2,14 +2,15 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '../../hooks/useDismissKey';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { useConfirmDiscard } from '../feedback/ConfirmProvider';
 import { IconButton } from '../IconButton';
 import { FocusTrapView } from './FocusTrapView';
+import { Overlay } from './Overlay';
 import { Row } from './Row';
 
 const MAX_SHEET_WIDTH = 560;
@@ -44,6 +45,7 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
   const confirmDiscard = useConfirmDiscard();
   // The sheet sizes itself from the scrolling content, so that content reserves the space that the footer covers.
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useScrollToFocusedInput(footer ? footerHeight : 0);
   const bottomPadding = spacing.lg + insets.bottom;
 
   async function requestClose(): Promise<void> {
@@ -55,8 +57,15 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
   useDismissKey(requestClose);
 
   return (
-    <Portal>
-      <FocusTrapView role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <Overlay>
+      <FocusTrapView
+        collapsable={false}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={requestClose}
+      >
         <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={requestClose} />
         <BottomSheet
           accessible={false}
@@ -70,7 +79,7 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
           backgroundComponent={SheetBackground}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
             <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}>
               <Row style={styles.titleRow}>
                 <AppText grow role="heading" variant="title">
@@ -92,7 +101,7 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
           ) : null}
         </BottomSheet>
       </FocusTrapView>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import logo from '@/assets/images/splash-icon.png';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { Column } from '@/src/components/layout/Column';
+import { KeyboardAvoidingPage } from '@/src/components/layout/KeyboardAvoidingPage';
+import { useScrollToFocusedInput } from '@/src/hooks/useScrollToFocusedInput';
 import { createStyles, radius, spacing } from '@/src/theme';
 
 /** The page that the screens before the store share: the logo above one card. */
@@ -21,10 +23,11 @@ export function BrandPage({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollProps = useScrollToFocusedInput();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingPage style={styles.page}>
       <SafeAreaView style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...scrollProps}>
           <Column align="center" gap="sm">
             <Image source={logo} alt="" style={styles.logo} />
             <AppText variant="display" color="onHeader">
@@ -47,7 +50,7 @@ export function BrandPage({
           </Card>
         </ScrollView>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingPage>
   );
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/src/components/Button';
 import { showToast } from '@/src/components/feedback/toast';
 import { TextField } from '@/src/components/form/TextField';
 import { Row } from '@/src/components/layout/Row';
+import { useDismissKey } from '@/src/hooks/useDismissKey';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { startSession } from '@/src/state/authSlice';
@@ -20,6 +21,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const dispatch = useAppDispatch();
   const [signIn] = useSignInMutation();
   const [sendSignInCode] = useSendSignInCodeMutation();
+  useDismissKey(onChangeEmail);
   const form = useForm({
     initialValues: { code: '' },
     validationSchema: object({
