@@ -22,7 +22,25 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+  },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Dishbell usa la cámara para fotografiar platos y escanear códigos de socio y de invitación.',
+        NSPhotoLibraryUsageDescription: 'Dishbell usa las fotos que elijas como imágenes de tus platos.',
+        NSLocationWhenInUseUsageDescription:
+          'Dishbell usa tu ubicación una vez, para fijar el centro de la zona de reparto de tu local.',
+      },
+    },
+    'zh-Hans': {
+      ios: {
+        NSCameraUsageDescription: 'Dishbell 使用相机拍摄菜品，并扫描会员码和邀请码。',
+        NSPhotoLibraryUsageDescription: 'Dishbell 将你选择的照片用作菜品图片。',
+        NSLocationWhenInUseUsageDescription: 'Dishbell 仅使用一次你的位置，用于设定门店配送范围的中心。',
+      },
+    },
   },
   web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: BRAND_COLOR },
   plugins: [

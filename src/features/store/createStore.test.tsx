@@ -71,6 +71,15 @@ it('explains a denied location permission', async () => {
   expect(await screen.findByText(/^Location access is off/)).toBeOnTheScreen();
 });
 
+it('offers the system settings after a denied location permission', async () => {
+  requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await openPositionStep();
+
+  await pressButton('Use my location');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
 it('explains a failed location request', async () => {
   getCurrentPositionAsync.mockRejectedValueOnce(new Error('location services are disabled'));
   await openPositionStep();

@@ -1,6 +1,7 @@
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Banner } from '@/src/components/feedback/Banner';
@@ -25,6 +26,7 @@ export function PositionFields<Values extends PositionValues>({ form }: { form: 
     },
     () => setLocationFailure('unavailable'),
   );
+  const canOpenSettings = locationFailure === 'denied' && Platform.OS !== 'web';
   return (
     <>
       <Button
@@ -34,7 +36,15 @@ export function PositionFields<Values extends PositionValues>({ form }: { form: 
         isLoading={locationRequest.isSubmitting}
         onPress={locationRequest.submit}
       />
-      {locationFailure && <Banner icon="map-marker-off-outline" message={t(`store.position.${locationFailure}`)} />}
+      {locationFailure && (
+        <Banner
+          icon="map-marker-off-outline"
+          message={t(`store.position.${locationFailure}`)}
+          action={
+            canOpenSettings ? { label: t('common.openSettings'), onPress: () => Linking.openSettings() } : undefined
+          }
+        />
+      )}
       <TextField
         label={t('store.position.coordinates')}
         hint={t('store.position.coordinatesHint')}
