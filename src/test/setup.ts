@@ -37,6 +37,17 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'America/New_York' }]),
 }));
 
+// Metro bundles this package's source. Its CommonJS build uses an outdated JSX transform, which React warns about.
+jest.mock('react-native-draggable-flatlist', () => jest.requireActual('react-native-draggable-flatlist/src'));
+
+// react-native-draggable-flatlist uses the deprecated InteractionManager. Every other warning is printed.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
+
 globalThis.WebSocket = FakeWebSocket;
 
 configure({ asyncUtilTimeout: 3000 });

@@ -1,12 +1,14 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { File } from 'expo-file-system';
+import { loadAsync } from 'expo-font';
 import { getPermissionsAsync } from 'expo-notifications';
 import { printAsync } from 'expo-print';
 import { setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler } from 'react-native';
+import { iconFont } from '@/src/components/Icon';
 import { i18n } from '@/src/i18n';
 import { DeliveryMap } from './DeliveryMap';
 import { phoneAdapters } from './index';
@@ -31,6 +33,8 @@ const imageFile = { name: 'Table 1/2.png', mimeType: 'image/png', content: 'AAAA
 function renderTranslated(element) {
   render(<I18nextProvider i18n={i18n}>{element}</I18nextProvider>);
 }
+
+beforeAll(() => loadAsync(iconFont));
 
 describe('getServerUrl', () => {
   it('prefers EXPO_PUBLIC_API_URL', () => {
@@ -121,7 +125,12 @@ it('offers the system settings when camera access is denied permanently', () => 
 });
 
 it('centers the map between the store and the destination', () => {
-  renderTranslated(<DeliveryMap storeCoordinates={{ latitude: 40, longitude: -75 }} deliveryCoordinates={{ latitude: 41, longitude: -74 }} />);
+  renderTranslated(
+    <DeliveryMap
+      storeCoordinates={{ latitude: 40, longitude: -75 }}
+      deliveryCoordinates={{ latitude: 41, longitude: -74 }}
+    />,
+  );
 
   expect(screen.UNSAFE_getByType('MapView').props.region).toMatchObject({ latitude: 40.5, longitude: -74.5 });
 });
