@@ -24,11 +24,11 @@ function PendingOrderBadge(): ReactNode {
 export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
   const styles = useStyles();
   const tabs = useAllowedTabs();
-  const padding = isRail
-    ? { paddingTop: insets.top + spacing.lg, paddingLeft: insets.left }
+  const safeAreaStyle = isRail
+    ? { borderTopWidth: insets.top, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom };
   return (
-    <View role="tablist" style={[isRail ? styles.rail : styles.bar, padding]}>
+    <View role="tablist" style={[isRail ? styles.rail : styles.bar, safeAreaStyle]}>
       {tabs.map(({ routeName, label, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'primary' : 'textMuted';
@@ -57,7 +57,14 @@ export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps 
 
 const useStyles = createStyles(({ colors, tones }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
-  rail: { borderRightWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+  rail: {
+    paddingTop: spacing.lg,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    // The status bar's text is light, so the header's color continues behind it.
+    borderTopColor: colors.header,
+    backgroundColor: colors.card,
+  },
   barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   railTab: { width: 92, height: 70, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   badge: {
