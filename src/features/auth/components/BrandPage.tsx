@@ -29,7 +29,7 @@ export function BrandPage({
       <SafeAreaView style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...scrollProps}>
           <Column align="center" gap="sm">
-            <Image source={logo} alt="" style={styles.logo} />
+            <Image source={logo} accessibilityLabel="" style={styles.logo} />
             <AppText variant="display" color="onHeader">
               {t('common.appName')}
             </AppText>
