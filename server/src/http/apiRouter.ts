@@ -1,4 +1,6 @@
+import { pipeline, Readable } from 'node:stream';
 import { Router, type Request, type Response } from 'express';
+import type { Logger } from 'pino';
 import type { z } from 'zod';
 import type { AppContext } from '../context.js';
 import { DomainError } from '../domain/errors/DomainError.js';
@@ -56,19 +58,35 @@ function createRouteRequest(
   };
 }
 
-function sendRawResponse(response: Response, contentType: string, { body, headers, gzippedBody }: RawResponse): void {
+/** A failure destroys the connection, so the client cannot mistake a partial body for a complete one. */
+function sendStream(response: Response, body: Readable, logger: Logger): void {
+  pipeline(body, response, (error) => {
+    if (error && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      logger.error({ err: error, operationId: response.locals.operationId }, 'response stream failed');
+    }
+  });
+}
+
+function sendRawResponse(
+  response: Response,
+  contentType: string,
+  { body, headers, gzippedBody }: RawResponse,
+  logger: Logger,
+): void {
   response.type(contentType).set(headers);
-  if (gzippedBody && response.req.acceptsEncodings('gzip')) {
+  if (body instanceof Readable) {
+    sendStream(response, body, logger);
+  } else if (gzippedBody && response.req.acceptsEncodings('gzip')) {
     response.vary('Accept-Encoding').set('Content-Encoding', 'gzip').send(gzippedBody);
   } else {
     response.send(body);
   }
 }
 
-function sendResult(response: Response, route: Route, result: unknown): void {
+function sendResult(response: Response, route: Route, result: unknown, logger: Logger): void {
   response.set('Cache-Control', 'private, no-cache');
   if (result instanceof RawResponse) {
-    sendRawResponse(response, route.responseContentType ?? 'application/json', result);
+    sendRawResponse(response, route.responseContentType ?? 'application/json', result, logger);
   } else if (route.responseSchema) {
     response.json(result);
   } else {
@@ -92,7 +110,7 @@ export function createApiRouter(context: AppContext, routes: Route[]): Router {
       if (route.method !== 'get' && route.tags.length > 0 && caller && 'store' in caller) {
         publishChange(context, { storeId: caller.store.id, tags: route.tags });
       }
-      sendResult(response, route, result);
+      sendResult(response, route, result, context.logger);
     });
   }
   return router;

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { AppContext } from '../context.js';
 import type { Language } from '../domain/languages.js';
@@ -5,10 +6,10 @@ import type { ResourceTag } from '../domain/resourceTags.js';
 import type { AccessRule, CallerOf } from './callers.js';
 import type { IdempotencyScope } from './idempotency.js';
 
-/** A response body that is sent as it is: a file, or JSON that is already serialized. */
+/** A response body that is sent as it is: a file, a stream, or JSON that is already serialized. */
 export class RawResponse {
   constructor(
-    readonly body: Buffer | string,
+    readonly body: Buffer | string | Readable,
     readonly headers: Record<string, string> = {},
     /** Sent in place of `body` to clients that accept gzip, which saves compressing a cached body again. */
     readonly gzippedBody?: Buffer,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { generateEmail, STORE_INPUT } from './factories.js';
 import { TEMPLATE_INPUT } from './marketingFactories.js';
-import { MEMBER_PHONE, MEMBER_PIN, PHOTO_FILE } from './populatedStore.js';
+import { MEMBER_PHONE, MEMBER_PIN } from './memberFactories.js';
+import { PHOTO_FILE } from './populatedStore.js';
 import { DINNER_TIME } from './reservationFactories.js';
 import { DEFAULT_TIME } from './testServer.js';
 
@@ -11,6 +12,15 @@ const reason = 'Entered by mistake';
 const note = 'No peanuts';
 const paymentMethod = 'cash';
 const period = { periodType: 'custom', startDate: businessDate, endDate: businessDate };
+const memberFile = Buffer.from('Phone,Name\n202 555 0177,Teo Varn');
+const menuFile = Buffer.from('Name,Price\nMilk tea,5.50');
+const files = {
+  importMembers: memberFile,
+  importMenu: menuFile,
+  previewMemberImport: memberFile,
+  previewMenuImport: menuFile,
+  setItemPhoto: PHOTO_FILE,
+};
 
 function buildOrderBodies({ ids, memberCode }) {
   const { itemId, couponId, memberId, diningTableId, orderId } = ids;
@@ -143,13 +153,20 @@ export function buildValidRequest(route, fixture) {
   };
   const queries = {
     deleteLedgerEntry: { reason },
+    exportLedger: { ...period, kind: 'income', category: 'sales', paymentMethod },
+    exportOrders: period,
+    exportReport: period,
     getDaySummary: { businessDate },
     getManualReservationAvailability: { businessDate },
     getReport: period,
     getReservationAvailability: { businessDate },
+    importMembers: { phone: 0 },
+    importMenu: { decimalMark: '.' },
     listAuditEntries: { offset: 0, topic: 'members' },
     listLedgerEntries: { ...period, offset: 0, kind: 'income', category: 'sales', paymentMethod },
     listReservations: { businessDate },
+    previewMemberImport: { dateOrder: 'day_first' },
+    previewMenuImport: { sheetIndex: 0 },
     searchMembers: { offset: 0, text: 'Mara' },
     searchOrders: { offset: 0, text: 'Mara', memberId: ids.memberId },
   };
@@ -163,7 +180,7 @@ export function buildValidRequest(route, fixture) {
     params: Object.fromEntries([...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, paramValues[name]])),
     query: route.querySchema && (queries[route.operationId] ?? { offset: 0 }),
     body: bodies[route.operationId],
-    file: { setItemPhoto: PHOTO_FILE }[route.operationId],
+    file: files[route.operationId],
   };
   // Parsing throws for a new route that has no entry above.
   route.paramsSchema?.parse(request.params);
