@@ -8,7 +8,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiRequest extends Pick<
   AxiosRequestConfig,
-  'method' | 'responseType' | 'timeout' | 'onUploadProgress'
+  'method' | 'responseType' | 'timeout' | 'onUploadProgress' | 'transformResponse'
 > {
   url: string;
   params?: Record<string, unknown>;
@@ -20,7 +20,7 @@ export type ApiResult = { data: unknown; error?: undefined } | { error: RequestE
 
 export type SendRequest = (request: ApiRequest) => Promise<ApiResult>;
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   serverUrl: string;
   getToken(): string | null;
   getLanguage(): string;

@@ -12,9 +12,10 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, tone, title, message, action, secondaryAction }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={88} isRound />
@@ -25,6 +26,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
         {message}
       </AppText>
       {action && <Button style={styles.spaced} {...action} />}
+      {secondaryAction && <Button variant="text" {...secondaryAction} />}
     </View>
   );
 }

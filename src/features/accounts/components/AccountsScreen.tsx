@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerEntry } from '@/common/api/staffApi.generated';
-import { Button } from '@/src/components/Button';
 import { CardList } from '@/src/components/CardList';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { PeriodScreen, type PeriodSelection } from '@/src/components/period/PeriodScreen';
+import { ShowMoreButton } from '@/src/components/ShowMoreButton';
 import { useQueuedLedgerEntries } from '@/src/hooks/useQueuedLedgerEntries';
 import { useLedger, type LedgerFilter } from '../hooks/useLedger';
+import { ExportLedgerButton } from './ExportLedgerButton';
 import { LedgerEntryFormSheet } from './LedgerEntryFormSheet';
 import { LedgerEntryRow } from './LedgerEntryRow';
 import { LedgerEntrySheet } from './LedgerEntrySheet';
@@ -48,7 +49,7 @@ export function AccountsScreen(): ReactNode {
     >
       {!ledger.data && queuedSection && <ScrollContent>{queuedSection}</ScrollContent>}
       <QueryState query={ledger}>
-        {({ totals, entries }) => (
+        {({ period, totals, entries }) => (
           <CardList
             entries={entries}
             header={
@@ -56,23 +57,16 @@ export function AccountsScreen(): ReactNode {
                 queuedSection
               ) : (
                 <>
-                  <LedgerTotalsCard totals={totals} isFiltered={isFiltered} />
+                  <LedgerTotalsCard totals={totals} isFiltered={isFiltered}>
+                    <ExportLedgerButton range={period} filter={filter} />
+                  </LedgerTotalsCard>
                   {queuedSection}
                   <LedgerFilterBar filter={filter} onChange={setFilter} onOpenSheet={() => setOpenSheet('filters')} />
                 </>
               )
             }
             emptyState={emptyState}
-            footer={
-              ledger.hasMore && (
-                <Button
-                  variant="text"
-                  label={t('common.showMore')}
-                  isLoading={ledger.isLoadingMore}
-                  onPress={ledger.loadMore}
-                />
-              )
-            }
+            footer={<ShowMoreButton list={ledger} />}
             renderRow={(entry) => <LedgerEntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />}
             onRefresh={ledger.refetch}
             onEndReached={ledger.loadMore}

@@ -12,9 +12,11 @@ import { useFormatters } from '@/src/hooks/useFormatters';
 export function LedgerTotalsCard({
   totals,
   isFiltered,
+  children,
 }: {
   totals: LedgerPage['totals'];
   isFiltered: boolean;
+  children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -43,6 +45,7 @@ export function LedgerTotalsCard({
           <AppText variant="amount">{formatMoney(totals.expenses)}</AppText>
         </Column>
       </Row>
+      {children}
     </Card>
   );
 }

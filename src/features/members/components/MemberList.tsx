@@ -8,12 +8,13 @@ import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { SearchField } from '@/src/components/form/SearchField';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
+import { ShowMoreButton } from '@/src/components/ShowMoreButton';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useHasPermission } from '@/src/hooks/useMembership';
 import { MAX_CONTENT_WIDTH, spacing } from '@/src/theme';
 import { useMemberSearch } from '../hooks/useMemberLists';
 import { MemberRow } from './MemberRow';
 import { MemberTotalsCard } from './MemberTotalsCard';
-import { ShowMoreButton } from './ShowMoreButton';
 
 interface MemberListProps {
   selectedMemberId: string | undefined;
@@ -22,6 +23,7 @@ interface MemberListProps {
 
 export function MemberList({ selectedMemberId, onSelect }: MemberListProps): ReactNode {
   const { t } = useTranslation();
+  const canImport = useHasPermission('members.adjust');
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const memberList = useMemberSearch(searchText);
@@ -44,6 +46,15 @@ export function MemberList({ selectedMemberId, onSelect }: MemberListProps): Rea
           variant: 'tinted',
           onPress: () => router.push('/store-qr'),
         }}
+        secondaryAction={
+          canImport
+            ? {
+                label: t('imports.fromSpreadsheet'),
+                icon: 'file-table-outline',
+                onPress: () => router.push('/import/members'),
+              }
+            : undefined
+        }
       />
     ) : (
       <EmptyState

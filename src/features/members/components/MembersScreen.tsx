@@ -6,8 +6,11 @@ import type { MemberSummary } from '@/common/api/staffApi.generated';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { IconButton } from '@/src/components/IconButton';
 import { Column } from '@/src/components/layout/Column';
+import { HeaderButton } from '@/src/components/layout/HeaderButton';
 import { Screen } from '@/src/components/layout/Screen';
 import { MemberLookupSheet } from '@/src/components/members/MemberLookupSheet';
+import { useActionMenu } from '@/src/hooks/useActionMenu';
+import { useExport } from '@/src/hooks/useExport';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { useHasPermission, useMembership } from '@/src/hooks/useMembership';
 import { createStyles } from '@/src/theme';
@@ -21,6 +24,8 @@ export function MembersScreen(): ReactNode {
   const { store } = useMembership();
   const isWide = useIsWide();
   const canAdjust = useHasPermission('members.adjust');
+  const showActionMenu = useActionMenu();
+  const { exportFile, isExporting } = useExport();
   const [selectedMemberId, setSelectedMemberId] = useState<string>();
   const [openSheet, setOpenSheet] = useState<'add' | 'scan'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -34,13 +39,30 @@ export function MembersScreen(): ReactNode {
     }
   }
 
+  function showMoreActions(): void {
+    showActionMenu([
+      { label: t('imports.members.title'), onPress: () => router.push('/import/members') },
+      { label: t('exports.members'), onPress: () => exportFile('members') },
+    ]);
+  }
+
   return (
     <Screen
       isRoot
       title={t('common.tabs.members')}
       subtitle={store.name}
       headerActions={
-        <IconButton isOnHeader icon="qrcode-scan" label={t('common.scanCode')} onPress={() => setOpenSheet('scan')} />
+        <>
+          <IconButton isOnHeader icon="qrcode-scan" label={t('common.scanCode')} onPress={() => setOpenSheet('scan')} />
+          {canAdjust && (
+            <HeaderButton
+              icon="dots-vertical"
+              label={t('common.moreActions')}
+              isLoading={isExporting}
+              onPress={showMoreActions}
+            />
+          )}
+        </>
       }
       primaryAction={canAdjust ? { label: t('members.add'), onPress: () => setOpenSheet('add') } : undefined}
     >

@@ -6,11 +6,12 @@ import { useGetEditableMenuQuery, type Category } from '@/common/api/staffApi.ge
 import { ChipBar } from '@/src/components/Chips';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
-import { IconButton } from '@/src/components/IconButton';
+import { HeaderButton } from '@/src/components/layout/HeaderButton';
 import { Row } from '@/src/components/layout/Row';
 import { Screen } from '@/src/components/layout/Screen';
 import { useActionMenu } from '@/src/hooks/useActionMenu';
 import { useCategoryFilter } from '@/src/hooks/useCategoryFilter';
+import { useExport } from '@/src/hooks/useExport';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { usePolling } from '@/src/hooks/usePolling';
 import { openNewItem } from '../utils/menuNavigation';
@@ -22,6 +23,7 @@ export function MenuScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const showActionMenu = useActionMenu();
+  const { exportFile, isExporting } = useExport();
   const query = useGetEditableMenuQuery(undefined, usePolling());
   const categories = query.data?.categories ?? [];
   const hasCategories = categories.length > 0;
@@ -33,6 +35,8 @@ export function MenuScreen(): ReactNode {
     showActionMenu([
       addCategoryAction,
       categories.length > 1 && { label: t('menu.reorder.categories'), onPress: () => router.push('/menu/reorder') },
+      { label: t('imports.menu.title'), onPress: () => router.push('/import/menu') },
+      hasCategories && { label: t('exports.menu'), onPress: () => exportFile('menu') },
     ]);
   }
 
@@ -42,7 +46,12 @@ export function MenuScreen(): ReactNode {
       subtitle={query.data && t('menu.itemCount', { count: query.data.items.length })}
       headerActions={
         query.data && (
-          <IconButton isOnHeader icon="dots-vertical" label={t('common.moreActions')} onPress={showMenuActions} />
+          <HeaderButton
+            icon="dots-vertical"
+            isLoading={isExporting}
+            label={t('common.moreActions')}
+            onPress={showMenuActions}
+          />
         )
       }
       toolbar={hasCategories && !isWide && <ChipBar {...filterProps} />}
@@ -68,6 +77,11 @@ export function MenuScreen(): ReactNode {
               title={t('menu.emptyTitle')}
               message={t('menu.emptyMessage')}
               action={{ ...addCategoryAction, icon: 'plus' }}
+              secondaryAction={{
+                label: t('imports.fromSpreadsheet'),
+                icon: 'file-table-outline',
+                onPress: () => router.push('/import/menu'),
+              }}
             />
           )
         }

@@ -1,0 +1,9 @@
+export const exports = {
+  title: 'Export',
+  members: 'Export members',
+  menu: 'Export menu',
+  ledger: 'Export these entries',
+  report: 'Export this report',
+  orders: "Export this period's orders",
+  fileNames: { members: 'members', menu: 'menu', orders: 'orders', ledger: 'accounts', report: 'report' },
+};
