@@ -6,6 +6,9 @@ import { StartupError } from '../process.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A host that loses power or its network closes no socket. PostgreSQL would keep its row locks, such as a store's
+// order counter, and block every other server until TCP times out.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -16,6 +19,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'database connection failed');
