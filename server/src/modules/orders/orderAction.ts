@@ -28,6 +28,14 @@ export function createOrderAction<StaffId extends string | null>(
   return { context, transaction, store, staffId, occurredAt, businessDate: getBusinessDate(occurredAt, store) };
 }
 
+/** Returns `action`, dated no earlier than `earliestTime`. A device's clock sets `occurredAt`, and can be behind. */
+export function clampActionTime(action: OrderAction, earliestTime: Date): OrderAction {
+  if (action.occurredAt >= earliestTime) {
+    return action;
+  }
+  return { ...action, occurredAt: earliestTime, businessDate: getBusinessDate(earliestTime, action.store) };
+}
+
 /** The columns that order events, payments and ledger entries share. */
 export function getActionColumns<StaffId extends string | null>(
   { store, staffId, occurredAt, businessDate }: OrderAction<StaffId>,
@@ -46,7 +54,7 @@ export function getMemberTransactionColumns(
 }
 
 /** Makes the member's open pages refetch after a change that writes no notification. */
-export function publishMemberChange({ context, transaction }: OrderAction, { storeId, memberId }: OrderRow): void {
+export function publishOrderChange({ context, transaction }: OrderAction, { storeId, memberId }: OrderRow): void {
   if (memberId !== null) {
     transaction.afterCommit(() => publishChange(context, { storeId, memberId, tags: ['Orders', 'Members'] }));
   }

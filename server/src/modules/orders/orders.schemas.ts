@@ -14,13 +14,13 @@ import {
   paymentMethodSchema,
   reasonSchema,
 } from '../../http/schemas.js';
-import { memberSummarySchema } from '../members/members.schemas.js';
+import { memberCodeSchema, memberSummarySchema } from '../members/members.schemas.js';
 
 export const orderParamsSchema = z.object({ orderId: idSchema });
 
 const occurredAtSchema = instantSchema
   .optional()
-  .describe("When a queued action happened; capped at the server's time");
+  .describe("When a queued action happened; clamped between the order's creation and the server's time");
 
 export const statusInputSchema = z
   .object({
@@ -40,7 +40,7 @@ export const paymentInputSchema = z.object({
 });
 
 export const balancePaymentInputSchema = z.object({
-  memberCode: createTextSchema(40).min(1).optional().describe("The code on the member's verified device"),
+  memberCode: memberCodeSchema.optional().describe("The code on the member's verified device"),
   isIdentityConfirmed: z.boolean().optional().describe('Replaces memberCode; requires members.view and is audited'),
 });
 

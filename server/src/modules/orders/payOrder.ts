@@ -8,9 +8,10 @@ import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js'
 import { insertPayment } from '../ledger/ledger.repository.js';
 import {
   applyOrderChange,
+  clampActionTime,
   createOrderAction,
   getActionColumns,
-  publishMemberChange,
+  publishOrderChange,
   type OrderAction,
 } from './orderAction.js';
 import { lockOrder } from './orders.repository.js';
@@ -43,7 +44,7 @@ export async function applyPayment(action: OrderAction, order: OrderRow, payment
     amount: order.total,
   });
   await settleOrderIfDue(action, paidOrder);
-  publishMemberChange(action, order);
+  publishOrderChange(action, order);
 }
 
 export async function recordPayment(
@@ -56,7 +57,7 @@ export async function recordPayment(
   await runIdempotent(context, idempotencyScope, async (transaction) => {
     const order = await lockOrder(transaction, caller.store.id, orderId);
     const action = createOrderAction(context, transaction, caller.store, caller.staff.id, input.occurredAt);
-    await applyPayment(action, order, input.paymentMethod);
+    await applyPayment(clampActionTime(action, order.createdAt), order, input.paymentMethod);
   });
   return getOrderDetail(context.database, caller, orderId);
 }

@@ -12,7 +12,7 @@ import {
   createOrderAction,
   getActionColumns,
   getMemberTransactionColumns,
-  publishMemberChange,
+  publishOrderChange,
   type OrderAction,
 } from './orderAction.js';
 import { lockOrderMember } from './orderMembers.repository.js';
@@ -122,7 +122,7 @@ export async function refundOrder(
       newValues: { amount, paymentMethod },
       reason,
     });
-    publishMemberChange(action, order);
+    publishOrderChange(action, order);
   });
   return getOrderDetail(context.database, caller, orderId);
 }

@@ -6,9 +6,9 @@ import { isTransitionAllowed, type OrderStatus } from '../../domain/orderStatus.
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { notifyMember } from '../notifications/notifyMembers.js';
-import { applyOrderChange, createOrderAction, type OrderAction } from './orderAction.js';
+import { applyOrderChange, clampActionTime, createOrderAction, type OrderAction } from './orderAction.js';
 import { markCouponUsed, releaseCoupon } from './orderCoupons.repository.js';
-import { lockOrder } from './orders.repository.js';
+import { listOrderEvents, lockOrder } from './orders.repository.js';
 import type { OrderDetail, StatusInput } from './orders.schemas.js';
 import { getOrderDetail } from './orders.service.js';
 import { returnPayment } from './refundOrder.js';
@@ -66,6 +66,14 @@ export async function transitionOrder(
   return updatedOrder;
 }
 
+async function returnPaymentIfPaid(action: OrderAction, order: OrderRow, reason: string | undefined): Promise<void> {
+  const paymentEvent = (await listOrderEvents(action.transaction, order.id)).find(({ type }) => type === 'paid');
+  if (paymentEvent) {
+    // A queued cancellation can predate a payment that another device took, but its refund cannot.
+    await returnPayment(clampActionTime(action, paymentEvent.occurredAt), order, order.total, reason);
+  }
+}
+
 export async function updateOrderStatus(
   context: AppContext,
   caller: StaffCaller,
@@ -75,10 +83,11 @@ export async function updateOrderStatus(
 ): Promise<OrderDetail> {
   await runIdempotent(context, idempotencyScope, async (transaction) => {
     const order = await lockOrderWithStatus(transaction, caller, orderId, input.expectedStatus);
-    const action = createOrderAction(context, transaction, caller.store, caller.staff.id, input.occurredAt);
+    const reportedAction = createOrderAction(context, transaction, caller.store, caller.staff.id, input.occurredAt);
+    const action = clampActionTime(reportedAction, order.createdAt);
     const updatedOrder = await transitionOrder(action, order, input.status, input.reason);
     if (input.status === 'cancelled' || input.status === 'rejected') {
-      await returnPayment(action, updatedOrder, order.total, input.reason);
+      await returnPaymentIfPaid(action, updatedOrder, input.reason);
     }
     await settleOrderIfDue(action, updatedOrder);
   });
