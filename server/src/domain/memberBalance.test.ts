@@ -10,7 +10,7 @@ it('spends paid-in money before the bonus', () => {
   expect(calculateBonusBalance([...TOP_UP_WITH_BONUS, { kind: 'payment', amount: -4800, orderId: 'a' }])).toBe(1000);
 });
 
-it('spends the bonus once the paid-in money is gone', () => {
+it('spends the bonus once the paid-in money is spent', () => {
   expect(calculateBonusBalance([...TOP_UP_WITH_BONUS, { kind: 'payment', amount: -10_600, orderId: 'a' }])).toBe(400);
 });
 

@@ -1,3 +1,5 @@
+import { sumBy } from './sumBy.js';
+
 export const BALANCE_TRANSACTION_KINDS = [
   'top_up',
   'bonus',
@@ -19,6 +21,7 @@ export interface BalanceChange {
 }
 
 const BONUS_KINDS: BalanceChange['kind'][] = ['bonus', 'bonus_void', 'bonus_forfeit'];
+const DEPOSIT_KINDS: BalanceChange['kind'][] = ['top_up', 'top_up_void', 'payout', 'adjustment', 'opening'];
 
 /**
  * Returns the part of a balance that is unspent bonus, given all of its `changes`, oldest first.
@@ -44,4 +47,12 @@ export function calculateBonusBalance(changes: BalanceChange[]): number {
     bonusBalance = Math.min(bonusBalance, balance);
   }
   return bonusBalance;
+}
+
+/** The money that `changes` paid in, less what they returned. Bonuses and order payments do not count. */
+export function calculateNetDeposit(changes: BalanceChange[]): number {
+  return sumBy(
+    changes.filter(({ kind }) => DEPOSIT_KINDS.includes(kind)),
+    'amount',
+  );
 }

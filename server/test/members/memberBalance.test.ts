@@ -114,7 +114,7 @@ describe('createTopUp', () => {
     expect((await fixture.memberClient.sendRequest('getMemberAccount')).status).toBe(401);
   });
 
-  it('takes no money with a wrong code', async () => {
+  it('takes no money with an incorrect code', async () => {
     const fixture = await createMemberStore();
 
     await topUpBalance(fixture, { memberCode: 'WRONG' });
@@ -185,7 +185,25 @@ describe('voidTopUp', () => {
     expect((await voidTopUp(fixture)).body.code).toBe('TOP_UP_ALREADY_RETURNED');
   });
 
-  it("answers 404 for another member's top-up", async () => {
+  it('refuses a paid-out top-up without a bonus although a later bonus covers it', async () => {
+    const fixture = await createMemberStore();
+    await topUpBalance(fixture, { amount: 10_000, bonus: 0 });
+    const topUp = await findTopUp(fixture);
+    await payOutBalance(fixture, 10_000);
+    await topUpBalance(fixture, { amount: 9000, bonus: 1000 });
+
+    expect((await voidTopUp({ ...fixture, topUp })).body.code).toBe('TOP_UP_ALREADY_RETURNED');
+  });
+
+  it("accepts a top-up after a payout that another top-up's money covers", async () => {
+    const fixture = await createToppedUpMember();
+    await topUpBalance(fixture, { amount: 3000, bonus: 0 });
+    await payOutBalance(fixture, 3000);
+
+    expect((await voidTopUp(fixture)).body.balance).toBe(0);
+  });
+
+  it("responds 404 for another member's top-up", async () => {
     const fixture = await createToppedUpMember();
     const { member } = await registerMember(fixture.store);
 
@@ -204,7 +222,7 @@ describe('createPayout', () => {
     });
   });
 
-  it('records the money that is handed back', async () => {
+  it('records the money that is returned', async () => {
     const fixture = await createToppedUpMember();
 
     await payOutBalance(fixture, 10_000);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.js';
 import { getBusinessDate } from '../../domain/calendar.js';
 import { DomainError, requireFound } from '../../domain/errors/DomainError.js';
-import { calculateBonusBalance } from '../../domain/memberBalance.js';
+import { calculateBonusBalance, calculateNetDeposit } from '../../domain/memberBalance.js';
 import type { ExternalPaymentMethod } from '../../domain/money.js';
 import type { StaffCaller } from '../../http/callers.js';
 import type { IdempotencyScope } from '../../http/idempotency.js';
@@ -33,7 +33,7 @@ function getLedgerColumns({ caller: { store, staff }, now }: MemberAction) {
   return { storeId: store.id, staffId: staff.id, businessDate: getBusinessDate(now, store), occurredAt: now };
 }
 
-/** Money that changes hands is held for the member: it counts in the day's paymentTotals, and is not income. */
+/** A top-up, void or payout moves money that is held for the member: it counts in the day's paymentTotals, and is not income. */
 async function applyPaymentChange(action: MemberAction, change: PaymentChange): Promise<void> {
   const { kind, amount, paymentMethod } = change;
   await appendBalanceTransaction(action.transaction, {
@@ -101,7 +101,8 @@ export function voidTopUp(
     const isReturned = laterEntries.some(
       (entry) => entry.kind === 'bonus_forfeit' || (entry.kind === 'top_up_void' && entry.topUpId === topUpId),
     );
-    if (isReturned) {
+    // After a payout, a later bonus can cover the top-up, and the void would return that bonus as money.
+    if (isReturned || topUp.amount > calculateNetDeposit(history)) {
       throw new DomainError('TOP_UP_ALREADY_RETURNED', `top-up ${topUpId} is already voided or paid out`);
     }
     const { amount } = topUp;
