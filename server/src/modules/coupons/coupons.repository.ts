@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { getOnlyRow } from '../../database/queryHelpers.js';
 import { couponBatches, coupons, members, type CouponBatchRow, type CouponRow } from '../../database/schema/index.js';
@@ -63,11 +63,19 @@ export function listCoupons(executor: Executor, memberId: string, now: Date): Pr
     .limit(MAX_LISTED_COUPON_COUNT);
 }
 
+/** A job skips the rows that a request has locked, so the two cannot deadlock. Its next run handles those rows. */
+function matchUnlockedCoupons(executor: Executor, condition: SQL | undefined): SQL {
+  return inArray(
+    coupons.id,
+    executor.select({ id: coupons.id }).from(coupons).where(condition).for('no key update', { skipLocked: true }),
+  );
+}
+
 export async function markCouponsExpired(executor: Executor, now: Date): Promise<void> {
   await executor
     .update(coupons)
     .set({ status: 'expired' })
-    .where(and(eq(coupons.status, 'issued'), lte(coupons.expiresAt, now)));
+    .where(matchUnlockedCoupons(executor, and(eq(coupons.status, 'issued'), lte(coupons.expiresAt, now))));
 }
 
 /** A coupon that was issued inside the lead time gets no reminder: its first notification is recent. */
@@ -96,7 +104,7 @@ export function claimDueReminders(
     executor
       .update(coupons)
       .set({ remindedAt: now })
-      .where(and(eq(coupons.storeId, storeId), isReminderDue(now)))
+      .where(matchUnlockedCoupons(executor, and(eq(coupons.storeId, storeId), isReminderDue(now))))
       .returning({ title: coupons.title, expiresAt: coupons.expiresAt, memberId: coupons.memberId }),
   );
   return executor
