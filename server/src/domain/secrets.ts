@@ -15,3 +15,8 @@ export function generateCode(length: number, alphabet: string): string {
 export function hashSecret(secret: string | Buffer): string {
   return createHash('sha256').update(secret).digest('base64url');
 }
+
+/** For a code that a person types: letter case, spaces and hyphens are ignored. */
+export function hashTypedCode(code: string): string {
+  return hashSecret(code.replace(/[\s-]/g, '').toUpperCase());
+}

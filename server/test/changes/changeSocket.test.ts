@@ -5,7 +5,8 @@ import { publishChange } from '../../src/modules/changes/publishChange.js';
 import { getStoreById } from '../../src/modules/stores/stores.repository.js';
 import { startHttpServer } from '../../src/server.js';
 import { openChangeSocket, subscribeToChanges } from '../support/changeSockets.js';
-import { createStore, registerMember } from '../support/factories.js';
+import { createStore, registerMember, signIn } from '../support/factories.js';
+import { createAnnouncement, createMarketingStore } from '../support/marketingFactories.js';
 import { advanceOrder, buildOrderInput, createOrderingStore, createPendingOrder } from '../support/orderFactories.js';
 import { context, database } from '../support/testServer.js';
 
@@ -21,7 +22,7 @@ afterEach(() => {
 });
 
 describe('delivery', () => {
-  it("tells staff on another server about a member's order", async () => {
+  it("notifies staff on another server of a member's order", async () => {
     const { ownerClient, memberClient, item } = await createOrderingStore();
     const secondServer = await startHttpServer(context, createApp(context));
     onTestFinished(() => secondServer.stop());
@@ -35,13 +36,33 @@ describe('delivery', () => {
     expect(await connection.readTagsUntil('Orders')).toContain('Orders');
   });
 
-  it('tells a member that their order changed', async () => {
+  it('notifies a member that their order changed', async () => {
     const { ownerClient, memberClient, order } = await createPendingOrder();
     const connection = await subscribeToChanges({ type: 'member', token: memberClient.token });
 
     await advanceOrder(ownerClient, order, 'accepted');
 
     expect(await connection.readTagsUntil('Orders')).toContain('Orders');
+  });
+
+  it('notifies a member when an announcement is pinned', async () => {
+    const { ownerClient, memberClient } = await createMarketingStore();
+    const connection = await subscribeToChanges({ type: 'member', token: memberClient.token });
+
+    await createAnnouncement(ownerClient, { pinned: true });
+
+    expect(await connection.readMessage()).toEqual({ type: 'change', tags: ['Store'] });
+  });
+
+  it('notifies staff when an invite is redeemed', async () => {
+    const { ownerClient } = await createStore();
+    const [role] = await ownerClient.callOperation('listRoles');
+    const { code } = await ownerClient.callOperation('createInvite', { body: { roleId: role.id } });
+    const connection = await subscribeToChanges({ type: 'staff', token: ownerClient.token });
+
+    await (await signIn()).callOperation('redeemInvite', { body: { code, displayName: 'Kit Marsh' } });
+
+    expect(await connection.readMessage()).toEqual({ type: 'change', tags: ['Staff', 'Audit'] });
   });
 
   it("sends staff nothing about another store's changes", async () => {
@@ -143,7 +164,7 @@ describe('heartbeat', () => {
     expect(await closeCode).toBe(4401);
   });
 
-  it('terminates a socket that has not answered the previous ping', async () => {
+  it('terminates a socket that has not responded to the previous ping', async () => {
     const { closeCode } = await subscribeWithFakeIntervals();
 
     vi.advanceTimersByTime(50_000);
@@ -152,7 +173,7 @@ describe('heartbeat', () => {
   });
 });
 
-it('invalidates every tag and resumes delivery after its database connection is cut', async () => {
+it('invalidates every tag and resumes delivery after its database connection is terminated', async () => {
   const { ownerClient, store } = await createStore();
   const connection = await subscribeToChanges({ type: 'staff', token: ownerClient.token });
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AppContext } from '../../context.js';
 import type { Transaction } from '../../database/transaction.js';
 import type { AuditAction, AuditValues } from '../../domain/audit.js';
@@ -25,4 +26,16 @@ export async function recordAudit(
     staffId: caller.staff.id,
     createdAt: context.clock.now(),
   });
+}
+
+/** For updates, which take no Idempotency-Key: a repeated request changes no value and writes no entry. */
+export async function recordAuditIfChanged(
+  context: AppContext,
+  transaction: Transaction,
+  caller: StaffCaller,
+  record: AuditRecord,
+): Promise<void> {
+  if (!isDeepStrictEqual(record.oldValues, record.newValues)) {
+    await recordAudit(context, transaction, caller, record);
+  }
 }

@@ -5,11 +5,12 @@ import { runTransaction } from '../../database/transaction.js';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { requireManageableRole } from '../../domain/permissions.js';
-import { generateCode, hashSecret, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
+import { generateCode, hashTypedCode, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
 import type { StaffCaller, UserCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { publishChange } from '../changes/publishChange.js';
 import { getRole, lockOwnerRole } from '../roles/roles.repository.js';
 import { toRole } from '../roles/roles.service.js';
 import { insertOrReactivateStaff } from '../staff/staff.repository.js';
@@ -47,7 +48,7 @@ export function createInvite(context: AppContext, caller: StaffCaller, roleId: s
       storeId,
       roleId,
       createdByStaffId: caller.staff.id,
-      codeHash: hashSecret(code),
+      codeHash: hashTypedCode(code),
       createdAt,
       expiresAt,
     });
@@ -70,6 +71,9 @@ export function revokeInvite(context: AppContext, caller: StaffCaller, inviteId:
     if (invite.usedAt !== null) {
       throw new DomainError('INVITE_ALREADY_USED', `invite ${inviteId} was used at ${invite.usedAt.toISOString()}`);
     }
+    if (invite.revokedAt !== null) {
+      return;
+    }
     await invitesRepository.updateInvite(transaction, inviteId, { revokedAt: context.clock.now() });
     await recordAudit(context, transaction, caller, {
       action: 'invite.revoked',
@@ -80,11 +84,7 @@ export function revokeInvite(context: AppContext, caller: StaffCaller, inviteId:
 }
 
 async function getUsableInvite(executor: Executor, code: string, now: Date): Promise<invitesRepository.InviteRecord> {
-  const record = await invitesRepository.findUsableInvite(
-    executor,
-    hashSecret(code.replace(/[\s-]/g, '').toUpperCase()),
-    now,
-  );
+  const record = await invitesRepository.findUsableInvite(executor, hashTypedCode(code), now);
   if (!record) {
     throw new DomainError('INVITE_INVALID', 'code is unknown, used, revoked or expired');
   }
@@ -122,5 +122,7 @@ export async function redeemInvite(
       { staff, role, store },
       { action: 'staff.joined', targetId: staff.id, newValues: { roleName: role.name } },
     );
+    // The router publishes a route's tags only for a caller who already has a store.
+    transaction.afterCommit(() => publishChange(context, { storeId, tags: ['Staff', 'Audit'] }));
   }).catch(rethrowAsStoreConflict);
 }

@@ -22,7 +22,7 @@ function matchEntry(storeId: string, ledgerEntryId: string): SQL | undefined {
   return and(eq(ledgerEntries.storeId, storeId), eq(ledgerEntries.id, ledgerEntryId));
 }
 
-function matchFilter(
+export function matchLedgerFilter(
   storeId: string,
   { startDate, endDate, kind, category, paymentMethod }: LedgerFilter,
 ): SQL | undefined {
@@ -66,13 +66,13 @@ function selectEntryPage(executor: Executor, condition: SQL | undefined, offset:
     .orderBy(desc(page.businessDate), desc(page.sequenceNumber));
 }
 
-export function findLedgerEntries(
+export function listLedgerEntryPage(
   executor: Executor,
   storeId: string,
   filter: LedgerFilter,
   offset: number,
 ): Promise<LedgerEntry[]> {
-  return selectEntryPage(executor, matchFilter(storeId, filter), offset);
+  return selectEntryPage(executor, matchLedgerFilter(storeId, filter), offset);
 }
 
 export async function getLedgerEntry(executor: Executor, storeId: string, ledgerEntryId: string): Promise<LedgerEntry> {
@@ -92,7 +92,7 @@ export async function sumLedgerEntries(
         expenses: sumWhere(ledgerEntries.amount, eq(ledgerEntries.kind, 'expense')),
       })
       .from(ledgerEntries)
-      .where(matchFilter(storeId, filter)),
+      .where(matchLedgerFilter(storeId, filter)),
   );
 }
 

@@ -8,10 +8,10 @@ import { requireNotInFuture, resolvePeriod } from '../../domain/period.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { toPage } from '../../http/pagination.js';
-import { recordAudit } from '../audit/recordAudit.js';
+import { recordAudit, recordAuditIfChanged } from '../audit/recordAudit.js';
 import {
   deleteLedgerEntryRow,
-  findLedgerEntries,
+  listLedgerEntryPage,
   getLedgerEntry,
   insertLedgerEntry,
   lockLedgerEntry,
@@ -43,7 +43,7 @@ export async function listLedgerEntries(
   const period = resolvePeriod(query, getBusinessDate(clock.now(), store));
   const filter = { ...query, startDate: period.startDate, endDate: period.endDate };
   const [entries, { income, expenses }] = await Promise.all([
-    findLedgerEntries(database, store.id, filter, query.offset),
+    listLedgerEntryPage(database, store.id, filter, query.offset),
     sumLedgerEntries(database, store.id, filter),
   ]);
   return { period, totals: { income, expenses, net: income - expenses }, ...toPage(entries, query.offset) };
@@ -101,7 +101,7 @@ export function updateLedgerEntry(
     const absoluteAmount = changes.amount ?? Math.abs(entry.amount);
     const amount = entry.amount < 0 ? -absoluteAmount : absoluteAmount;
     const updatedEntry = await updateLedgerEntryRow(transaction, entry.id, { ...changes, amount });
-    await recordAudit(context, transaction, caller, {
+    await recordAuditIfChanged(context, transaction, caller, {
       action: 'ledgerEntry.updated',
       targetId: entry.id,
       oldValues: toAuditValues(entry),

@@ -59,7 +59,7 @@ export const memberAccountRoutes = [
       operationId: 'updateMemberAccount',
       summary: 'Switch notifications or, on a verified device, edit the profile',
       accessRule: 'member',
-      tags: ['Members'],
+      tags: ['Members', 'Orders', 'Reservations'],
       bodySchema: accountUpdateSchema,
       responseSchema: memberAccountSchema,
     },

@@ -6,7 +6,7 @@ import { DomainError } from '../../domain/errors/DomainError.js';
 import { canManageRole, requireManageableRole } from '../../domain/permissions.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
-import { recordAudit } from '../audit/recordAudit.js';
+import { recordAudit, recordAuditIfChanged } from '../audit/recordAudit.js';
 import * as rolesRepository from './roles.repository.js';
 import type { Role, RoleInput } from './roles.schemas.js';
 
@@ -52,7 +52,7 @@ export function updateRole(context: AppContext, caller: StaffCaller, roleId: str
     const role = await rolesRepository.getRole(transaction, caller.store.id, roleId);
     requireEditableRole(caller, role);
     requireManageableRole(caller.role, { ...role, ...input });
-    await recordAudit(context, transaction, caller, {
+    await recordAuditIfChanged(context, transaction, caller, {
       action: 'role.updated',
       targetId: roleId,
       oldValues: { name: role.name, permissions: role.permissions },

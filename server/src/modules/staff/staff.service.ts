@@ -4,7 +4,7 @@ import { runTransaction } from '../../database/transaction.js';
 import { DomainError, requireFound } from '../../domain/errors/DomainError.js';
 import { requireManageableRole } from '../../domain/permissions.js';
 import type { StaffCaller } from '../../http/callers.js';
-import { recordAudit } from '../audit/recordAudit.js';
+import { recordAuditIfChanged } from '../audit/recordAudit.js';
 import { getRole, lockOwnerRole } from '../roles/roles.repository.js';
 import { toRole } from '../roles/roles.service.js';
 import * as staffRepository from './staff.repository.js';
@@ -46,7 +46,7 @@ export function updateStaff(
       throw new DomainError('LAST_OWNER', `staff ${staffId} is the store's last active owner`);
     }
     await staffRepository.updateStaff(transaction, staffId, { displayName, active, roleId });
-    await recordAudit(context, transaction, caller, {
+    await recordAuditIfChanged(context, transaction, caller, {
       action: 'staff.updated',
       targetId: staffId,
       oldValues: { name: target.displayName, active: target.active, roleName: target.role.name },
