@@ -6,7 +6,7 @@ import { createBackgroundTasks, type BackgroundTasks } from './backgroundTasks.j
 import type { ServerConfiguration } from './configuration.js';
 import { createDatabase, type Database } from './database/connection.js';
 
-/** What an entry point hands in. */
+/** The dependencies that an entry point injects. */
 export interface AppDependencies {
   configuration: ServerConfiguration;
   clock: Clock;

@@ -16,7 +16,7 @@ import { TEST_LOGINS } from './testLogins.js';
 /** The other members keep their coupons, so that the member page has some to show. */
 const COUPON_REDEEMER_NAMES = ['Teo Varn', 'Zoë Lind', 'Lin Wei', 'Ines Halloway'];
 /** Every past order with more than one main item has at least this subtotal. */
-const SHARED_ORDER_MIN_SUBTOTAL = 3000;
+const MULTI_ITEM_MIN_SUBTOTAL = 3000;
 
 async function findUsableCoupon(
   executor: Executor,
@@ -34,7 +34,7 @@ async function findUsableCoupon(
       and(
         eq(coupons.memberId, member.id),
         eq(coupons.status, 'issued'),
-        lte(coupons.minSpend, SHARED_ORDER_MIN_SUBTOTAL),
+        lte(coupons.minSpend, MULTI_ITEM_MIN_SUBTOTAL),
         lt(coupons.issuedAt, new Date(placedAt)),
         gt(coupons.expiresAt, new Date(placedAt)),
       ),

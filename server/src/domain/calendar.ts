@@ -29,6 +29,11 @@ export function getWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }
 
+/** The Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  return addDaysToDate(date, 1 - getWeekday(date));
+}
+
 function getOffsetMs(timestamp: number, timeZone: string): number {
   return tzOffset(timeZone, new Date(timestamp)) * MINUTE_MS;
 }

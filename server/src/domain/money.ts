@@ -17,3 +17,9 @@ export function getCurrencyDigits(currencyCode: string): number {
 export function calculatePoints(amount: number, currencyDigits: number): number {
   return Math.floor(amount / 10 ** currencyDigits);
 }
+
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+
+export function isCurrencyCode(code: string): boolean {
+  return CURRENCY_CODES.has(code);
+}

@@ -1,5 +1,5 @@
 export const ORDER_MODES = ['pickup', 'delivery', 'dine_in'] as const;
-export const OPEN_ORDER_STATUSES = ['pending', 'accepted', 'ready', 'out_for_delivery'] as const;
+const OPEN_ORDER_STATUSES = ['pending', 'accepted', 'ready', 'out_for_delivery'] as const;
 export const ORDER_STATUSES = [...OPEN_ORDER_STATUSES, 'completed', 'cancelled', 'rejected', 'written_off'] as const;
 
 export type OrderMode = (typeof ORDER_MODES)[number];

@@ -14,14 +14,14 @@ describe('resolvePeriod', () => {
     expect(resolvePeriod({ periodType, startDate: date }, TODAY)).toMatchObject({ startDate, endDate });
   });
 
-  it('gives a month whole months as neighbours', () => {
+  it('gives a month whole months as previous and next', () => {
     expect(resolvePeriod({ periodType: 'month', startDate: '2027-02-01' }, TODAY)).toMatchObject({
       previous: { startDate: '2027-01-01', endDate: '2027-01-31' },
       next: { startDate: '2027-03-01', endDate: '2027-03-31' },
     });
   });
 
-  it('gives a custom period neighbours of the same length', () => {
+  it('gives a custom period a previous and a next of the same length', () => {
     expect(
       resolvePeriod({ periodType: 'custom', startDate: '2027-02-11', endDate: '2027-02-20' }, TODAY),
     ).toMatchObject({

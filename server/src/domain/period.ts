@@ -1,4 +1,4 @@
-import { addDaysToDate, countDaysBetween, getWeekday } from './calendar.js';
+import { addDaysToDate, countDaysBetween, getWeekStart } from './calendar.js';
 import { DomainError } from './errors/DomainError.js';
 
 export const PERIOD_TYPES = ['day', 'week', 'month', 'custom'] as const;
@@ -42,7 +42,7 @@ function getCalendarRange(unit: Exclude<PeriodType, 'custom'>, date: string): Da
     case 'day':
       return createRange(date, 1);
     case 'week':
-      return createRange(addDaysToDate(date, 1 - getWeekday(date)), 7);
+      return createRange(getWeekStart(date), 7);
     case 'month': {
       const startDate = getMonthStart(date);
       const nextMonthStart = getMonthStart(addDaysToDate(startDate, 31));

@@ -10,7 +10,7 @@ import { DomainError } from './errors/DomainError.js';
 import { listOpeningRanges, listSlotsInRange, type OpeningSchedule } from './openingHours.js';
 import type { ReservationStatus } from './reservationStatus.js';
 
-export const MAX_ADVANCE_DAYS = 30;
+const MAX_ADVANCE_DAYS = 30;
 export const MAX_MEMBER_PARTY_SIZE = 20;
 export const MAX_STAFF_PARTY_SIZE = 99;
 export const SEAT_HOLD_MS = 90 * MINUTE_MS;

@@ -5,7 +5,7 @@ import { runAutomations } from '../modules/automations/automations.jobs.js';
 import { expireCoupons, sendCouponReminders } from '../modules/coupons/coupons.jobs.js';
 import { sendReservationReminders } from '../modules/reservations/reservationNotifications.js';
 
-/** A job is idempotent and handles everything that is due, so the next run makes up for a failed one. */
+/** A job is idempotent and handles everything that is due, so the next run retries the work of a failed one. */
 export interface ScheduledJob {
   name: string;
   cronPattern: string;

@@ -20,7 +20,7 @@ export const EXPENSE_CATEGORIES = [
   'other',
 ] as const;
 export const LEDGER_CATEGORIES = ['sales', ...EXPENSE_CATEGORIES] as const;
-export const PAYMENT_KINDS = ['order', 'order_refund', 'top_up', 'top_up_void', 'payout'] as const;
+const PAYMENT_KINDS = ['order', 'order_refund', 'top_up', 'top_up_void', 'payout'] as const;
 
 export const ledgerEntries = pgTable(
   'ledger_entries',

@@ -121,5 +121,4 @@ export const balanceTransactions = pgTable(
 
 export type MemberRow = typeof members.$inferSelect;
 export type MemberDeviceRow = typeof memberDevices.$inferSelect;
-export type PointTransactionRow = typeof pointTransactions.$inferSelect;
 export type BalanceTransactionRow = typeof balanceTransactions.$inferSelect;

@@ -101,4 +101,3 @@ export const auditEntries = pgTable(
 export type RoleRow = typeof roles.$inferSelect;
 export type StaffRow = typeof staff.$inferSelect;
 export type InviteRow = typeof invites.$inferSelect;
-export type AuditEntryRow = typeof auditEntries.$inferSelect;

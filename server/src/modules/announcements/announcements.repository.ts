@@ -12,6 +12,10 @@ function isStoreAnnouncement(storeId: string, announcementId: string): SQL | und
   return and(eq(announcements.storeId, storeId), eq(announcements.id, announcementId));
 }
 
+function selectAnnouncement(executor: Executor, storeId: string, announcementId: string) {
+  return executor.select().from(announcements).where(isStoreAnnouncement(storeId, announcementId));
+}
+
 export async function findPinnedAnnouncement(
   executor: Executor,
   storeId: string,
@@ -25,10 +29,7 @@ export async function getAnnouncement(
   storeId: string,
   announcementId: string,
 ): Promise<AnnouncementRow> {
-  const [announcement] = await executor
-    .select()
-    .from(announcements)
-    .where(isStoreAnnouncement(storeId, announcementId));
+  const [announcement] = await selectAnnouncement(executor, storeId, announcementId);
   return requireFound(announcement, 'announcement', announcementId);
 }
 
@@ -37,11 +38,7 @@ export async function lockAnnouncement(
   storeId: string,
   announcementId: string,
 ): Promise<AnnouncementRow> {
-  const [announcement] = await executor
-    .select()
-    .from(announcements)
-    .where(isStoreAnnouncement(storeId, announcementId))
-    .for('no key update');
+  const [announcement] = await selectAnnouncement(executor, storeId, announcementId).for('no key update');
   return requireFound(announcement, 'announcement', announcementId);
 }
 

@@ -10,7 +10,7 @@ const HEARTBEAT_INTERVAL_MS = 25_000;
 export const CLOSE_CODES = { goingAway: 1001, internalError: 1011, unauthenticated: 4401, timeout: 4408 };
 
 /**
- * Serves one socket. The client's first message holds its credentials. The server answers `ready`, and then sends
+ * Serves one socket. The client's first message holds its credentials. The server sends `ready`, and then
  * `change` and `heartbeat` messages. They carry resource tags only; clients read the data through the HTTP API.
  */
 export function handleChangeConnection(context: AppContext, broker: ChangeBroker, socket: WebSocket): void {

@@ -14,7 +14,8 @@ import {
   listCouponTemplates,
   updateCouponTemplate,
 } from './couponTemplates.service.js';
-import { getSegmentCounts, issueCoupons } from './issueCoupons.js';
+import { issueCoupons } from './issueCoupons.js';
+import { getSegmentCounts } from './segments.service.js';
 
 export const couponTemplatesRoutes = [
   defineRoute(

@@ -4,7 +4,6 @@ import type { Executor } from '../../database/connection.js';
 import type { CouponTemplateRow, StoreRow } from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
-import type { RuleSegment } from '../../domain/marketing.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { countRecipients, createBroadcast, pushAndSaveCount, type Broadcast } from '../notifications/notifyMembers.js';
@@ -15,27 +14,13 @@ import {
   insertCouponsForMembers,
   updateBatchPushCount,
 } from './coupons.repository.js';
-import type { Audience, CouponBatch, SegmentCounts } from './coupons.schemas.js';
+import type { Audience, CouponBatch } from './coupons.schemas.js';
 import { getTemplate } from './couponTemplates.repository.js';
 import { buildSegmentCondition, countStoreMembers, hasMemberId } from './segments.repository.js';
 
 export interface CouponRecipients {
   memberCondition: SQL | undefined;
   occasionKey?: SQL;
-}
-
-export async function getSegmentCounts(
-  { database, clock }: AppContext,
-  { store }: StaffCaller,
-): Promise<SegmentCounts> {
-  const countSegment = (segment: RuleSegment): Promise<number> =>
-    countStoreMembers(database, store.id, buildSegmentCondition(database, store, segment, clock.now()));
-  return {
-    all: await countSegment('all'),
-    new: await countSegment('new'),
-    frequent: await countSegment('frequent'),
-    inactive: await countSegment('inactive'),
-  };
 }
 
 async function resolveAudience(

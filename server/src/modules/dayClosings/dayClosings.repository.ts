@@ -1,10 +1,11 @@
-import { and, desc, eq, isNull, lte, ne, not, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 import { countWhere, sumWhere } from '../../database/aggregates.js';
 import type { Executor } from '../../database/connection.js';
 import { getOnlyRow } from '../../database/queryHelpers.js';
 import { dayClosings, ledgerEntries, orders, payments, staff } from '../../database/schema/index.js';
 import type { DayTotals } from '../../domain/dayTotals.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
+import { isUnsettled } from '../orders/orders.repository.js';
 import type { DayClosing } from './dayClosings.schemas.js';
 
 export type PaymentGroup = Pick<typeof payments.$inferSelect, 'kind' | 'paymentMethod' | 'staffId' | 'amount'> & {
@@ -57,14 +58,7 @@ export async function countUnsettledOrders(
         unpaidTotal: sumWhere(orders.total, not(orders.paid)),
       })
       .from(orders)
-      .where(
-        and(
-          eq(orders.storeId, storeId),
-          isNull(orders.settledBusinessDate),
-          notInArray(orders.status, ['cancelled', 'rejected']),
-          lte(orders.businessDate, businessDate),
-        ),
-      ),
+      .where(and(eq(orders.storeId, storeId), isUnsettled, lte(orders.businessDate, businessDate))),
   );
 }
 
@@ -95,12 +89,12 @@ function selectDayClosings(
     .offset(offset);
 }
 
-export function findDayClosings(executor: Executor, storeId: string, offset: number): Promise<DayClosing[]> {
+export function listDayClosingPage(executor: Executor, storeId: string, offset: number): Promise<DayClosing[]> {
   return selectDayClosings(executor, eq(dayClosings.storeId, storeId), PAGE_SIZE + 1, offset);
 }
 
 /** The last two closings on or before `businessDate`, newest first. */
-export function findRecentDayClosings(
+export function listRecentDayClosings(
   executor: Executor,
   storeId: string,
   businessDate: string,

@@ -7,7 +7,12 @@ import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { recordAudit } from '../audit/recordAudit.js';
-import { findDayClosings, findRecentDayClosings, getDayClosing, insertDayClosing } from './dayClosings.repository.js';
+import {
+  listDayClosingPage,
+  listRecentDayClosings,
+  getDayClosing,
+  insertDayClosing,
+} from './dayClosings.repository.js';
 import type { DayClosing, DayClosingInput, DaySummary } from './dayClosings.schemas.js';
 import { getDayTotals } from './getDayTotals.js';
 
@@ -18,7 +23,7 @@ function hasTransactions(totals: DayTotals): boolean {
 }
 
 async function getDayState({ database }: AppContext, storeId: string, businessDate: string): Promise<DayState> {
-  const closings = await findRecentDayClosings(database, storeId, businessDate);
+  const closings = await listRecentDayClosings(database, storeId, businessDate);
   return {
     businessDate,
     totals: await getDayTotals(database, storeId, businessDate),
@@ -49,7 +54,7 @@ export async function listDayClosings(
   caller: StaffCaller,
   offset: number,
 ): Promise<Page<DayClosing>> {
-  return toPage(await findDayClosings(context.database, caller.store.id, offset), offset);
+  return toPage(await listDayClosingPage(context.database, caller.store.id, offset), offset);
 }
 
 export async function createDayClosing(

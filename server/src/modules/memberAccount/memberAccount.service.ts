@@ -16,6 +16,18 @@ import type {
 import { deleteMemberDevice } from './memberDevices.repository.js';
 import { lockMemberCaller, requireVerifiedDevice } from './memberSession.js';
 
+type AccountTransaction<Kind> = Omit<AccountPointTransaction, 'kind'> & { kind: Kind };
+
+/** Omits the reason and the staff member's name, which are internal to the store. */
+function toAccountTransaction<Kind>({
+  id,
+  kind,
+  amount,
+  createdAt,
+}: AccountTransaction<Kind>): AccountTransaction<Kind> {
+  return { id, kind, amount, createdAt };
+}
+
 export function getMemberAccount(caller: MemberCaller): MemberAccount {
   const { member, device } = caller;
   const { name, balance, birthday, language, registeredAt } = member;
@@ -53,10 +65,7 @@ export async function listAccountPointTransactions(
 ): Promise<Page<AccountPointTransaction>> {
   requireVerifiedDevice(caller);
   const entries = await listPointTransactionPage(context.database, caller.member.id, offset);
-  return toPage(
-    entries.map(({ id, kind, amount, createdAt }) => ({ id, kind, amount, createdAt })),
-    offset,
-  );
+  return toPage(entries.map(toAccountTransaction), offset);
 }
 
 export async function listAccountBalanceTransactions(
@@ -66,10 +75,7 @@ export async function listAccountBalanceTransactions(
 ): Promise<Page<AccountBalanceTransaction>> {
   requireVerifiedDevice(caller);
   const entries = await listBalanceTransactionPage(context.database, caller.member.id, offset);
-  return toPage(
-    entries.map(({ id, kind, amount, createdAt }) => ({ id, kind, amount, createdAt })),
-    offset,
-  );
+  return toPage(entries.map(toAccountTransaction), offset);
 }
 
 export function signOutMember(context: AppContext, { device }: MemberCaller): Promise<void> {

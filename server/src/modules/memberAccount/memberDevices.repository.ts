@@ -1,7 +1,8 @@
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { memberDevices, members, type MemberDeviceRow } from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
+import { hashTypedCode } from '../../domain/secrets.js';
 
 export async function insertMemberDevice(executor: Executor, values: typeof memberDevices.$inferInsert): Promise<void> {
   await executor.insert(memberDevices).values(values);
@@ -9,6 +10,27 @@ export async function insertMemberDevice(executor: Executor, values: typeof memb
 
 export async function findMemberDevice(executor: Executor, deviceId: string): Promise<MemberDeviceRow | undefined> {
   const [device] = await executor.select().from(memberDevices).where(eq(memberDevices.id, deviceId));
+  return device;
+}
+
+/** Returns the device that shows `code`, which may be unverified, or undefined if the code is unknown or expired. */
+export async function findMemberDeviceByCode(
+  executor: Executor,
+  storeId: string,
+  code: string,
+  now: Date,
+): Promise<MemberDeviceRow | undefined> {
+  const [device] = await executor
+    .select(getTableColumns(memberDevices))
+    .from(memberDevices)
+    .innerJoin(members, eq(members.id, memberDevices.memberId))
+    .where(
+      and(
+        eq(members.storeId, storeId),
+        eq(memberDevices.codeHash, hashTypedCode(code)),
+        gt(memberDevices.codeExpiresAt, now),
+      ),
+    );
   return device;
 }
 

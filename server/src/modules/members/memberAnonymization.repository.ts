@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import {
   auditEntries,
   balanceTransactions,
@@ -14,6 +14,7 @@ import {
 } from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
 import { signOutAllDevices } from '../memberAccount/memberDevices.repository.js';
+import { isUnsettled } from '../orders/orders.repository.js';
 import { updateMember } from './members.repository.js';
 
 const PERSONAL_AUDIT_FIELDS = sql`array['name', 'phone', 'birthday', 'note']`;
@@ -32,14 +33,7 @@ export async function lockMemberRecords(transaction: Transaction, storeId: strin
 
 /** A completed order stays open until it is paid or written off. */
 export function countOpenOrders(transaction: Transaction, memberId: string): Promise<number> {
-  return transaction.$count(
-    orders,
-    and(
-      eq(orders.memberId, memberId),
-      isNull(orders.settledBusinessDate),
-      notInArray(orders.status, ['cancelled', 'rejected']),
-    ),
-  );
+  return transaction.$count(orders, and(eq(orders.memberId, memberId), isUnsettled));
 }
 
 function selectRecordIds(

@@ -1,4 +1,5 @@
 import { and, count, like, or, sql, type SQL } from 'drizzle-orm';
+import { countWhere, sumWhere } from '../../database/aggregates.js';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery, getOnlyRow, toContainsPattern } from '../../database/queryHelpers.js';
 import { members, toSearchableName } from '../../database/schema/index.js';
@@ -90,8 +91,8 @@ export async function sumMemberTotals(
     await executor
       .select({
         memberCount: count(),
-        newMemberCount: sql`count(*) filter (where ${isNewMember})`.mapWith(Number),
-        balanceTotal: sql`coalesce(sum(${members.balance}), 0)`.mapWith(Number),
+        newMemberCount: countWhere(isNewMember),
+        balanceTotal: sumWhere(members.balance),
       })
       .from(members)
       .where(isStoreMember(storeId)),

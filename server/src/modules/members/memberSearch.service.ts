@@ -1,11 +1,11 @@
 import type { AppContext } from '../../context.js';
-import { addDaysToDate, getBusinessDate, getWeekday } from '../../domain/calendar.js';
+import { getBusinessDate, getWeekStart } from '../../domain/calendar.js';
 import { DomainError, requireFound } from '../../domain/errors/DomainError.js';
 import { normalizePhone } from '../../domain/phone.js';
 import { listPhoneFragments } from '../../domain/phoneSearch.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { findMemberDeviceByCode } from '../memberAccount/memberCodes.js';
+import { findMemberDeviceByCode } from '../memberAccount/memberDevices.repository.js';
 import { toMemberSummary } from './members.mappers.js';
 import { findMemberByPhone, getMember } from './members.repository.js';
 import type { MemberLookupInput, MemberSearchQuery, MemberSummary, MemberTotals } from './members.schemas.js';
@@ -26,7 +26,7 @@ export async function searchMembers(
 
 export function getMemberTotals(context: AppContext, { store }: StaffCaller): Promise<MemberTotals> {
   const businessDate = getBusinessDate(context.clock.now(), store);
-  return sumMemberTotals(context.database, store.id, addDaysToDate(businessDate, 1 - getWeekday(businessDate)));
+  return sumMemberTotals(context.database, store.id, getWeekStart(businessDate));
 }
 
 export async function lookUpMember(

@@ -8,20 +8,20 @@ export function isStoreMember(storeId: string | Placeholder): SQL | undefined {
   return and(eq(members.storeId, storeId), isNull(members.deletedAt));
 }
 
-export async function getMember(executor: Executor, storeId: string, memberId: string): Promise<MemberRow> {
-  const [member] = await executor
+function selectMember(executor: Executor, storeId: string, condition: SQL) {
+  return executor
     .select()
     .from(members)
-    .where(and(isStoreMember(storeId), eq(members.id, memberId)));
+    .where(and(isStoreMember(storeId), condition));
+}
+
+export async function getMember(executor: Executor, storeId: string, memberId: string): Promise<MemberRow> {
+  const [member] = await selectMember(executor, storeId, eq(members.id, memberId));
   return requireFound(member, 'member', memberId);
 }
 
 export async function lockMember(executor: Executor, storeId: string, memberId: string): Promise<MemberRow> {
-  const [member] = await executor
-    .select()
-    .from(members)
-    .where(and(isStoreMember(storeId), eq(members.id, memberId)))
-    .for('no key update');
+  const [member] = await selectMember(executor, storeId, eq(members.id, memberId)).for('no key update');
   return requireFound(member, 'member', memberId);
 }
 
@@ -30,10 +30,7 @@ export async function findMemberByPhone(
   storeId: string,
   phone: string,
 ): Promise<MemberRow | undefined> {
-  const [member] = await executor
-    .select()
-    .from(members)
-    .where(and(isStoreMember(storeId), eq(members.phone, phone)));
+  const [member] = await selectMember(executor, storeId, eq(members.phone, phone));
   return member;
 }
 
@@ -42,11 +39,7 @@ export async function lockMemberByPhone(
   storeId: string,
   phone: string,
 ): Promise<MemberRow | undefined> {
-  const [member] = await executor
-    .select()
-    .from(members)
-    .where(and(isStoreMember(storeId), eq(members.phone, phone)))
-    .for('no key update');
+  const [member] = await selectMember(executor, storeId, eq(members.phone, phone)).for('no key update');
   return member;
 }
 

@@ -2,8 +2,11 @@ import type { AppContext } from '../../context.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import type { StaffCaller } from '../../http/callers.js';
 import type { IdempotencyScope } from '../../http/idempotency.js';
-import { findMemberDeviceByCode } from '../memberAccount/memberCodes.js';
-import { signOutOtherDevices, updateMemberDevice } from '../memberAccount/memberDevices.repository.js';
+import {
+  findMemberDeviceByCode,
+  signOutOtherDevices,
+  updateMemberDevice,
+} from '../memberAccount/memberDevices.repository.js';
 import { auditMemberAction, runMemberAction, type MemberAction } from './memberAction.js';
 import type { MemberDetail } from './members.schemas.js';
 

@@ -3,6 +3,7 @@ import type { AppContext } from '../../context.js';
 import { members, type StoreRow } from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
 import type { NotificationContent } from '../../domain/notificationContent.js';
+import { sumBy } from '../../domain/sumBy.js';
 import { publishChange } from '../changes/publishChange.js';
 import { awaitWithTimeout } from './awaitWithTimeout.js';
 import { insertNotifications, type RecipientGroup } from './notifications.repository.js';
@@ -25,7 +26,7 @@ export interface Broadcast {
 }
 
 export function countRecipients({ groups }: Broadcast): number {
-  return groups.reduce((sum, group) => sum + group.recipientCount, 0);
+  return sumBy(groups, 'recipientCount');
 }
 
 /** Returns how many pushes the sender accepted. */

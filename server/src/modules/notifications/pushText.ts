@@ -3,6 +3,7 @@ import type { NotificationContent } from '../../domain/notificationContent.js';
 
 const en = {
   order: 'Order',
+  newOrder: 'New order',
   reservation: 'Your booking',
   separator: ': ',
   coupon_issued: 'You have a new coupon',
@@ -32,6 +33,7 @@ const pushTexts: Record<Language, typeof en> = {
   en,
   es: {
     order: 'Pedido',
+    newOrder: 'Nuevo pedido',
     reservation: 'Tu reserva',
     separator: ': ',
     coupon_issued: 'Tienes un cupón nuevo',
@@ -58,6 +60,7 @@ const pushTexts: Record<Language, typeof en> = {
   },
   zh: {
     order: '订单',
+    newOrder: '新订单',
     reservation: '您的预订',
     separator: '：',
     coupon_issued: '您收到一张新优惠券',
@@ -84,6 +87,14 @@ const pushTexts: Record<Language, typeof en> = {
   },
 };
 
+function formatOrderNumber(orderNumber: number): string {
+  return String(orderNumber).padStart(3, '0');
+}
+
+export function getNewOrderPushBody(orderNumber: number, language: Language): string {
+  return `${pushTexts[language].newOrder} ${formatOrderNumber(orderNumber)}`;
+}
+
 export function getPushBody(content: NotificationContent, language: Language): string {
   const text = pushTexts[language];
   switch (content.type) {
@@ -93,7 +104,7 @@ export function getPushBody(content: NotificationContent, language: Language): s
     case 'coupon_expiring':
       return `${text[content.type]}${text.separator}${content.title}`;
     case 'order_status':
-      return `${text.order} ${String(content.number).padStart(3, '0')}${text.separator}${text.orderStatuses[content.status]}`;
+      return `${text.order} ${formatOrderNumber(content.number)}${text.separator}${text.orderStatuses[content.status]}`;
     case 'reservation_status':
       return `${text.reservation}${text.separator}${text.reservationStatuses[content.status]}`;
     case 'reservation_reminder':

@@ -5,7 +5,7 @@ import { requireAnyPermission } from '../../http/authentication.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { recordAudit } from '../audit/recordAudit.js';
-import { findMemberDeviceByCode } from '../memberAccount/memberCodes.js';
+import { findMemberDeviceByCode } from '../memberAccount/memberDevices.repository.js';
 import { appendBalanceTransaction } from '../members/memberTransactions.repository.js';
 import { createOrderAction, getMemberTransactionColumns, type OrderAction } from './orderAction.js';
 import { isFromVerifiedDevice, lockOrderMember } from './orderMembers.repository.js';

@@ -37,8 +37,13 @@ function buildRevenueSeries(incomeGroups: LedgerGroup[], range: DateRange): Repo
 function rankItems(itemGroups: ItemGroup[]): Report['topItems'] {
   const itemsById = new Map<string, Report['topItems'][number]>();
   for (const { itemId, name, quantity, sales } of itemGroups) {
-    const subtotal = itemsById.get(itemId) ?? { quantity: 0, sales: 0 };
-    itemsById.set(itemId, { itemId, name, quantity: subtotal.quantity + quantity, sales: subtotal.sales + sales });
+    const runningTotals = itemsById.get(itemId) ?? { quantity: 0, sales: 0 };
+    itemsById.set(itemId, {
+      itemId,
+      name,
+      quantity: runningTotals.quantity + quantity,
+      sales: runningTotals.sales + sales,
+    });
   }
   return [...itemsById.values()]
     .filter(({ quantity }) => quantity > 0)

@@ -11,7 +11,7 @@ import {
   getReservationRecord,
   listLatestReservations,
   lockReservation,
-  updateStatus,
+  setReservationStatus,
 } from './reservations.repository.js';
 import type { MemberReservation, MemberReservationInput } from './reservations.schemas.js';
 import { saveReservation } from './saveReservation.js';
@@ -78,7 +78,7 @@ export async function cancelMemberReservation(
         `reservation ${reservationId} with status ${reservation.status} is not upcoming`,
       );
     }
-    const cancelledReservation = await updateStatus(transaction, reservationId, 'cancelled');
+    const cancelledReservation = await setReservationStatus(transaction, reservationId, 'cancelled');
     await notifyReservationMember(context, transaction, store, cancelledReservation, 'reservation_status');
   });
   return toMemberReservation(await getReservationRecord(context.database, store.id, reservationId), now);

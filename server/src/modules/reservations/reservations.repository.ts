@@ -121,7 +121,7 @@ export async function insertReservation(
   return getOnlyRow(await executor.insert(reservations).values(values).returning());
 }
 
-export async function updateStatus(
+export async function setReservationStatus(
   executor: Executor,
   reservationId: string,
   status: ReservationStatus,

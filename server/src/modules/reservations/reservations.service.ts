@@ -13,7 +13,7 @@ import {
   getReservationRecord,
   listReservationRecords,
   lockReservation,
-  updateStatus,
+  setReservationStatus,
   type ReservationRecord,
 } from './reservations.repository.js';
 import type {
@@ -71,10 +71,10 @@ export async function listPendingReservations(context: AppContext, caller: Staff
 
 export async function listReservationDays(context: AppContext, { store }: StaffCaller): Promise<ReservationDay[]> {
   const now = context.clock.now();
-  const bookedDays = await countReservationsByDate(context.database, store.id, getBusinessDate(now, store));
+  const reservedDays = await countReservationsByDate(context.database, store.id, getBusinessDate(now, store));
   return listReservationDates(store, now).map(
     (businessDate) =>
-      bookedDays.find((day) => day.businessDate === businessDate) ?? { businessDate, reservationCount: 0 },
+      reservedDays.find((day) => day.businessDate === businessDate) ?? { businessDate, reservationCount: 0 },
   );
 }
 
@@ -122,7 +122,7 @@ export async function updateReservationStatus(
         `status ${reservation.status} cannot change to ${status} at this time`,
       );
     }
-    const updatedReservation = await updateStatus(transaction, reservationId, status);
+    const updatedReservation = await setReservationStatus(transaction, reservationId, status);
     await notifyReservationMember(context, transaction, store, updatedReservation, 'reservation_status');
   });
   return getReservation(context, caller, reservationId);

@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
+import { isCurrencyCode } from '../../domain/money.js';
 import { ORDER_MODES } from '../../domain/orderStatus.js';
 import { PAUSE_DURATIONS } from '../../domain/storePause.js';
 import {
@@ -14,8 +15,6 @@ import {
   phoneInputSchema,
   timeSchema,
 } from '../../http/schemas.js';
-
-const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -34,13 +33,13 @@ const openingIntervalSchema = z
   })
   .meta({ id: 'OpeningInterval' });
 
-export const storeSetupSchema = z.object({
+const storeSetupSchema = z.object({
   name: nameSchema,
   address: createTextSchema(200).min(1),
   phone: phoneInputSchema,
   timeZone: z.string().max(60).refine(isTimeZone, 'must be an IANA time zone'),
   countryCode: z.string().refine((code): boolean => isSupportedCountry(code), 'must be an ISO 3166-1 alpha-2 code'),
-  currencyCode: z.string().refine((code) => CURRENCY_CODES.has(code), 'must be an ISO 4217 code'),
+  currencyCode: z.string().refine(isCurrencyCode, 'must be an ISO 4217 code'),
   openingHours: z.array(openingIntervalSchema).min(1).max(28),
   businessDayStartTime: timeSchema,
   coordinates: coordinatesSchema.nullable(),
