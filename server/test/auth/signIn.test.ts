@@ -1,13 +1,16 @@
+import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { signInCodes, userSessions } from '../../src/database/schema/index.js';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/calendar.js';
+import { hashSecret } from '../../src/domain/secrets.js';
+import { deleteExpiredCredentials } from '../../src/modules/auth/auth.service.js';
 import { createClient, generateEmail, signIn } from '../support/factories.js';
-import { clock, database, emailSender } from '../support/testServer.js';
+import { clock, context, database, emailSender } from '../support/testServer.js';
 
 async function requestCode(email = generateEmail()) {
   await createClient().callOperation('sendSignInCode', { body: { email } });
   const code = emailSender.findSignInCode(email);
-  return { email, code, wrongCode: String((Number(code) + 1) % 1_000_000).padStart(6, '0') };
+  return { email, code, incorrectCode: String((Number(code) + 1) % 1_000_000).padStart(6, '0') };
 }
 
 function submitCode(email, code) {
@@ -26,22 +29,22 @@ it('ignores letter case and surrounding spaces in an email', async () => {
   expect((await submitCode(' Sam@Dishbell.TEST ', code)).status).toBe(200);
 });
 
-it('refuses a wrong code', async () => {
-  const { email, wrongCode } = await requestCode();
+it('refuses an incorrect code', async () => {
+  const { email, incorrectCode } = await requestCode();
 
-  expect((await submitCode(email, wrongCode)).body.code).toBe('SIGN_IN_CODE_INVALID');
+  expect((await submitCode(email, incorrectCode)).body.code).toBe('SIGN_IN_CODE_INVALID');
 });
 
 it('accepts the code on the fifth attempt', async () => {
-  const { email, code, wrongCode } = await requestCode();
-  await Promise.all(Array.from({ length: 4 }, () => submitCode(email, wrongCode)));
+  const { email, code, incorrectCode } = await requestCode();
+  await Promise.all(Array.from({ length: 4 }, () => submitCode(email, incorrectCode)));
 
   expect((await submitCode(email, code)).status).toBe(200);
 });
 
-it('refuses the code after 5 wrong attempts', async () => {
-  const { email, code, wrongCode } = await requestCode();
-  await Promise.all(Array.from({ length: 5 }, () => submitCode(email, wrongCode)));
+it('refuses the code after 5 failed attempts', async () => {
+  const { email, code, incorrectCode } = await requestCode();
+  await Promise.all(Array.from({ length: 5 }, () => submitCode(email, incorrectCode)));
 
   expect((await submitCode(email, code)).body.code).toBe('SIGN_IN_CODE_EXPIRED');
 });
@@ -87,6 +90,18 @@ it('refuses a token after 180 days', async () => {
   clock.advanceBy(180 * DAY_MS);
 
   expect((await client.sendRequest('getSession')).status).toBe(401);
+});
+
+it.each([
+  [1, 179],
+  [0, 181],
+])('keeps %i sessions when deleteExpiredCredentials runs %i days after sign-in', async (expectedCount, dayCount) => {
+  const client = await signIn();
+  clock.advanceBy(dayCount * DAY_MS);
+
+  await deleteExpiredCredentials(context);
+
+  expect(await database.$count(userSessions, eq(userSessions.tokenHash, hashSecret(client.token)))).toBe(expectedCount);
 });
 
 it('refuses the eleventh code for one email within an hour', async () => {

@@ -3,8 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { coupons } from '../../src/database/schema/index.js';
 import { registerMember } from '../support/factories.js';
 import { createCouponTemplate, issueCoupons } from '../support/marketingFactories.js';
+import { setMemberPin } from '../support/memberFactories.js';
 import {
   advanceOrder,
+  buildOrderInput,
   createManualOrder,
   createOrderingStore,
   sendOrderRequest,
@@ -64,6 +66,13 @@ describe('discount', () => {
 
   it('applies at exactly minSpend', async () => {
     expect((await submitWithCoupon(await createStoreWithCoupon({ minSpend: 3000 }))).body.total).toBe(2500);
+  });
+
+  it("applies at 23:59 on the coupon's last local day", async () => {
+    const fixture = await createStoreWithCoupon({ validDays: 7 });
+    clock.setTime('2027-02-08T23:59:00-05:00');
+
+    expect((await submitWithCoupon(fixture)).body.discount).toBe(500);
   });
 
   it('does not count against minOrderSubtotal', async () => {
@@ -154,4 +163,28 @@ describe('refusal', () => {
 
     expect((await submitWithCoupon({ ...fixture, memberClient })).status).toBe(404);
   });
+});
+
+describe('an unverified device', () => {
+  it('uses a coupon while the member has no memberPin', async () => {
+    const fixture = await createStoreWithCoupon();
+    const { memberClient } = await registerMember(fixture.store, { phone: fixture.member.phone });
+
+    expect((await submitWithCoupon({ ...fixture, memberClient })).body.discount).toBe(500);
+  });
+
+  it.each(['createOrder', 'quoteMemberOrder'])(
+    'is refused a coupon in %s once the member has a memberPin',
+    async (operationId) => {
+      const { store, item, member, memberClient, couponId } = await createStoreWithCoupon();
+      await setMemberPin(memberClient);
+      const { memberClient: unverifiedClient } = await registerMember(store, { phone: member.phone });
+
+      const response = await unverifiedClient.sendRequest(operationId, {
+        body: buildOrderInput(item, { couponId, expectedTotal: 2500 }),
+      });
+
+      expect(response.body.code).toBe('DEVICE_NOT_VERIFIED');
+    },
+  );
 });

@@ -24,15 +24,23 @@ async function getSegmentCountsAt(time, store) {
   return staffClient.callOperation('getSegmentCounts');
 }
 
-it('issues 3 coupons and 2 pushes to 3 members of whom one has notifications disabled', async () => {
-  const { ownerClient, store, template, member } = await createMarketingStore();
-  await Promise.all([registerMember(store), registerMember(store)]);
-  await setMemberColumns(member, { notificationsEnabled: false });
+describe('3 members of whom one has notifications disabled', () => {
+  async function issueToThreeMembers() {
+    const { ownerClient, store, template, member } = await createMarketingStore();
+    await Promise.all([registerMember(store), registerMember(store)]);
+    await setMemberColumns(member, { notificationsEnabled: false });
+    return issueCoupons(ownerClient, template);
+  }
 
-  const response = await issueCoupons(ownerClient, template);
+  it('are reported as 3 recipients and 2 pushes', async () => {
+    expect((await issueToThreeMembers()).body).toMatchObject({ recipientCount: 3, pushCount: 2 });
+  });
 
-  expect(response.body).toMatchObject({ recipientCount: 3, pushCount: 2 });
-  expect(pushSender.pushes).toHaveLength(2);
+  it('receive 2 pushes', async () => {
+    await issueToThreeMembers();
+
+    expect(pushSender.pushes).toHaveLength(2);
+  });
 });
 
 it('writes to the inbox of a member whose notifications are disabled', async () => {
@@ -46,14 +54,26 @@ it('writes to the inbox of a member whose notifications are disabled', async () 
   ]);
 });
 
-it('creates one coupon and one push for concurrent requests with the same Idempotency-Key', async () => {
-  const { ownerClient, template, memberClient } = await createMarketingStore();
-  const sendRequest = () => issueCoupons(ownerClient, template, { segment: 'all' }, { idempotencyKey: 'key-1' });
+describe('concurrent requests with the same Idempotency-Key', () => {
+  async function issueConcurrently() {
+    const fixture = await createMarketingStore();
+    const sendRequest = () =>
+      issueCoupons(fixture.ownerClient, fixture.template, { segment: 'all' }, { idempotencyKey: 'key-1' });
+    await Promise.all([sendRequest(), sendRequest()]);
+    return fixture;
+  }
 
-  await Promise.all([sendRequest(), sendRequest()]);
+  it('create one coupon', async () => {
+    const { memberClient } = await issueConcurrently();
 
-  expect(await memberClient.callOperation('listMemberCoupons')).toHaveLength(1);
-  expect(pushSender.pushes).toHaveLength(1);
+    expect(await memberClient.callOperation('listMemberCoupons')).toHaveLength(1);
+  });
+
+  it('send one push', async () => {
+    await issueConcurrently();
+
+    expect(pushSender.pushes).toHaveLength(1);
+  });
 });
 
 it('issues the coupon when the PushSender throws', async () => {
@@ -65,7 +85,7 @@ it('issues the coupon when the PushSender throws', async () => {
   expect(response.body).toMatchObject({ recipientCount: 1, pushCount: 0 });
 });
 
-it('responds while the PushSender hangs', async () => {
+it('responds while the PushSender call is pending', async () => {
   const { ownerClient, template } = await createMarketingStore();
   let resolvePush;
   vi.spyOn(pushSender, 'send').mockReturnValue(new Promise((resolve) => (resolvePush = resolve)));
@@ -91,17 +111,21 @@ it("responds 404 for another store's template", async () => {
 });
 
 describe('segments', () => {
-  it('issues only to the selected members', async () => {
+  it('issues nothing to a member who is not selected', async () => {
     const { ownerClient, store, template, memberClient } = await createMarketingStore();
     const { member } = await registerMember(store);
 
-    const response = await issueCoupons(ownerClient, template, {
-      segment: 'selected',
-      memberIds: [member.id, member.id],
-    });
+    await issueCoupons(ownerClient, template, { segment: 'selected', memberIds: [member.id] });
 
-    expect(response.body.recipientCount).toBe(1);
     expect(await memberClient.callOperation('listMemberCoupons')).toEqual([]);
+  });
+
+  it('issues one coupon to a member who is selected twice', async () => {
+    const { ownerClient, template, member, memberClient } = await createMarketingStore();
+
+    await issueCoupons(ownerClient, template, { segment: 'selected', memberIds: [member.id, member.id] });
+
+    expect(await memberClient.callOperation('listMemberCoupons')).toHaveLength(1);
   });
 
   it("responds 404 when another store's member is selected", async () => {

@@ -32,12 +32,19 @@ it('lists only templates with a pointsCost, lowest first', async () => {
   ]);
 });
 
-it('exchanges 100 of 150 points for a coupon', async () => {
+it('returns the coupon of a redeemed reward', async () => {
   const { template, memberClient } = await createRewardStore();
 
   const response = await redeemReward(memberClient, template);
 
   expect(response.body).toMatchObject({ title: '$5 off lunch', status: 'issued' });
+});
+
+it('leaves 50 of 150 points after a redemption of 100', async () => {
+  const { template, memberClient } = await createRewardStore();
+
+  await redeemReward(memberClient, template);
+
   expect((await memberClient.callOperation('getRewardCatalog')).points).toBe(50);
 });
 

@@ -37,7 +37,7 @@ it('lists the order that became ready last first', async () => {
   expect((await requestDisplay(fixture.store)).body.readyNumbers).toEqual([2, 1]);
 });
 
-it('leaves out an order due on a later date', async () => {
+it('omits an order due on a later date', async () => {
   const openingHours = ALL_WEEKDAYS.map((weekday) => ({ weekday, startTime: '08:00', endTime: '11:00' }));
   const fixture = await createOrderingStore({ openingHours });
   await createOrderWithStatuses(fixture, ['accepted'], { scheduledFor: '2027-02-02T14:00:00Z' });

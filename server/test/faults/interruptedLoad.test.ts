@@ -62,7 +62,7 @@ it('stores each acknowledged order and payment once when the server is killed an
   expect(storedRows).toEqual(acknowledgedRows);
 });
 
-it("stores each acknowledged order and payment once when the server's database connections are cut", async () => {
+it("stores each acknowledged order and payment once when the server's database connections are terminated", async () => {
   const server = await startProductionServer();
 
   const { storedRows, acknowledgedRows } = await runLoadWithFault(

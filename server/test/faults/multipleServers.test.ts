@@ -11,6 +11,12 @@ function startTwoServers() {
   return Promise.all([startProductionServer(), startProductionServer()]);
 }
 
+/** Counts one task only: a server of an earlier test can be killed with one of its own scheduled jobs queued. */
+async function countQueuedJobs(jobName) {
+  return (await database.$client.query('select from graphile_worker.jobs where task_identifier = $1', [jobName]))
+    .rowCount;
+}
+
 it('gives distinct numbers to concurrent orders on two server processes', async () => {
   const servers = await startTwoServers();
   const { item, memberTokens } = await createProductionStore(20);
@@ -43,9 +49,7 @@ it('runs a scheduled job once when two job runners share the database', async ()
 
   vi.setSystemTime(new Date('2024-01-01T12:00:00.100Z'));
   await Promise.all(runners.map((runner) => once(runner.events, 'cron:scheduled')));
-  await vi.waitUntil(async () => (await database.$client.query('select from graphile_worker.jobs')).rowCount === 0, {
-    timeout: 20_000,
-  });
+  await vi.waitUntil(async () => (await countQueuedJobs(job.name)) === 0, { timeout: 20_000 });
   await Promise.all(runners.map((runner) => runner.stop()));
 
   expect(job.run).toHaveBeenCalledOnce();

@@ -8,7 +8,7 @@ import { buildValidRequest, listRequestFields, replaceField } from '../support/v
 
 const SAMPLE_OPTIONS = { seed: 20270201, numRuns: 2 };
 const INVALID_VALUES = ['a\0b', 'x'.repeat(3000)];
-const WRONG_TYPE_VALUES = [undefined, null, {}];
+const INVALID_TYPE_VALUES = [undefined, null, {}];
 const NUMBER_VALUES = [1e308, 2 ** 31, 1_000_000_000, -1_000_000_000, 0, ...fc.sample(fc.double(), SAMPLE_OPTIONS)];
 const DATE_VALUES = ['2027-02-30', '0000-01-01', '9999-12-31', '2099-12-31', '2000-01-01'];
 const TEXT_VALUES = [
@@ -21,15 +21,15 @@ const TEXT_VALUES = [
 
 function listBoundaryValues(validValue) {
   if (typeof validValue === 'number') {
-    return [...NUMBER_VALUES, ...WRONG_TYPE_VALUES];
+    return [...NUMBER_VALUES, ...INVALID_TYPE_VALUES];
   }
   if (typeof validValue !== 'string') {
-    return [[], ...WRONG_TYPE_VALUES];
+    return [[], ...INVALID_TYPE_VALUES];
   }
   const startsWithDate = /^\d{4}-\d\d-\d\d/.test(validValue);
   return [
     ...(startsWithDate ? DATE_VALUES.map((date) => date + validValue.slice(10)) : TEXT_VALUES),
-    ...WRONG_TYPE_VALUES,
+    ...INVALID_TYPE_VALUES,
   ];
 }
 

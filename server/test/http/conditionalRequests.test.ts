@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { advanceOrder, createPendingOrder } from '../support/orderFactories.js';
+import { clock } from '../support/testServer.js';
 
 async function createPolledBoard() {
   const fixture = await createPendingOrder();
@@ -12,6 +13,7 @@ async function createPolledBoard() {
 
 it('sends no body for a poll that finds no change', async () => {
   const { pollBoard } = await createPolledBoard();
+  clock.advanceBy(10_000);
 
   expect(await pollBoard()).toMatchObject({ status: 304, text: '' });
 });

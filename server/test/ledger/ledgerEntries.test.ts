@@ -1,6 +1,5 @@
-import { and, eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { auditEntries } from '../../src/database/schema/index.js';
+import { listAuditEntries } from '../support/databaseRows.js';
 import { createStore } from '../support/factories.js';
 import {
   createExpense,
@@ -10,7 +9,7 @@ import {
   NEXT_DAY_TIME,
   refundOrder,
 } from '../support/ledgerFactories.js';
-import { clock, database } from '../support/testServer.js';
+import { clock } from '../support/testServer.js';
 
 function sendUpdate(staffClient, entry, body) {
   return staffClient.sendRequest('updateLedgerEntry', { params: { ledgerEntryId: entry.id }, body });
@@ -18,13 +17,6 @@ function sendUpdate(staffClient, entry, body) {
 
 function sendDeletion(staffClient, entry, query = {}) {
   return staffClient.sendRequest('deleteLedgerEntry', { params: { ledgerEntryId: entry.id }, query });
-}
-
-function listAuditEntries(entry, action) {
-  return database
-    .select()
-    .from(auditEntries)
-    .where(and(eq(auditEntries.targetId, entry.id), eq(auditEntries.action, action)));
 }
 
 async function createAutomaticEntry() {
@@ -130,8 +122,13 @@ describe('updateLedgerEntry', () => {
 
     await sendUpdate(ownerClient, entry, { amount: 4000, reason: 'Counterfeit note' });
 
-    expect(await listAuditEntries(entry, 'ledgerEntry.updated')).toMatchObject([
-      { oldValues: { amount: 4800 }, newValues: { amount: 4000 }, reason: 'Counterfeit note' },
+    expect(await listAuditEntries(entry.id)).toMatchObject([
+      {
+        action: 'ledgerEntry.updated',
+        oldValues: { amount: 4800 },
+        newValues: { amount: 4000 },
+        reason: 'Counterfeit note',
+      },
     ]);
   });
 
@@ -188,8 +185,9 @@ describe('deleteLedgerEntry', () => {
 
     await Promise.all([sendDeletion(ownerClient, entry), sendDeletion(ownerClient, entry)]);
 
-    expect(await listAuditEntries(entry, 'ledgerEntry.deleted')).toMatchObject([
-      { oldValues: { amount: 4500, category: 'supplies' } },
+    expect(await listAuditEntries(entry.id)).toMatchObject([
+      { action: 'ledgerEntry.created' },
+      { action: 'ledgerEntry.deleted', oldValues: { amount: 4500, category: 'supplies' } },
     ]);
   });
 

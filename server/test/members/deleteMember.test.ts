@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { readAllTables } from '../support/databaseRows.js';
 import { createItem, createStore, generatePhone, registerMember } from '../support/factories.js';
 import { createMemberCode, createMemberStore, MEMBER_PHONE, topUpBalance } from '../support/memberFactories.js';
 import {
@@ -17,14 +18,10 @@ function deleteMember({ ownerClient, member }) {
 }
 
 async function listTablesContaining(texts) {
-  const { rows: tables } = await database.execute(
-    sql`select tablename from pg_tables where schemaname = 'public' order by 1`,
+  const rowsByTableName = await readAllTables();
+  return Object.keys(rowsByTableName).filter((name) =>
+    texts.some((text) => rowsByTableName[name].join().includes(text)),
   );
-  const tableNames = tables.map(({ tablename }) => tablename);
-  const results = await Promise.all(
-    tableNames.map((name) => database.execute(sql`select * from ${sql.identifier(name)}`)),
-  );
-  return tableNames.filter((_name, index) => texts.some((text) => JSON.stringify(results[index].rows).includes(text)));
 }
 
 async function writeOrderHistory({ ownerClient, memberClient, member: { name, phone } }, latitude) {
@@ -192,7 +189,7 @@ it('accepts only one of a deletion and a concurrent order', async () => {
   expect(responses.filter(({ ok }) => ok)).toHaveLength(1);
 });
 
-it('frees the phone for a new member', async () => {
+it('releases the phone for a new member', async () => {
   const fixture = await createMemberStore();
   await deleteMember(fixture);
 

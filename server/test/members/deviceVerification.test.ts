@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { auditEntries, members } from '../../src/database/schema/index.js';
-import { createStore, registerMember } from '../support/factories.js';
+import { members } from '../../src/database/schema/index.js';
+import { listAuditEntries } from '../support/databaseRows.js';
+import { createClient, createStore, registerMember } from '../support/factories.js';
 import {
   createMemberCode,
   createMemberStore,
@@ -22,7 +23,7 @@ function submitMemberPin(memberClient, memberPin) {
   return memberClient.sendRequest('verifyDeviceByPin', { body: { memberPin } });
 }
 
-function submitFiveWrongPins(memberClient) {
+function submitFiveIncorrectPins(memberClient) {
   return Promise.all(Array.from({ length: 5 }, () => submitMemberPin(memberClient, '000000')));
 }
 
@@ -42,6 +43,17 @@ describe('signing in', () => {
     );
 
     expect((await ownerClient.callOperation('searchMembers')).entries).toMatchObject([{ phone: '+12025550143' }]);
+  });
+
+  it('refuses a registration without consent', async () => {
+    const { store } = await createStore();
+
+    const response = await createClient().sendRequest('registerMember', {
+      params: { storeSlug: store.slug },
+      body: { phone: '202 555 0143', name: 'Mara Quill', consent: false },
+    });
+
+    expect(response.body.details.issues).toMatchObject([{ path: 'body.consent' }]);
   });
 
   it('verifies the device that creates the member', async () => {
@@ -83,7 +95,7 @@ describe('verification by PIN', () => {
     });
   });
 
-  it('refuses a wrong PIN', async () => {
+  it('refuses an incorrect PIN', async () => {
     const { secondClient } = await createTwoDevices();
 
     expect((await submitMemberPin(secondClient, '000000')).body.code).toBe('MEMBER_PIN_INVALID');
@@ -95,16 +107,16 @@ describe('verification by PIN', () => {
     expect((await submitMemberPin(secondClient, MEMBER_PIN)).body.code).toBe('MEMBER_PIN_INVALID');
   });
 
-  it('refuses the correct PIN on a new device after 5 wrong attempts on another', async () => {
+  it('refuses the correct PIN on a new device after 5 failed attempts on another', async () => {
     const { store, secondClient } = await createTwoDevices();
-    await submitFiveWrongPins(secondClient);
+    await submitFiveIncorrectPins(secondClient);
 
     expect((await submitMemberPin(await signInSecondDevice(store), MEMBER_PIN)).body.code).toBe('RATE_LIMITED');
   });
 
   it('allows attempts again once the member sets a new PIN', async () => {
     const { memberClient, secondClient } = await createTwoDevices();
-    await submitFiveWrongPins(secondClient);
+    await submitFiveIncorrectPins(secondClient);
 
     await setMemberPin(memberClient, '902714');
 
@@ -149,9 +161,7 @@ describe('verification by staff', () => {
 
     await verifyByStaff(fixture, fixture.secondClient);
 
-    expect(
-      await database.select().from(auditEntries).where(eq(auditEntries.targetId, fixture.member.id)),
-    ).toMatchObject([{ action: 'member.deviceVerified' }]);
+    expect(await listAuditEntries(fixture.member.id)).toMatchObject([{ action: 'member.deviceVerified' }]);
   });
 
   it("refuses another member's code", async () => {

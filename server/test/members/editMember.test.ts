@@ -1,15 +1,9 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { auditEntries } from '../../src/database/schema/index.js';
+import { listAuditEntries } from '../support/databaseRows.js';
 import { createStore, registerMember } from '../support/factories.js';
 import { createMemberStore, setMemberPin, signInSecondDevice } from '../support/memberFactories.js';
-import { database } from '../support/testServer.js';
 
 const MEMBER_INPUT = { name: 'Mara Quill', phone: '(202) 555-0143', notificationsEnabled: false };
-
-function listAuditEntries(member) {
-  return database.select().from(auditEntries).where(eq(auditEntries.targetId, member.id));
-}
 
 describe('createMember', () => {
   it('stores the phone as E.164 and the consent as given', async () => {
@@ -39,7 +33,7 @@ describe('createMember', () => {
     ['02-29', 200],
     ['02-30', 400],
     ['1990-02-01', 400],
-  ])('answers birthday %s with %i', async (birthday, status) => {
+  ])('responds to birthday %s with %i', async (birthday, status) => {
     const { ownerClient } = await createStore();
 
     expect((await ownerClient.sendRequest('createMember', { body: { ...MEMBER_INPUT, birthday } })).status).toBe(
@@ -98,7 +92,7 @@ describe('updateMember', () => {
 
     await ownerClient.callOperation('updateMember', { params, body: { name: 'Mara Quill', phone: '202 555 0177' } });
 
-    expect((await listAuditEntries(member)).map((entry) => entry.newValues)).toEqual([{ phone: '•••• 0177' }]);
+    expect((await listAuditEntries(member.id)).map((entry) => entry.newValues)).toEqual([{ phone: '•••• 0177' }]);
   });
 });
 
@@ -126,7 +120,9 @@ describe.each([
   it('audits the old and the new value', async () => {
     const { member } = await createAdjustedMember();
 
-    expect(await listAuditEntries(member)).toMatchObject([{ oldValues: { [field]: 0 }, newValues: { [field]: 5000 } }]);
+    expect(await listAuditEntries(member.id)).toMatchObject([
+      { oldValues: { [field]: 0 }, newValues: { [field]: 5000 } },
+    ]);
   });
 
   it('accepts one of two concurrent deductions of 3000 from 5000', async () => {

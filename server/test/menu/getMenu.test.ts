@@ -64,7 +64,7 @@ it('runs one query for a cached menu', async () => {
 it.each([
   ['gzip', 'gzip'],
   ['identity', undefined],
-])('answers Accept-Encoding %s with Content-Encoding %s', async (acceptedEncoding, expectedEncoding) => {
+])('responds to Accept-Encoding %s with Content-Encoding %s', async (acceptedEncoding, expectedEncoding) => {
   const { store } = await createCachedMenu();
 
   const response = await requestMenu(store, { 'Accept-Encoding': acceptedEncoding });

@@ -41,6 +41,22 @@ it('writes income when a completed order is paid later', async () => {
   expect(await listOrderLedgerEntries(order)).toMatchObject([{ amount: 4800, paymentMethod: 'card' }]);
 });
 
+it('settles an order that totals 0 without a payment', async () => {
+  const { ownerClient, order } = await createReadyOrder({ total: 0 });
+
+  await advanceOrder(ownerClient, order, 'completed');
+
+  expect(await listOrderLedgerEntries(order)).toMatchObject([{ amount: 0, paymentMethod: null }]);
+});
+
+it('writes one income entry when a payment and Complete are concurrent', async () => {
+  const { ownerClient, order } = await createReadyOrder();
+
+  await Promise.all([payOrder(ownerClient, order), advanceOrder(ownerClient, order, 'completed')]);
+
+  expect(await listOrderLedgerEntries(order)).toHaveLength(1);
+});
+
 it('writes one income entry when Complete is sent twice concurrently', async () => {
   const { ownerClient, order } = await createReadyOrder({ paymentMethod: 'cash' });
   const request = { params: { orderId: order.id }, body: { status: 'completed', expectedStatus: 'ready' } };

@@ -176,7 +176,7 @@ it('groups the revenue of a year by month', async () => {
   expect(revenueSeries.points[1]).toEqual({ startDate: '2027-02-01', endDate: '2027-02-28', revenue: 4800 });
 });
 
-it("leaves out another store's orders", async () => {
+it("omits another store's orders", async () => {
   await createStoreWithSettledOrder();
   const { ownerClient } = await createLedgerStore();
 

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { createStaff } from '../support/factories.js';
 import { setMemberColumns } from '../support/marketingFactories.js';
+import { createMemberStore } from '../support/memberFactories.js';
 import {
   createPendingReservation,
-  createReservationStore,
   DINNER_TIME,
   requestReservation,
   updateReservationStatus,
@@ -19,7 +19,7 @@ function listReservations(staffClient) {
 }
 
 it('enters a confirmed reservation for a guest', async () => {
-  const { ownerClient } = await createReservationStore();
+  const { ownerClient } = await createMemberStore();
 
   const response = await createManualReservation(ownerClient, { name: 'Ada Reyes', phone: '(202) 555-0199' });
 
@@ -32,7 +32,7 @@ it('enters a confirmed reservation for a guest', async () => {
 });
 
 it('shows a member the reservation that staff entered for them', async () => {
-  const { ownerClient, member, memberClient } = await createReservationStore();
+  const { ownerClient, member, memberClient } = await createMemberStore();
 
   await createManualReservation(ownerClient, { memberId: member.id });
 
@@ -42,20 +42,20 @@ it('shows a member the reservation that staff entered for them', async () => {
 });
 
 it("responds 404 for another store's member", async () => {
-  const { member } = await createReservationStore();
-  const { ownerClient } = await createReservationStore();
+  const { member } = await createMemberStore();
+  const { ownerClient } = await createMemberStore();
 
   expect((await createManualReservation(ownerClient, { memberId: member.id })).status).toBe(404);
 });
 
 it('applies seatCapacity to staff entries', async () => {
-  const { ownerClient } = await createReservationStore({ seatCapacity: 3 });
+  const { ownerClient } = await createMemberStore({ seatCapacity: 3 });
 
   expect((await createManualReservation(ownerClient, { name: 'Ada Reyes' })).body.code).toBe('SEATS_UNAVAILABLE');
 });
 
 it('lists one businessDate by start time', async () => {
-  const { ownerClient, memberClient } = await createReservationStore();
+  const { ownerClient, memberClient } = await createMemberStore();
   await requestReservation(memberClient, { startsAt: '2027-02-01T21:30:00-05:00', note: 'Late' });
   await requestReservation(memberClient, { startsAt: '2027-02-02T12:00:00-05:00', note: 'Tomorrow' });
   await requestReservation(memberClient, { startsAt: '2027-02-01T13:00:00-05:00', note: 'Early' });

@@ -38,6 +38,10 @@ it('leaves delivery off without coordinates', async () => {
   expect((await sendCreateStore({ coordinates: null })).response.body.modes).toEqual(['pickup', 'dine_in']);
 });
 
+it('starts with autoAccept off and voice on', async () => {
+  expect((await sendCreateStore()).response.body).toMatchObject({ autoAccept: false, voiceEnabled: true });
+});
+
 it('returns the same store for a repeated Idempotency-Key', async () => {
   const { client, response } = await sendCreateStore();
 

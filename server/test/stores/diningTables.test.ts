@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
+import { listAuditEntries } from '../support/databaseRows.js';
 import { createClient, createStaff, createStore } from '../support/factories.js';
-import { listAuditEntries } from './listAuditEntries.js';
 
 async function createStoreWithTable(label = 'Patio') {
   const { ownerClient, store } = await createStore();
@@ -146,7 +146,7 @@ it('audits a replacement without the token', async () => {
   await ownerClient.callOperation('replaceDiningTableToken', { params });
 
   expect(await listAuditEntries(diningTable.id)).toEqual([
-    { action: 'diningTable.tokenReplaced', oldValues: null, newValues: null },
+    { action: 'diningTable.tokenReplaced', oldValues: null, newValues: null, reason: null },
   ]);
 });
 

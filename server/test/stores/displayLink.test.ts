@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
+import { listAuditEntries } from '../support/databaseRows.js';
 import { createStaff, createStore } from '../support/factories.js';
-import { listAuditEntries } from './listAuditEntries.js';
 
 it('gives the display link to staff without any permission', async () => {
   const { store } = await createStore({ slug: 'quay', displayToken: 'token-1' });
@@ -25,7 +25,7 @@ it('audits a replacement without the token', async () => {
   await ownerClient.callOperation('replaceDisplayToken');
 
   expect(await listAuditEntries(store.id)).toEqual([
-    { action: 'store.displayTokenReplaced', oldValues: null, newValues: null },
+    { action: 'store.displayTokenReplaced', oldValues: null, newValues: null, reason: null },
   ]);
 });
 

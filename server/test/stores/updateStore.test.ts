@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
+import { listAuditEntries } from '../support/databaseRows.js';
 import { createStaff, createStore, STORE_INPUT } from '../support/factories.js';
-import { listAuditEntries } from './listAuditEntries.js';
 
 async function sendUpdateStore(body, storeOverrides = {}) {
   const { ownerClient, store } = await createStore(storeOverrides);
@@ -27,6 +27,7 @@ it('audits the old and new values of the changed fields only', async () => {
       action: 'store.updated',
       oldValues: { deliveryFee: 0, autoAccept: false },
       newValues: { deliveryFee: 350, autoAccept: true },
+      reason: null,
     },
   ]);
 });

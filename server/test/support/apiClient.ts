@@ -1,8 +1,15 @@
 import { deepStrictEqual } from 'node:assert';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { API_BASE_PATH } from '../../src/http/apiRouter.js';
 import { routes } from '../../src/routes.js';
+
+let clientCount = 0;
+
+function generateIpAddress() {
+  clientCount += 1;
+  return `2001:db8::${clientCount.toString(16)}`;
+}
 
 /** Parsing strips undeclared keys, so a response that leaks one differs from its parsed form. */
 function assertMatchesSchema(route, body) {
@@ -11,7 +18,7 @@ function assertMatchesSchema(route, body) {
 
 /** Calls the API by operationId, as one device with its own forwarded address from a documentation range. */
 export class ApiClient {
-  private readonly forwardedAddress = `2001:db8::${randomInt(0xffff).toString(16)}`;
+  private readonly forwardedAddress = generateIpAddress();
 
   constructor(
     readonly serverUrl: string,

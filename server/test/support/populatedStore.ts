@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 import { createClient, createItem, createStaff, createStore, registerMember, signIn } from './factories.js';
 import { createAnnouncement, createCouponTemplate, issueCoupons } from './marketingFactories.js';
+import { MEMBER_PHONE, MEMBER_PIN } from './memberFactories.js';
 import { advanceOrder, buildOrderInput, payOrder } from './orderFactories.js';
 import { requestReservation } from './reservationFactories.js';
 
-export const MEMBER_PHONE = '+12025550143';
-export const MEMBER_PIN = '482913';
 export const PHOTO_FILE = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
   .jpeg()
   .toBuffer();
@@ -24,7 +23,7 @@ async function createOrders({ ownerClient, memberClient, item, diningTableToken 
   return { orderId: (await createOrder()).id, readyOrderId: readyOrder.id, settledOrderId: settledOrder.id };
 }
 
-async function fundMember(ownerClient, memberId) {
+async function addPointsAndBalance(ownerClient, memberId) {
   const params = { memberId };
   await ownerClient.callOperation('adjustMemberPoints', { params, body: { amount: 100, reason: 'Goodwill' } });
   await ownerClient.callOperation('createTopUp', { params, body: { amount: 5000, paymentMethod: 'cash' } });
@@ -33,11 +32,11 @@ async function fundMember(ownerClient, memberId) {
 }
 
 /** A member with points, a balance, a memberPin and a verified device. */
-async function createFundedMember(ownerClient, store) {
+async function createMemberWithBalance(ownerClient, store) {
   const member = await ownerClient.callOperation('createMember', {
     body: { name: 'Mara Quill', phone: MEMBER_PHONE, notificationsEnabled: true },
   });
-  const topUpId = await fundMember(ownerClient, member.id);
+  const topUpId = await addPointsAndBalance(ownerClient, member.id);
   const { memberClient } = await registerMember(store, { phone: MEMBER_PHONE });
   const { code } = await memberClient.callOperation('createMemberCode');
   await ownerClient.callOperation('verifyMemberDevice', {
@@ -51,7 +50,7 @@ async function createFundedMember(ownerClient, store) {
 /** Creates a store that holds one of every kind of record. `ids` are named as the path parameters are. */
 export async function createPopulatedStore() {
   const { ownerClient, store } = await createStore();
-  const { memberClient, memberId, topUpId } = await createFundedMember(ownerClient, store);
+  const { memberClient, memberId, topUpId } = await createMemberWithBalance(ownerClient, store);
   const item = await createItem(ownerClient);
   await ownerClient.callOperation('setItemPhoto', { params: { itemId: item.id }, file: PHOTO_FILE });
   const [{ photo }] = (await ownerClient.callOperation('getEditableMenu')).items;

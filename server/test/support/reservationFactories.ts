@@ -1,12 +1,7 @@
-import { createStore, registerMember } from './factories.js';
+import { createMemberStore } from './memberFactories.js';
 
 /** 19:00 on the test server's default date. */
 export const DINNER_TIME = '2027-02-01T19:00:00-05:00';
-
-export async function createReservationStore(storeOverrides = {}) {
-  const { ownerClient, store } = await createStore(storeOverrides);
-  return { ownerClient, store, ...(await registerMember(store, { phone: '+12025550143' })) };
-}
 
 export function requestReservation(memberClient, overrides = {}, options = {}) {
   return memberClient.sendRequest('createReservation', {
@@ -16,7 +11,7 @@ export function requestReservation(memberClient, overrides = {}, options = {}) {
 }
 
 export async function createPendingReservation({ partySize = 2, startsAt = DINNER_TIME, ...storeOverrides } = {}) {
-  const fixture = await createReservationStore(storeOverrides);
+  const fixture = await createMemberStore(storeOverrides);
   const { body: reservation } = await requestReservation(fixture.memberClient, { partySize, startsAt });
   return { ...fixture, reservation };
 }
