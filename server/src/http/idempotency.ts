@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { AppContext } from '../context.js';
-import { createColumnPlaceholders, definePreparedQuery, getOnlyRow } from '../database/queryHelpers.js';
+import type { Executor } from '../database/connection.js';
+import { createColumnPlaceholders, definePreparedQuery } from '../database/queryHelpers.js';
 import { idempotencyKeys } from '../database/schema/index.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
 import { DomainError } from '../domain/errors/DomainError.js';
@@ -52,6 +53,23 @@ export function readIdempotencyScope(
   return { callerId: getCallerId(caller), operationId, key, requestHash };
 }
 
+export async function findStoredKey(
+  executor: Executor,
+  { callerId, operationId, key }: Omit<IdempotencyScope, 'requestHash'>,
+): Promise<typeof idempotencyKeys.$inferSelect | undefined> {
+  const [storedKey] = await executor
+    .select()
+    .from(idempotencyKeys)
+    .where(
+      and(
+        eq(idempotencyKeys.callerId, callerId),
+        eq(idempotencyKeys.operationId, operationId),
+        eq(idempotencyKeys.key, key),
+      ),
+    );
+  return storedKey;
+}
+
 /**
  * Runs `operation` at most once per key, in the transaction that stores the key, and returns the `resourceId`
  * of that one run. The operation uses `resourceId` as the id of the record that it creates.
@@ -73,19 +91,8 @@ export function runIdempotent(
       await operation(transaction, resourceId);
       return resourceId;
     }
-    const storedKey = getOnlyRow(
-      await transaction
-        .select()
-        .from(idempotencyKeys)
-        .where(
-          and(
-            eq(idempotencyKeys.callerId, scope.callerId),
-            eq(idempotencyKeys.operationId, scope.operationId),
-            eq(idempotencyKeys.key, scope.key),
-          ),
-        ),
-    );
-    if (storedKey.requestHash !== scope.requestHash) {
+    const storedKey = await findStoredKey(transaction, scope);
+    if (storedKey?.requestHash !== scope.requestHash) {
       throw new DomainError('IDEMPOTENCY_KEY_REUSED', `Idempotency-Key ${scope.key} was used with a different request`);
     }
     return storedKey.resourceId;

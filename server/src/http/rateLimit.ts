@@ -4,6 +4,7 @@ import type { AppContext } from '../context.js';
 import { rateLimits } from '../database/schema/index.js';
 import { DomainError } from '../domain/errors/DomainError.js';
 import { hashSecret } from '../domain/secrets.js';
+import { findStoredKey, type IdempotencyScope } from './idempotency.js';
 
 export interface RateLimit {
   name: string;
@@ -39,6 +40,21 @@ export async function consumeRateLimit(context: AppContext, limit: RateLimit, su
       );
     }
     throw error;
+  }
+}
+
+/** Counts one request by the caller of `scope`. A retry of a committed request is admitted, so that it gets its result. */
+export async function consumeCallerRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  scope: IdempotencyScope,
+): Promise<void> {
+  try {
+    await consumeRateLimit(context, limit, scope.callerId);
+  } catch (error) {
+    if (!(await findStoredKey(context.database, scope))) {
+      throw error;
+    }
   }
 }
 

@@ -104,6 +104,14 @@ describe('delivery details', () => {
     expect((await staffClient.callOperation('listOrders')).orders[0].delivery.phone).toBe(expectedPhone);
   });
 
+  it("show a masked phone without members.view after the owner's request has cached the board", async () => {
+    const { ownerClient, store } = await createDeliveryOrder();
+    const { staffClient } = await createStaff(store, ['orders.manage']);
+    await ownerClient.callOperation('listOrders');
+
+    expect((await staffClient.callOperation('listOrders')).orders[0].delivery.phone).toBe('•••• 0199');
+  });
+
   it('show the full phone of a pending order with members.view', async () => {
     const { ownerClient, order } = await createDeliveryOrder();
 

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { rateLimits } from '../../src/database/schema/index.js';
 import { deleteExpiredRateLimits } from '../../src/http/rateLimit.js';
 import { createClient, createStore, generateEmail, generatePhone } from '../support/factories.js';
-import { createOrderingStore, submitOrder } from '../support/orderFactories.js';
+import { buildOrderInput, createOrderingStore, submitOrder } from '../support/orderFactories.js';
 import { context, database } from '../support/testServer.js';
 
 /** Sends `requestCount` requests in sequence, and returns the one-based numbers of those that respond 429. */
@@ -32,6 +32,15 @@ it('refuses order 31 from one device', async () => {
   const fixture = await createOrderingStore();
 
   expect(await listLimitedRequestNumbers(31, () => submitOrder(fixture))).toEqual([31]);
+});
+
+it('returns the order for a repeated Idempotency-Key after the device has reached its limit', async () => {
+  const fixture = await createOrderingStore();
+  const request = { body: buildOrderInput(fixture.item), idempotencyKey: 'key-1' };
+  await fixture.memberClient.callOperation('createOrder', request);
+  await Promise.all(Array.from({ length: 29 }, () => submitOrder(fixture)));
+
+  expect((await fixture.memberClient.sendRequest('createOrder', request)).body.number).toBe(1);
 });
 
 it('refuses sign-in code 101 from one IP address', async () => {

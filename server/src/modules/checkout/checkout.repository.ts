@@ -1,15 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { createColumnPlaceholders, definePreparedQuery, getOnlyRow } from '../../database/queryHelpers.js';
-import {
-  idempotencyKeys,
-  members,
-  orderCounters,
-  orderEvents,
-  orderLines,
-  orders,
-  type OrderRow,
-} from '../../database/schema/index.js';
+import { members, orderCounters, orderEvents, orderLines, orders, type OrderRow } from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
 import type { PricedLine } from '../../domain/pricing.js';
 import { isStoreMember } from '../members/members.repository.js';
@@ -29,17 +21,15 @@ const getInsertOrderQuery = definePreparedQuery((executor) => {
     select ${orderId}, * from jsonb_to_recordset(${sql.placeholder('linesJson')}) as line(
       "lineIndex" int, "itemId" uuid, name text, options jsonb,
       "unitPrice" bigint, "unitCost" bigint, quantity int, note text)`);
-  const eventInsert = executor
-    .insert(orderEvents)
-    .values({
-      storeId,
-      orderId,
-      type: 'created',
-      status,
-      staffId,
-      businessDate: sql.placeholder('createdBusinessDate'),
-      occurredAt: createdAt,
-    });
+  const eventInsert = executor.insert(orderEvents).values({
+    storeId,
+    orderId,
+    type: 'created',
+    status,
+    staffId,
+    businessDate: sql.placeholder('createdBusinessDate'),
+    occurredAt: createdAt,
+  });
   return executor
     .with(
       executor.$with('counter').as(counterInsert),
@@ -83,17 +73,4 @@ export async function recordMemberVisit(
 ): Promise<void> {
   const [member] = await getRecordVisitQuery(executor).execute({ storeId, memberId, visitedAt });
   requireFound(member, 'member', memberId);
-}
-
-export async function findSubmittedOrderId(
-  executor: Executor,
-  memberDeviceId: string,
-  idempotencyKey: string,
-): Promise<string | undefined> {
-  const { callerId, operationId, key, resourceId } = idempotencyKeys;
-  const [storedKey] = await executor
-    .select({ resourceId })
-    .from(idempotencyKeys)
-    .where(and(eq(callerId, memberDeviceId), eq(operationId, 'createOrder'), eq(key, idempotencyKey)));
-  return storedKey?.resourceId;
 }

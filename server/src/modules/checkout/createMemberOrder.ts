@@ -4,14 +4,13 @@ import type { DiningTableRow, StoreRow } from '../../database/schema/index.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { getAvailability, listOrderSlots } from '../../domain/openingHours.js';
 import type { MemberCaller } from '../../http/callers.js';
-import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
-import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.js';
+import { findStoredKey, runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
+import { consumeCallerRateLimit, type RateLimit } from '../../http/rateLimit.js';
 import { findDiningTableByToken } from '../diningTables/diningTables.repository.js';
 import { createOrderAction } from '../orders/orderAction.js';
 import { toMemberOrder } from '../orders/orders.mappers.js';
 import { getOrder } from '../orders/orders.repository.js';
 import type { MemberOrder } from '../orders/orders.schemas.js';
-import { findSubmittedOrderId } from './checkout.repository.js';
 import type { MemberOrderInput, OrderSubmission } from './checkout.schemas.js';
 import { requireCouponAccess } from './priceOrder.js';
 import { saveOrder } from './saveOrder.js';
@@ -52,7 +51,7 @@ export async function createMemberOrder(
   idempotencyScope: IdempotencyScope,
 ): Promise<MemberOrder> {
   const { store, member, device } = caller;
-  await consumeRateLimit(context, ORDER_RATE_LIMIT, device.id);
+  await consumeCallerRateLimit(context, ORDER_RATE_LIMIT, idempotencyScope);
   // Validation runs inside runIdempotent, so a retry returns the order even if the store has closed since.
   const orderId = await runIdempotent(context, idempotencyScope, async (transaction, id) => {
     const action = createOrderAction(context, transaction, store, null);
@@ -74,5 +73,10 @@ export async function getOrderSubmission(
   { device }: MemberCaller,
   idempotencyKey: string,
 ): Promise<OrderSubmission> {
-  return { orderId: (await findSubmittedOrderId(context.database, device.id, idempotencyKey)) ?? null };
+  const storedKey = await findStoredKey(context.database, {
+    callerId: device.id,
+    operationId: 'createOrder',
+    key: idempotencyKey,
+  });
+  return { orderId: storedKey?.resourceId ?? null };
 }

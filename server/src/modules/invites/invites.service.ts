@@ -8,7 +8,7 @@ import { requireManageableRole } from '../../domain/permissions.js';
 import { generateCode, hashTypedCode, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
 import type { StaffCaller, UserCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
-import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.js';
+import { consumeCallerRateLimit, type RateLimit } from '../../http/rateLimit.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { publishChange } from '../changes/publishChange.js';
 import { getRole, lockOwnerRole } from '../roles/roles.repository.js';
@@ -97,7 +97,7 @@ export async function redeemInvite(
   { code, displayName }: RedemptionInput,
   idempotencyScope: IdempotencyScope,
 ): Promise<void> {
-  await consumeRateLimit(context, REDEMPTION_RATE_LIMIT, user.id);
+  await consumeCallerRateLimit(context, REDEMPTION_RATE_LIMIT, idempotencyScope);
   const now = context.clock.now();
   await runIdempotent(context, idempotencyScope, async (transaction) => {
     if (staffCaller) {

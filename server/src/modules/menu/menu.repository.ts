@@ -112,10 +112,6 @@ export function listCategoryItems(executor: Executor, categoryId: string): Promi
   return executor.select().from(items).where(eq(items.categoryId, categoryId)).orderBy(items.sortIndex, items.id);
 }
 
-export function listItems(executor: Executor, storeId: string): Promise<ItemRow[]> {
-  return executor.select().from(items).where(eq(items.storeId, storeId)).orderBy(items.sortIndex, items.id);
-}
-
 const getItemsByIdsQuery = definePreparedQuery((executor) =>
   executor
     .select()

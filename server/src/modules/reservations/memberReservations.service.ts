@@ -5,7 +5,7 @@ import { DomainError } from '../../domain/errors/DomainError.js';
 import { isReservationUpcoming } from '../../domain/reservations.js';
 import type { MemberCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
-import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.js';
+import { consumeCallerRateLimit, type RateLimit } from '../../http/rateLimit.js';
 import { notifyReservationMember } from './reservationNotifications.js';
 import {
   getReservationRecord,
@@ -46,7 +46,7 @@ export async function createMemberReservation(
   input: MemberReservationInput,
   idempotencyScope: IdempotencyScope,
 ): Promise<MemberReservation> {
-  await consumeRateLimit(context, RESERVATION_RATE_LIMIT, device.id);
+  await consumeCallerRateLimit(context, RESERVATION_RATE_LIMIT, idempotencyScope);
   const now = context.clock.now();
   const reservationId = await runIdempotent(context, idempotencyScope, (transaction, id) =>
     saveReservation(transaction, {
