@@ -23,6 +23,16 @@ export function addLine<Line extends CartLine>(lines: Line[], newLine: Line): Li
     : [...lines, newLine];
 }
 
+/** An edited line may have become equal to another one. */
+export function mergeLines<Line extends CartLine>(lines: Line[]): Line[] {
+  return lines.reduce<Line[]>((mergedLines, line) => addLine(mergedLines, line), []);
+}
+
+/** Drops the fields that only the client uses. */
+export function toRequestedLine({ itemId, quantity, choiceIds, note }: CartLine): CartLine {
+  return { itemId, quantity, choiceIds, note };
+}
+
 export function countUnits(lines: { quantity: number }[]): number {
   return lines.reduce((sum, line) => sum + line.quantity, 0);
 }
@@ -50,16 +60,24 @@ export function countSelections(group: OptionGroup, choiceIds: string[]): number
   return group.choices.filter((choice) => choiceIds.includes(choice.id)).length;
 }
 
+export function isRequiredSingleChoice(group: OptionGroup): boolean {
+  return group.minSelections === 1 && group.maxSelections === 1;
+}
+
+/** A single-choice group is never full, because another choice replaces its selection. */
+export function isGroupFull(group: OptionGroup, choiceIds: string[]): boolean {
+  return group.maxSelections > 1 && countSelections(group, choiceIds) >= group.maxSelections;
+}
+
 /** A single-choice group replaces its selection; a full multiple-choice group ignores another one. */
 export function toggleChoice(group: OptionGroup, choiceIds: string[], choiceId: string): string[] {
   if (choiceIds.includes(choiceId)) {
-    const isRequiredSingleChoice = group.minSelections === 1 && group.maxSelections === 1;
-    return isRequiredSingleChoice ? choiceIds : choiceIds.filter((id) => id !== choiceId);
+    return isRequiredSingleChoice(group) ? choiceIds : choiceIds.filter((id) => id !== choiceId);
   }
   if (group.maxSelections === 1) {
     return [...choiceIds.filter((id) => !group.choices.some((choice) => choice.id === id)), choiceId];
   }
-  return countSelections(group, choiceIds) < group.maxSelections ? [...choiceIds, choiceId] : choiceIds;
+  return isGroupFull(group, choiceIds) ? choiceIds : [...choiceIds, choiceId];
 }
 
 export function findIncompleteGroup(item: MenuItem, choiceIds: string[]): OptionGroup | undefined {

@@ -24,3 +24,7 @@ it("gives the date of an instant in the store's time zone", () => {
 it("formats a time in the store's time zone", () => {
   expect(createFormatters(store, 'es-ES').formatTime('2027-02-02T02:30:00Z')).toBe('21:30');
 });
+
+it("gives the time of an instant after midnight in the store's time zone", () => {
+  expect(createFormatters(store, 'en-US').getLocalTime('2027-02-02T05:30:00Z')).toBe('00:30');
+});

@@ -1,4 +1,4 @@
-export interface StoreFormatSettings {
+interface StoreFormatSettings {
   timeZone: string;
   currencyCode: string;
   currencyDigits: number;
@@ -18,6 +18,7 @@ export interface Formatters {
   formatDateTime(instant: Instant): string;
   formatDate(date: string, options?: Intl.DateTimeFormatOptions): string;
   getLocalDate(instant: Instant): string;
+  getLocalTime(instant: Instant): string;
 }
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
@@ -60,6 +61,11 @@ export function formatWeekday(weekday: number, locale: string, style: 'long' | '
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
+/** Adds a plus sign to a positive `value`. */
+export function formatWithSign(value: number, formatValue: (value: number) => string): string {
+  return (value > 0 ? '+' : '') + formatValue(value);
+}
+
 export function formatOrderNumber(orderNumber: number): string {
   return String(orderNumber).padStart(3, '0');
 }
@@ -93,5 +99,7 @@ export function createFormatters(
       }).split('/');
       return `${year}-${month}-${day}`;
     },
+    getLocalTime: (instant) =>
+      formatInstant(instant, 'en-GB', { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }),
   };
 }

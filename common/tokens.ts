@@ -1,7 +1,7 @@
 export type Tone = 'primary' | 'success' | 'warning' | 'error' | 'ready' | 'delivery' | 'neutral';
 
 /** `color` is for text and icons, `tint` for their background, and `stripe` for a card's left edge. */
-export interface ToneColors {
+interface ToneColors {
   color: string;
   tint: string;
   stripe: string;

@@ -6,7 +6,7 @@ import { KitchenScreen } from '@/src/features/kitchen/components/KitchenScreen';
 export default function KitchenRoute(): ReactNode {
   return (
     <PermissionGate anyOf={['orders.manage']}>
-      <KitchenScreen notices={<SoundPrompt />} />
+      <KitchenScreen banners={<SoundPrompt />} />
     </PermissionGate>
   );
 }

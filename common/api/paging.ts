@@ -1,3 +1,5 @@
+import { getDisplayedData, type QueryData } from './getDisplayedData';
+
 interface Page<Entry> {
   entries: Entry[];
   nextOffset: number | null;
@@ -9,9 +11,7 @@ export const infiniteQueryOptions = {
   getNextPageParam: (lastPage: Page<unknown>): number | null => lastPage.nextOffset,
 };
 
-interface InfiniteQueryResult<Entry> {
-  data?: { pages: Page<Entry>[] };
-  error?: unknown;
+interface InfiniteQueryResult<Entry> extends QueryData<{ pages: Page<Entry>[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;
@@ -31,7 +31,7 @@ export interface PagedList<Entry> {
 export function toPagedList<Entry extends { id: string | number }>(
   result: InfiniteQueryResult<Entry>,
 ): PagedList<Entry> {
-  const entries = result.data?.pages.flatMap((page) => page.entries);
+  const entries = getDisplayedData(result)?.pages.flatMap((page) => page.entries);
   return {
     data: entries && [...new Map(entries.map((entry) => [entry.id, entry])).values()],
     error: result.error,

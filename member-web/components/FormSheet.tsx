@@ -9,6 +9,7 @@ interface FormSheetProps {
   title: string;
   message?: string;
   submitLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isSubmitting: boolean;
   error?: unknown;
@@ -22,6 +23,7 @@ export function FormSheet({
   title,
   message,
   submitLabel,
+  cancelLabel,
   isDestructive,
   isSubmitting,
   error,
@@ -36,7 +38,7 @@ export function FormSheet({
       title={title}
       footer={
         <>
-          <Button variant="neutral" label={t('common.cancel')} onClick={onClose} />
+          <Button variant="neutral" label={cancelLabel ?? t('common.cancel')} onClick={onClose} />
           <Button
             type="submit"
             form={formId}

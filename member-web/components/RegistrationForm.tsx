@@ -9,10 +9,9 @@ import { startSession } from '../state/sessionSlice';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import styles from './RegistrationForm.module.css';
-import { Sheet } from './Sheet';
 import { FieldError, TextField } from './TextField';
 
-interface RegistrationFormProps {
+export interface RegistrationFormProps {
   submitLabel?: string;
   onRegistered?(): void;
 }
@@ -79,14 +78,5 @@ export function RegistrationForm({ submitLabel, onRegistered }: RegistrationForm
         isLoading={registration.isSubmitting}
       />
     </form>
-  );
-}
-
-export function RegistrationSheet({ onClose, ...formProps }: RegistrationFormProps & { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('common.registration.title', { storeName: useStorefront().name })} onClose={onClose}>
-      <RegistrationForm {...formProps} />
-    </Sheet>
   );
 }

@@ -15,7 +15,7 @@ export function SetMemberPinSheet({ onSaved, onClose }: SetMemberPinSheetProps):
   const { t } = useTranslation();
   const [saveMemberPin] = useSetMemberPinMutation();
   const [memberPin, setMemberPin] = useState('');
-  const [repeatedPin, setRepeatedPin] = useState('');
+  const [repeatedMemberPin, setRepeatedMemberPin] = useState('');
   const [isValidationShown, setIsValidationShown] = useState(false);
   const submission = useSubmit(async () => {
     await saveMemberPin({ body: { memberPin } }).unwrap();
@@ -23,7 +23,7 @@ export function SetMemberPinSheet({ onSaved, onClose }: SetMemberPinSheetProps):
     onClose();
   });
   const isComplete = memberPin.length === MEMBER_PIN_LENGTH;
-  const isRepeated = repeatedPin === memberPin;
+  const isRepeated = repeatedMemberPin === memberPin;
 
   function handleSubmit(): void {
     setIsValidationShown(true);
@@ -52,9 +52,9 @@ export function SetMemberPinSheet({ onSaved, onClose }: SetMemberPinSheetProps):
       <MemberPinField
         label={t('account.memberPin.repeatLabel')}
         autoComplete="new-password"
-        value={repeatedPin}
+        value={repeatedMemberPin}
         errorMessage={isValidationShown && isComplete && !isRepeated ? t('account.memberPin.mismatch') : undefined}
-        onChangeText={setRepeatedPin}
+        onChangeText={setRepeatedMemberPin}
       />
     </FormSheet>
   );

@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useGetDiningTableByTokenQuery } from '@/common/api/memberApi.generated';
 import { isFinalRefusal } from '@/common/api/requestError';
-import { isDiningTableCode } from '@/common/diningTables';
+import { formatDiningTableName } from '../i18n/formatDiningTableName';
 import { useAppSelector } from '../state/reduxStore';
 import { storeSlug } from '../state/storage';
 import { POLLING_OPTIONS } from './pollingOptions';
@@ -13,10 +12,6 @@ export interface ScannedDiningTable {
   /** Undefined until the server has confirmed the token. */
   name: string | undefined;
   isTokenRefused: boolean;
-}
-
-export function formatDiningTableName(label: string, t: TFunction): string {
-  return isDiningTableCode(label) ? t('menu.diningTable', { label }) : label;
 }
 
 export function useDiningTable(): ScannedDiningTable {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { addDaysToDate } from '@/common/dates';
 import { useCurrentTimestamp } from './useCurrentTimestamp';
-import { useFormatters } from './useStorefront';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { useFormatters } from './useFormatters';
 
 interface SlotFormatters {
   /** "Today", "Tomorrow, Jan 10" or "Mon, Jan 11" for a YYYY-MM-DD date. */
@@ -23,7 +22,7 @@ export function useSlotFormatters(): SlotFormatters {
       if (date === today) {
         return t('common.today');
       }
-      const isTomorrow = Date.parse(date) - Date.parse(today) === DAY_MS;
+      const isTomorrow = date === addDaysToDate(today, 1);
       return isTomorrow ? t('checkout.time.tomorrow', { date: formatDate(date) }) : formatDateWithWeekday(date);
     },
     formatSlot(instant) {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { memberApi, type CreateOrderApiArg } from '@/common/api/memberApi.generated';
 import { hasErrorCode, isFinalRefusal } from '@/common/api/requestError';
-import { addLine, setLineQuantity, type CartLine } from '@/common/cart';
+import { mergeLines, setLineQuantity, type CartLine } from '@/common/cart';
 import { reloadStoredState } from './reloadStoredState';
 import { endSession } from './sessionSlice';
 import { readStoredValue } from './storage';
@@ -12,10 +12,10 @@ export interface NamedCartLine extends CartLine {
   /** Identifies the line to the member after its item has left the menu. */
   name: string;
   /** The price that the member saw when adding the line. Checkout flags a difference. */
-  unitPrice?: number;
+  unitPrice: number;
 }
 
-export interface CartState {
+interface CartState {
   lines: NamedCartLine[];
   couponId: string | null;
   /** Kept from the first submit until an order exists, so even a delayed request cannot create a second order. */
@@ -46,7 +46,7 @@ export const cartSlice = createSlice({
   reducers: {
     addCartLines(state, action: PayloadAction<NamedCartLine[]>) {
       if (!state.unansweredOrder) {
-        state.lines = action.payload.reduce((lines, line) => addLine(lines, line), state.lines);
+        state.lines = mergeLines([...state.lines, ...action.payload]);
         state.placedOrderId = null;
       }
     },
@@ -58,8 +58,7 @@ export const cartSlice = createSlice({
     replaceCartLine(state, { payload }: PayloadAction<{ lineIndex: number; line: NamedCartLine }>) {
       if (!state.unansweredOrder) {
         state.lines[payload.lineIndex] = payload.line;
-        // The edited line may now equal another one.
-        state.lines = state.lines.reduce<NamedCartLine[]>((lines, line) => addLine(lines, line), []);
+        state.lines = mergeLines(state.lines);
       }
     },
     selectCoupon(state, action: PayloadAction<string | null>) {

@@ -20,7 +20,7 @@ import { getStorageKey, readStoredValue, storeSlug, writeStoredValue } from './s
 
 const rootReducer = combineSlices(sessionSlice, cartSlice, checkoutSlice, memberApi);
 
-export type RootState = ReturnType<typeof rootReducer>;
+type RootState = ReturnType<typeof rootReducer>;
 
 const listenerMiddleware = createListenerMiddleware<RootState>();
 

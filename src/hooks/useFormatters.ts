@@ -1,13 +1,15 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { useTranslation } from 'react-i18next';
+import { addDaysToDate, countDaysBetween } from '@/common/dates';
 import { createFormatters, type Formatters } from '@/common/formatters';
+import { resolveTimeZone } from '@/src/services/resolveTimeZone';
 import { useMembership } from './useMembership';
 
 export interface StaffFormatters extends Formatters {
   /** "Today", "Yesterday", "Tomorrow" or the date, relative to the store's current businessDate. */
   formatRelativeDate(date: string): string;
+  /** An instant before businessDayStartTime belongs to the previous date. */
+  getBusinessDate(instant: string | number): string;
   /** National format for the store's own calling code. A masked number is returned unchanged. */
   formatPhone(phone: string): string;
 }
@@ -15,13 +17,18 @@ export interface StaffFormatters extends Formatters {
 export function useFormatters(): StaffFormatters {
   const { t, i18n } = useTranslation();
   const { store } = useMembership();
-  const formatters = createFormatters(store, i18n.language);
+  const formatters = createFormatters({ ...store, timeZone: resolveTimeZone(store.timeZone) }, i18n.language);
 
   function formatRelativeDate(date: string): string {
-    const dayOffset = differenceInCalendarDays(parseISO(date), parseISO(store.businessDate));
+    const dayOffset = countDaysBetween(store.businessDate, date);
     const year = date.slice(0, 4) === store.businessDate.slice(0, 4) ? undefined : 'numeric';
     const dayNames = [t('common.yesterday'), t('common.today'), t('common.tomorrow')];
     return dayNames[dayOffset + 1] ?? formatters.formatDate(date, { year, month: 'short', day: 'numeric' });
+  }
+
+  function getBusinessDate(instant: string | number): string {
+    const date = formatters.getLocalDate(instant);
+    return formatters.getLocalTime(instant) < store.businessDayStartTime ? addDaysToDate(date, -1) : date;
   }
 
   function formatPhone(phone: string): string {
@@ -35,5 +42,5 @@ export function useFormatters(): StaffFormatters {
     return isDomestic ? phoneNumber.formatNational() : phoneNumber.formatInternational();
   }
 
-  return { ...formatters, formatRelativeDate, formatPhone };
+  return { ...formatters, formatRelativeDate, getBusinessDate, formatPhone };
 }

@@ -2,10 +2,10 @@ import type { ExternalPaymentMethod, Order, UpdateOrderStatusApiArg } from '@/co
 import { useAppDispatch } from '../state/reduxStore';
 import { enqueueAction } from '../state/syncThunks';
 
-export type TargetStatus = UpdateOrderStatusApiArg['body']['status'];
+type TargetStatus = UpdateOrderStatusApiArg['body']['status'];
 
 /** Each function resolves once its action is stored in the queue, which sends it and reports a refusal. */
-export interface OrderActions {
+interface OrderActions {
   changeStatus(order: Order, status: TargetStatus, reason?: string): Promise<void>;
   recordPayment(order: Order, paymentMethod: ExternalPaymentMethod): Promise<void>;
 }

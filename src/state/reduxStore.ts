@@ -18,7 +18,7 @@ import { syncSlice } from './syncSlice';
 const rootReducer = combineSlices(authSlice, syncSlice, ownChangesSlice, staffApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
 export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
 export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
 

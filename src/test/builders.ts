@@ -1,7 +1,7 @@
 /** Monday 2027-02-01, 12:00 in America/New_York. */
 export const CURRENT_TIME = '2027-02-01T17:00:00.000Z';
 
-export const ALL_PERMISSIONS = [
+const ALL_PERMISSIONS = [
   'orders.manage',
   'menu.edit',
   'members.view',

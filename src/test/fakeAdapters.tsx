@@ -18,6 +18,7 @@ export function createFakeAdapters(initialToken) {
     DeliveryMap: null,
     CodeScanner: null,
     saveFile: jest.fn(async () => {}),
+    shareText: jest.fn(async () => 'shareSheet'),
     createUploadBody: jest.fn(async () => new FormData()),
     printHtml: jest.fn(async () => {}),
     getNotificationPermission: jest.fn(async () => 'granted'),

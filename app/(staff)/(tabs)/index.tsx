@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BoardNotices } from '@/src/features/alerts/components/BoardNotices';
+import { BoardBanners } from '@/src/features/alerts/components/BoardBanners';
 import { useAllowedTabs } from '@/src/features/navigation/hooks/useAllowedTabs';
 import { OrdersBoardScreen } from '@/src/features/orders/components/OrdersBoardScreen';
 
@@ -9,6 +9,6 @@ export default function OrdersRoute(): ReactNode {
   return firstTab && firstTab.href !== '/' ? (
     <Redirect href={firstTab.href} />
   ) : (
-    <OrdersBoardScreen notices={<BoardNotices />} />
+    <OrdersBoardScreen banners={<BoardBanners />} />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { useListMemberCouponsQuery, type Coupon } from '@/common/api/memberApi.generated';
 import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { selectCoupon } from '../../state/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../state/reduxStore';
 import { Button } from '../Button';

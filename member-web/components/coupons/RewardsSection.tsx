@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetRewardCatalogQuery } from '@/common/api/memberApi.generated';
 import { formatCouponValue } from '@/common/coupons';
 import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Icon } from '../Icon';
 import styles from './RewardsSection.module.css';
 import { RewardsSheet } from './RewardsSheet';

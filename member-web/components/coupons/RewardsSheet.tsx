@@ -2,7 +2,7 @@ import { mdiCheckCircleOutline, mdiLockOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRedeemRewardMutation, type Reward, type RewardCatalog } from '@/common/api/memberApi.generated';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSubmit } from '../../hooks/useSubmit';
 import { Banner, ErrorBanner } from '../Banner';
 import { Button } from '../Button';
@@ -37,7 +37,7 @@ function RewardRow({ reward, trailing }: { reward: Reward; trailing?: ReactNode 
 
 export function RewardsSheet({ points, rewards, redemptionAccess, onClose }: RewardsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [redeemReward, { data: redeemedCoupon }] = useRedeemRewardMutation();
+  const [redeemReward, { data: redeemedCoupon, originalArgs }] = useRedeemRewardMutation();
   const [selectedRewardId, setSelectedRewardId] = useState<string>();
   const [isSettingMemberPin, setIsSettingMemberPin] = useState(false);
   const selectedReward = rewards.find((reward) => reward.id === selectedRewardId);
@@ -86,7 +86,7 @@ export function RewardsSheet({ points, rewards, redemptionAccess, onClose }: Rew
       >
         <RewardRow reward={selectedReward} />
         <p>{t('coupons.rewards.confirmMessage')}</p>
-        <ErrorBanner error={redemption.error} />
+        {originalArgs?.couponTemplateId === selectedReward.id && <ErrorBanner error={redemption.error} />}
       </Sheet>
     );
   }

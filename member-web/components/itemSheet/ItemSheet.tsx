@@ -9,7 +9,7 @@ import {
   MAX_QUANTITY,
   toggleChoice,
 } from '@/common/cart';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { NamedCartLine } from '../../state/cartSlice';
 import { useAppSelector } from '../../state/reduxStore';
 import { Banner } from '../Banner';

@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OptionChoice, OptionGroup } from '@/common/api/memberApi.generated';
-import { countSelections } from '@/common/cart';
-import { useFormatters } from '../../hooks/useStorefront';
+import { countSelections, isGroupFull, isRequiredSingleChoice } from '@/common/cart';
+import { formatWithSign } from '@/common/formatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { ChoiceRow } from '../ChoiceRow';
 import { Pill } from '../Pill';
 import { FieldError } from '../TextField';
@@ -31,14 +32,12 @@ export function OptionGroupFields({
 }: OptionGroupFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const selectionCount = countSelections(group, choiceIds);
-  const isRadioGroup = group.minSelections === 1 && group.maxSelections === 1;
-  const isFull = group.maxSelections > 1 && selectionCount >= group.maxSelections;
-  const isInvalid = isValidationShown && selectionCount < group.minSelections;
+  const isFull = isGroupFull(group, choiceIds);
+  const isInvalid = isValidationShown && countSelections(group, choiceIds) < group.minSelections;
   const ruleTone = group.minSelections > 0 ? 'primary' : 'neutral';
 
   function formatPriceDelta({ priceDelta }: OptionChoice): string {
-    return priceDelta === 0 ? '' : `${priceDelta > 0 ? '+' : ''}${formatMoney(priceDelta)}`;
+    return priceDelta === 0 ? '' : formatWithSign(priceDelta, formatMoney);
   }
 
   return (
@@ -51,7 +50,7 @@ export function OptionGroupFields({
       {group.choices.map((choice) => (
         <ChoiceRow
           key={choice.id}
-          type={isRadioGroup ? 'radio' : 'checkbox'}
+          type={isRequiredSingleChoice(group) ? 'radio' : 'checkbox'}
           name={group.id}
           label={choice.name}
           trailing={choice.soldOut ? <Pill label={t('menu.soldOut')} /> : formatPriceDelta(choice)}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberAccount } from '@/common/api/memberApi.generated';
 import { Icon } from '../../components/Icon';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import styles from './MemberCard.module.css';
 import { MemberCodeSheet } from './MemberCodeSheet';
 import { BalanceHistorySheet, PointHistorySheet } from './TransactionHistorySheets';

@@ -10,9 +10,11 @@ import { Icon, IconTile } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
 import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
-import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStorefront } from '../../hooks/useStorefront';
 import { addCartLines, type NamedCartLine } from '../../state/cartSlice';
 import { useAppDispatch } from '../../state/reduxStore';
+import { isOrderOpen } from '../orderStatus/orderStatus';
 import { accountApi } from './accountApi';
 import styles from './OrderHistory.module.css';
 
@@ -30,7 +32,6 @@ function OrderRow({ order, photoPath }: { order: MemberOrder; photoPath: string 
   const navigate = useNavigate();
   const { lines, status } = order;
   const name = lines[0]?.name;
-  const isInProgress = order.statusSequence.slice(0, -1).includes(status);
   const isCancelled = status === 'cancelled' || status === 'rejected';
   const details = [
     formatDate(order.businessDate),
@@ -57,7 +58,7 @@ function OrderRow({ order, photoPath }: { order: MemberOrder; photoPath: string 
           subtitle={details.join(' · ')}
         />
       </Link>
-      {isInProgress ? (
+      {isOrderOpen(order) ? (
         <Pill tone="info" label={t('account.orders.inProgress')} />
       ) : (
         <Button variant="text" label={t('account.orders.orderAgain')} onClick={repeatOrder} />

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccountBalanceTransaction, AccountPointTransaction } from '@/common/api/memberApi.generated';
 import { toPagedList, type PagedList } from '@/common/api/paging';
-import { Button } from '../../components/Button';
+import { formatWithSign } from '@/common/formatters';
 import { ListRow } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/Icon';
 import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
-import { useFormatters } from '../../hooks/useStorefront';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
+import { useFormatters } from '../../hooks/useFormatters';
 import { accountApi } from './accountApi';
 import styles from './TransactionHistorySheets.module.css';
 
@@ -44,10 +45,9 @@ function HistorySheet({ field, icon, list, formatAmount, onClose }: HistorySheet
                     title={t(`account.transactionKinds.${kind}`)}
                     subtitle={formatDateTime(createdAt)}
                     trailing={
-                      <span
-                        className={styles.amount}
-                        data-credit={amount > 0}
-                      >{`${amount > 0 ? '+' : ''}${formatAmount(amount)}`}</span>
+                      <span className={styles.amount} data-credit={amount > 0}>
+                        {formatWithSign(amount, formatAmount)}
+                      </span>
                     }
                   />
                 </li>
@@ -56,9 +56,7 @@ function HistorySheet({ field, icon, list, formatAmount, onClose }: HistorySheet
           )
         }
       </QueryState>
-      {list.hasMore && (
-        <Button variant="text" label={t('common.showMore')} isLoading={list.isLoadingMore} onClick={list.loadMore} />
-      )}
+      <ShowMoreButton list={list} />
     </Sheet>
   );
 }

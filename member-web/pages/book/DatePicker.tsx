@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReservationAvailability } from '@/common/api/memberApi.generated';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import styles from './Pickers.module.css';
 import { RadioTile } from './RadioTile';
 

@@ -2,13 +2,12 @@ import { mdiPhoneOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelMemberReservationMutation, type MemberReservation } from '@/common/api/memberApi.generated';
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { getToneStyle, Icon } from '../../components/Icon';
 import { RESERVATION_APPEARANCE } from '../../components/reservations/reservationAppearance';
 import { ReservationRow } from '../../components/reservations/ReservationRow';
-import { Sheet } from '../../components/Sheet';
-import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStorefront } from '../../hooks/useStorefront';
 import { useSubmit } from '../../hooks/useSubmit';
 import styles from './ReservationStatusCard.module.css';
 
@@ -20,25 +19,19 @@ function CancellationSheet({ reservation, onClose }: { reservation: MemberReserv
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
+      isDestructive
       title={t('reservations.cancelTitle')}
+      message={t('reservations.cancelMessage')}
+      submitLabel={t('reservations.cancel')}
+      cancelLabel={t('reservations.keep')}
+      isSubmitting={cancellation.isSubmitting}
+      error={cancellation.error}
+      onSubmit={cancellation.submit}
       onClose={onClose}
-      footer={
-        <>
-          <Button variant="neutral" label={t('reservations.keep')} onClick={onClose} />
-          <Button
-            variant="danger"
-            label={t('reservations.cancel')}
-            isLoading={cancellation.isSubmitting}
-            onClick={() => cancellation.submit()}
-          />
-        </>
-      }
     >
       <ReservationRow reservation={reservation} />
-      <p>{t('reservations.cancelMessage')}</p>
-      <ErrorBanner error={cancellation.error} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -10,7 +10,7 @@ import { ItemSheet } from '../../components/itemSheet/ItemSheet';
 import { Pill } from '../../components/Pill';
 import { Stepper } from '../../components/Stepper';
 import { TextField } from '../../components/TextField';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { replaceCartLine, setCartLineQuantity } from '../../state/cartSlice';
 import { updateCheckout } from '../../state/checkoutSlice';
 import { useAppDispatch, useAppSelector } from '../../state/reduxStore';
@@ -33,7 +33,7 @@ function LineDetails({ line, item, issue }: CheckedLine): ReactNode {
           <q>{line.note}</q>
         </small>
       )}
-      {line.unitPrice !== undefined && line.unitPrice !== unitPrice && (
+      {line.unitPrice !== unitPrice && (
         <Pill
           tone="warning"
           label={t('checkout.lines.priceChanged', { amount: formatMoney(line.unitPrice * line.quantity) })}

@@ -6,7 +6,7 @@ import { hasErrorCode } from '@/common/api/requestError';
 import { Card } from '../../components/Card';
 import { OrderTotals } from '../../components/OrderTotals';
 import { Page, PageContent, PageHeader } from '../../components/Page';
-import { RegistrationSheet } from '../../components/RegistrationForm';
+import { RegistrationSheet } from '../../components/RegistrationSheet';
 import { useDiningTable } from '../../hooks/useDiningTable';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { enableChime } from '../../hooks/useReadyChime';

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { useGetMemberAccountQuery, useListMemberCouponsQuery, type Coupon } from '@/common/api/memberApi.generated';
+import { formatCouponValue } from '@/common/coupons';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { selectCoupon } from '../../state/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../state/reduxStore';
 
@@ -52,7 +53,7 @@ function CouponChoices({ coupons, subtotal }: { coupons: Coupon[]; subtotal: num
           trailing={
             <Pill
               tone={coupon.status === 'issued' && subtotal >= coupon.minSpend ? 'primary' : 'neutral'}
-              label={coupon.type === 'percent' ? `−${coupon.value}%` : formatShortMoney(-coupon.value)}
+              label={`−${formatCouponValue(coupon, { formatShortMoney })}`}
             />
           }
           checked={coupon.id === couponId}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSlotFormatters } from '../../hooks/useSlotFormatters';
-import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import { useStorefront } from '../../hooks/useStorefront';
 import styles from './TimeSheet.module.css';
 
 interface TimeSheetProps {

@@ -1,10 +1,10 @@
 import type { MenuItem, OrderMode, Quote, Storefront } from '@/common/api/memberApi.generated';
-import { hasValidChoices, type CartLine } from '@/common/cart';
+import { hasValidChoices, toRequestedLine, type CartLine } from '@/common/cart';
 import type { ScannedDiningTable } from '../../hooks/useDiningTable';
 import type { NamedCartLine, OrderBody } from '../../state/cartSlice';
 import type { CheckoutState } from '../../state/checkoutSlice';
 
-export type LineIssue = 'removed' | 'soldOut' | 'optionsChanged';
+type LineIssue = 'removed' | 'soldOut' | 'optionsChanged';
 
 export interface CheckedLine {
   line: NamedCartLine;
@@ -12,10 +12,9 @@ export interface CheckedLine {
   issue: LineIssue | null;
 }
 
-export type ModeIssue =
-  'modeUnavailable' | 'diningTableMissing' | 'diningTableRefused' | 'dineInClosed' | 'dineInPaused';
-export type TimeIssue = 'closed' | 'paused' | 'slotUnavailable';
-export type DeliveryIssue = 'outsideArea' | 'belowMinimum';
+type ModeIssue = 'modeUnavailable' | 'diningTableMissing' | 'diningTableRefused' | 'dineInClosed' | 'dineInPaused';
+type TimeIssue = 'closed' | 'paused' | 'slotUnavailable';
+type DeliveryIssue = 'outsideArea' | 'belowMinimum';
 
 /** A condition that disables submit. */
 export type CheckoutIssue = ModeIssue | DeliveryIssue | 'timeUnavailable' | 'linesUnavailable';
@@ -38,9 +37,7 @@ export function checkLines(lines: NamedCartLine[], items: MenuItem[]): CheckedLi
 }
 
 export function listAvailableLines(checkedLines: CheckedLine[]): CartLine[] {
-  return checkedLines
-    .filter(({ issue }) => issue === null)
-    .map(({ line: { itemId, choiceIds, quantity, note } }) => ({ itemId, choiceIds, quantity, note }));
+  return checkedLines.filter(({ issue }) => issue === null).map(({ line }) => toRequestedLine(line));
 }
 
 export function getDefaultMode(modes: OrderMode[]): OrderMode {

@@ -2,11 +2,11 @@ import { mdiBellOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Page, PageContent, PageHeader } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { NotificationRow } from './NotificationRow';
 import { useNotifications } from './useNotifications';
@@ -26,14 +26,7 @@ function NotificationList(): ReactNode {
                 <NotificationRow key={notification.id} notification={notification} />
               ))}
             </ListCard>
-            {notificationList.hasMore && (
-              <Button
-                variant="tinted"
-                label={t('common.showMore')}
-                isLoading={notificationList.isLoadingMore}
-                onClick={notificationList.loadMore}
-              />
-            )}
+            <ShowMoreButton list={notificationList} />
           </>
         )
       }

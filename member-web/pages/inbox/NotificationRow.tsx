@@ -5,7 +5,7 @@ import type { InboxNotification } from '@/common/api/memberApi.generated';
 import { ListRow } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { describeNotification } from './describeNotification';
 import styles from './NotificationRow.module.css';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import type { MenuItem } from '@/common/api/memberApi.generated';
 import { countUnits, estimateSubtotal } from '@/common/cart';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../state/reduxStore';
 import styles from './CartBar.module.css';
 

@@ -12,7 +12,7 @@ import { addCartLines } from '../../state/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../state/reduxStore';
 import styles from './MenuBrowser.module.css';
 import { MenuItemRow } from './MenuItemRow';
-import { MenuNotices } from './MenuNotices';
+import { MenuBanners } from './MenuBanners';
 import { listMenuSections } from './menuSections';
 import { MenuToolbar } from './MenuToolbar';
 
@@ -38,7 +38,7 @@ export function MenuBrowser({ menu, refreshError }: { menu: Menu; refreshError: 
       <MenuToolbar sections={sections} searchText={searchText} onChangeSearchText={setSearchText} />
       <PageContent>
         <ErrorBanner error={refreshError} />
-        {searchText === null && <MenuNotices />}
+        {searchText === null && <MenuBanners />}
         {sections.map(({ category, items }) => (
           <section key={category.id} id={category.id} className={styles.section}>
             <h2>{category.name}</h2>

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { useDiningTable } from '../../hooks/useDiningTable';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSlotFormatters } from '../../hooks/useSlotFormatters';
-import { useFormatters, useStorefront } from '../../hooks/useStorefront';
+import { useStorefront } from '../../hooks/useStorefront';
 import styles from './MenuHeader.module.css';
 
 function useAvailabilityLabel(): string {

@@ -5,7 +5,7 @@ import type { MenuItem } from '@/common/api/memberApi.generated';
 import { Icon } from '../../components/Icon';
 import { ItemPhoto } from '../../components/ItemPhoto';
 import { Pill } from '../../components/Pill';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import styles from './MenuItemRow.module.css';
 
 interface MenuItemRowProps {

@@ -8,7 +8,7 @@ import { useMenuQuery } from '../../hooks/useMenuQuery';
 import { CartBar } from './CartBar';
 import { MenuBrowser } from './MenuBrowser';
 import { MenuHeader } from './MenuHeader';
-import { MenuNotices } from './MenuNotices';
+import { MenuBanners } from './MenuBanners';
 
 export default function MenuPage(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function MenuPage(): ReactNode {
         <MenuBrowser menu={menu} refreshError={menuQuery.error} />
       ) : (
         <PageContent>
-          <MenuNotices />
+          <MenuBanners />
           <QueryState query={menuQuery}>
             {() => (
               <EmptyState icon={mdiSilverwareForkKnife} title={t('menu.emptyTitle')} message={t('menu.emptyMessage')} />

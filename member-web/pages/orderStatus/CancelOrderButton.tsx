@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelMemberOrderMutation, type MemberOrder } from '@/common/api/memberApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { useSubmit } from '../../hooks/useSubmit';
 
 function CancelOrderSheet({ order, onClose }: { order: MemberOrder; onClose(): void }): ReactNode {
@@ -15,24 +14,17 @@ function CancelOrderSheet({ order, onClose }: { order: MemberOrder; onClose(): v
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
+      isDestructive
       title={t('orderStatus.cancellation.title', { number: formatOrderNumber(order.number) })}
-      footer={
-        <>
-          <Button variant="neutral" label={t('orderStatus.cancellation.dismiss')} onClick={onClose} />
-          <Button
-            variant="danger"
-            label={t('orderStatus.cancellation.action')}
-            isLoading={cancellation.isSubmitting}
-            onClick={() => cancellation.submit()}
-          />
-        </>
-      }
+      message={t('orderStatus.cancellation.message')}
+      submitLabel={t('orderStatus.cancellation.action')}
+      cancelLabel={t('orderStatus.cancellation.dismiss')}
+      isSubmitting={cancellation.isSubmitting}
+      error={cancellation.error}
+      onSubmit={cancellation.submit}
       onClose={onClose}
-    >
-      <p>{t('orderStatus.cancellation.message')}</p>
-      <ErrorBanner error={cancellation.error} />
-    </Sheet>
+    />
   );
 }
 

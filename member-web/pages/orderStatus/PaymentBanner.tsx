@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberOrder } from '@/common/api/memberApi.generated';
 import { Banner } from '../../components/Banner';
-import { useFormatters } from '../../hooks/useStorefront';
+import { useFormatters } from '../../hooks/useFormatters';
 import { isInStatusSequence } from './orderStatus';
 
 export function PaymentBanner({ order }: { order: MemberOrder }): ReactNode {

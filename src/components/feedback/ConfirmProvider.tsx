@@ -10,7 +10,7 @@ import { FocusTrapView } from '../layout/FocusTrapView';
 import { Overlay, OverlayHost } from '../layout/Overlay';
 import { Row } from '../layout/Row';
 
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import { createStyles, spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IsInSheetContext } from '../layout/Sheet';
 import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   icon?: IconName;
+  /** Shown after the value, unless `trailing` is given. */
+  unit?: string;
   trailing?: ReactNode;
 }
 
@@ -19,7 +22,12 @@ export function TextField({
   errorMessage,
   grow,
   icon,
-  trailing,
+  unit,
+  trailing = unit !== undefined && (
+    <AppText variant="label" color="textMuted">
+      {unit}
+    </AppText>
+  ),
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {

@@ -18,8 +18,20 @@ export function createAmountSchema(currencyDigits: number, { isOptional = false,
     .trim()
     .test(
       'amount',
-      () => i18n.t('common.validation.amount', { example: formatAmountInput(EXAMPLE_AMOUNT, currencyDigits) }),
+      () => i18n.t('common.validation.amount', { example: toAmountText(EXAMPLE_AMOUNT, currencyDigits) }),
       (text) => (text ? (parseAmount(text, currencyDigits) ?? -1) >= minAmount : isOptional),
+    );
+}
+
+/** `min` and `max` are included. */
+export function createIntegerSchema(min: number, max: number, { isOptional = false } = {}): StringSchema {
+  const isInRange = (value: number | null): boolean => value !== null && value >= min && value <= max;
+  return string()
+    .trim()
+    .test(
+      'integer',
+      () => i18n.t('common.validation.integer', { min, max }),
+      (text) => (text ? isInRange(parseAmount(text, 0)) : isOptional),
     );
 }
 
@@ -37,4 +49,14 @@ export function createPhoneSchema(countryCode: string, { isOptional = false } = 
 /** Converts text that createAmountSchema accepted. An empty optional field is 0. */
 export function toAmount(text: string, currencyDigits: number): number {
   return parseAmount(text, currencyDigits) ?? 0;
+}
+
+/** Converts text that createIntegerSchema accepted. An empty optional field is 0. */
+export function toInteger(text: string): number {
+  return toAmount(text, 0);
+}
+
+/** The inverse of toAmount, in the app's language. */
+export function toAmountText(amount: number, currencyDigits: number): string {
+  return formatAmountInput(amount, currencyDigits, i18n.language);
 }

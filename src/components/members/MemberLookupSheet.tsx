@@ -71,7 +71,7 @@ export function MemberLookupSheet({ initialMethod = 'phone', onSelect, onClose }
       {method === 'phone' ? (
         <TextField label={t('members.phone')} inputMode="tel" autoComplete="off" maxLength={40} {...fieldProps} />
       ) : (
-        <MemberCodeField isScannerInitiallyOpen onScan={lookup.submit} {...fieldProps} />
+        <MemberCodeField startsScanning onScan={lookup.submit} {...fieldProps} />
       )}
     </Sheet>
   );

@@ -12,7 +12,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Touchable } from '../Touchable';
 import { MODE_ICONS, STATUS_APPEARANCE } from './orderAppearance';
-import { getCustomerName, getModeLabel } from './orderLabels';
+import { formatOrderTime, getCustomerName, getModeLabel } from './orderLabels';
 import { getPaymentState, PAYMENT_STATE_APPEARANCE } from './paymentState';
 
 interface OrderRowProps {
@@ -24,13 +24,13 @@ interface OrderRowProps {
 
 export function OrderRow({ order, isSelected, onPress }: OrderRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatRelativeDate, formatTime } = useFormatters();
+  const formatters = useFormatters();
   const paymentState = getPaymentState(order);
   const { label, tone } =
     order.status === 'completed' && paymentState !== null && paymentState !== 'paid'
       ? { label: t(`orders.${paymentState}`), ...PAYMENT_STATE_APPEARANCE[paymentState] }
       : { label: t(`common.orderStatuses.${order.status}`), ...STATUS_APPEARANCE[order.status] };
-  const timeText = `${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`;
+
   return (
     <Touchable style={styles.row} onPress={onPress ?? (() => router.push(`/orders/${order.id}`))}>
       <IconTile icon={MODE_ICONS[order.mode]} tone={tone} size={40} />
@@ -39,11 +39,11 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps): ReactNo
           <AppText grow variant="bodyStrong" color={isSelected ? 'primary' : 'text'} numberOfLines={1}>
             {`${formatOrderNumber(order.number)} · ${getCustomerName(t, order)}`}
           </AppText>
-          <AppText variant="amount">{formatMoney(order.total)}</AppText>
+          <AppText variant="amount">{formatters.formatMoney(order.total)}</AppText>
         </Row>
         <Row>
           <AppText grow variant="detail" color="textSecondary" numberOfLines={1}>
-            {`${timeText} · ${getModeLabel(t, order)}`}
+            {`${formatOrderTime(order, formatters)} · ${getModeLabel(t, order)}`}
           </AppText>
           <AppText variant="captionStrong" color={tone}>
             {label}

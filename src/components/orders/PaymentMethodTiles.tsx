@@ -5,6 +5,7 @@ import { ChoiceTiles, type TileOption } from '../form/ChoiceTiles';
 import { PAYMENT_METHOD_ICONS } from './orderAppearance';
 
 export const EXTERNAL_PAYMENT_METHODS: ExternalPaymentMethod[] = ['cash', 'card', 'transfer'];
+export const PAYMENT_METHODS: PaymentMethod[] = [...EXTERNAL_PAYMENT_METHODS, 'balance'];
 
 interface PaymentMethodTilesProps<Method> {
   methods: Method[];

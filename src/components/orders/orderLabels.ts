@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Order } from '@/common/api/staffApi.generated';
+import type { StaffFormatters } from '@/src/hooks/useFormatters';
 import { getDiningTableName } from '../../i18n/getDiningTableName';
 
 export function getModeLabel(t: TFunction, order: Order): string {
@@ -10,4 +11,9 @@ export function getModeLabel(t: TFunction, order: Order): string {
 
 export function getCustomerName(t: TFunction, { memberName }: Order): string {
   return memberName === '' ? t('common.deletedMember') : (memberName ?? t('common.walkIn'));
+}
+
+/** The scheduled time, or else the time of creation, after the order's businessDate. */
+export function formatOrderTime(order: Order, { formatRelativeDate, formatTime }: StaffFormatters): string {
+  return `${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`;
 }

@@ -1,8 +1,8 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import type { DateRange } from '@/common/api/staffApi.generated';
+import { countDaysBetween } from '@/common/dates';
 import { getFieldError, useForm } from '../../hooks/useForm';
 import { Button } from '../Button';
 import { DateTimeField } from '../form/DateTimeField';
@@ -17,7 +17,7 @@ interface CustomPeriodSheetProps {
 }
 
 function isValidRange(startDate: string, endDate: string): boolean {
-  const dayCount = differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
   return dayCount >= 1 && dayCount <= MAX_PERIOD_DAYS;
 }
 

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildOrder, CURRENT_TIME } from '@/src/test/builders';
 import { disconnectNetwork } from '@/src/test/deviceEvents';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { getRequests, mockApi } from '@/src/test/mockApi';
-import { advanceTime, renderApp } from '@/src/test/renderApp';
+import { renderApp } from '@/src/test/renderApp';
 
 const INCOME_ENTRY = {
   id: 'entry-1',
@@ -26,7 +27,7 @@ const LEDGER_PAGE = {
   nextOffset: null,
 };
 
-async function renderAccounts(responses = {}) {
+async function renderAccounts(responses = {}, options = {}) {
   mockApi({
     listLedgerEntries: LEDGER_PAGE,
     createLedgerEntry: {},
@@ -34,17 +35,12 @@ async function renderAccounts(responses = {}) {
     deleteLedgerEntry: null,
     ...responses,
   });
-  await renderApp('/accounts');
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(50);
+  await renderApp('/accounts', options);
 }
 
 async function enterExpenseAmount(amountText) {
   await pressButton('Add expense');
-  await userEvent.paste(screen.getByLabelText('Amount'), amountText);
+  await fillField('Amount', amountText);
 }
 
 it('shows the net total of the period', async () => {
@@ -56,8 +52,7 @@ it('shows the net total of the period', async () => {
 it('requests only expenses when Expenses is chosen', async () => {
   await renderAccounts();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Expenses' }));
-  await advanceTime(50);
+  await selectRadio('Expenses');
 
   expect(getRequests('listLedgerEntries').at(-1).query).toMatchObject({ kind: 'expense' });
 });
@@ -88,7 +83,18 @@ it('shows an error under a date in the future', async () => {
   await renderAccounts();
 
   await enterExpenseAmount('8.50');
-  await userEvent.paste(screen.getByLabelText('Date'), '2027-02-02');
+  await fillField('Date', '2027-02-02');
+  await pressButton('Save');
+
+  expect(screen.getByText('Choose today or an earlier day')).toBeOnTheScreen();
+});
+
+it('shows an error under the calendar date before its businessDayStartTime', async () => {
+  await renderAccounts({}, { store: { businessDayStartTime: '05:00' } });
+  jest.setSystemTime(new Date('2027-02-02T06:00:00Z'));
+
+  await enterExpenseAmount('8.50');
+  await fillField('Date', '2027-02-02');
   await pressButton('Save');
 
   expect(screen.getByText('Choose today or an earlier day')).toBeOnTheScreen();
@@ -119,7 +125,7 @@ it('sends the reason for deleting an automatic entry', async () => {
 
   await pressButton(/Order 020/);
   await pressButton('Delete');
-  await userEvent.paste(screen.getByLabelText('Reason'), 'Test order');
+  await fillField('Reason', 'Test order');
   await pressButton('Delete');
 
   expect(getRequests('deleteLedgerEntry')[0].query).toEqual({ reason: 'Test order' });

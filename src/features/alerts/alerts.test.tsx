@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { speak } from 'expo-speech';
 import { buildBoard, buildOrder } from '@/src/test/builders';
 import { emitChange } from '@/src/test/deviceEvents';
+import { pressButton } from '@/src/test/interactions';
 import { mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp, restartApp } from '@/src/test/renderApp';
 
@@ -131,14 +132,14 @@ describe('notification banner', () => {
   it('disappears when the permission is granted', async () => {
     await renderApp('/', { adapters: { getNotificationPermission: async () => 'undetermined' } });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Allow' }));
+    await pressButton('Allow');
 
     expect(screen.queryByText(BANNER_PATTERN)).toBeNull();
   });
 
   it('stays dismissed after a restart', async () => {
     await renderApp('/', { pushAvailable: false });
-    await userEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+    await pressButton('Dismiss');
 
     await restartApp('/');
     await screen.findByText('No orders yet today');

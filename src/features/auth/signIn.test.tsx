@@ -1,15 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '@/src/test/interactions';
 import { createRefusal, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
 async function submitEmail(email) {
-  await userEvent.paste(await screen.findByLabelText('Email'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('Email', email);
+  await pressButton('Send code');
 }
 
 async function submitCode(code) {
-  await userEvent.paste(await screen.findByLabelText('6-digit code'), code);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('6-digit code', code);
+  await pressButton('Sign in');
 }
 
 it('shows an error under an incomplete email', async () => {

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CURRENT_TIME } from '@/src/test/builders';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
@@ -48,16 +49,15 @@ async function renderCloseDay(summaryOverrides = {}) {
 }
 
 async function submitCount(amountText) {
-  await userEvent.paste(await screen.findByLabelText('Counted cash'), amountText);
-  await userEvent.press(screen.getByRole('button', { name: /^Close (today|yesterday)$/ }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Close day' }));
-  await advanceTime(50);
+  await fillField('Counted cash', amountText);
+  await pressButton(/^Close (today|yesterday)$/);
+  await pressButton('Close day');
 }
 
 it('shows a count of 2,290.00 as 2.50 short of 2,292.50', async () => {
   await renderCloseDay();
 
-  await userEvent.paste(await screen.findByLabelText('Counted cash'), '2290');
+  await fillField('Counted cash', '2290');
 
   expect(screen.getByText('$2.50 short')).toBeOnTheScreen();
 });
@@ -111,7 +111,7 @@ it('reports cash that was taken after the closing', async () => {
 it('lists a past closing with its difference', async () => {
   await renderCloseDay();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'History' }));
+  await selectRadio('History');
 
   expect(await screen.findByText('$1.00 over')).toBeOnTheScreen();
 });

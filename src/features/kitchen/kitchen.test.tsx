@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildBoard, buildOrder } from '@/src/test/builders';
+import { pressButton } from '@/src/test/interactions';
 import { getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
@@ -62,8 +63,7 @@ it('marks an order ready with one tap', async () => {
   mockApi({ updateOrderStatus: buildOrder({ status: 'ready' }) });
   await renderKitchen({});
 
-  await userEvent.press(screen.getByRole('button', { name: 'Ready' }));
-  await advanceTime(50);
+  await pressButton('Ready');
 
   expect(getRequests('updateOrderStatus')).toMatchObject([{ body: { status: 'ready', expectedStatus: 'accepted' } }]);
 });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildOrder } from '@/src/test/builders';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { buildMenu } from '@/src/test/menuBuilders';
 import { createRefusal, getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
@@ -8,15 +9,10 @@ function buildQuote(overrides = {}) {
   return { subtotal: 850, discount: 0, deliveryFee: 0, total: 850, points: 8, delivery: null, ...overrides };
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(50);
-}
-
 async function openCartWithDumplings(sessionOptions?) {
   await renderApp('/new-order', sessionOptions);
-  await pressControl(/^Pork dumplings/);
-  await pressControl('Review order');
+  await pressButton(/^Pork dumplings/);
+  await pressButton('Review order');
 }
 
 beforeEach(() =>
@@ -30,8 +26,8 @@ beforeEach(() =>
 it('counts repeated taps on an item', async () => {
   await renderApp('/new-order');
 
-  await pressControl(/^Milk tea/);
-  await pressControl(/^Milk tea/);
+  await pressButton(/^Milk tea/);
+  await pressButton(/^Milk tea/);
 
   expect(screen.getByLabelText('Milk tea, $5.50, 2 in this order')).toBeOnTheScreen();
 });
@@ -47,8 +43,8 @@ it('disables a sold-out item', async () => {
 it('filters the items by the search text', async () => {
   await renderApp('/new-order');
 
-  await pressControl('Search');
-  await userEvent.paste(screen.getByLabelText('Search items'), 'tea');
+  await pressButton('Search');
+  await fillField('Search items', 'tea');
 
   expect(screen.queryByText('Pork dumplings')).not.toBeOnTheScreen();
 });
@@ -56,9 +52,9 @@ it('filters the items by the search text', async () => {
 it('quotes a line with its chosen option', async () => {
   await renderApp('/new-order');
 
-  await pressControl(/^Beef noodle soup/);
-  await pressControl(/^Large/, 'radio');
-  await pressControl('Add · $15.50');
+  await pressButton(/^Beef noodle soup/);
+  await selectRadio(/^Large/);
+  await pressButton('Add · $15.50');
 
   expect(getRequests('quoteManualOrder')[0].body.lines).toEqual([
     { itemId: 'item-2', quantity: 1, choiceIds: ['choice-large'], note: '' },
@@ -69,7 +65,7 @@ it("submits the quote's total as expectedTotal", async () => {
   mockApi({ quoteManualOrder: buildQuote({ subtotal: 900, total: 900 }) });
   await openCartWithDumplings();
 
-  await pressControl('Pay later');
+  await pressButton('Pay later');
 
   expect(getRequests('createManualOrder')).toMatchObject([{ body: { mode: 'pickup', expectedTotal: 900 } }]);
 });
@@ -77,7 +73,7 @@ it("submits the quote's total as expectedTotal", async () => {
 it('opens the payment sheet after Take payment', async () => {
   await openCartWithDumplings();
 
-  await pressControl('Take payment');
+  await pressButton('Take payment');
 
   expect(await screen.findByText('Due for order 020')).toBeOnTheScreen();
 });
@@ -85,8 +81,8 @@ it('opens the payment sheet after Take payment', async () => {
 it('requires an address for delivery', async () => {
   await openCartWithDumplings();
 
-  await pressControl('Delivery', 'radio');
-  await pressControl('Pay later');
+  await selectRadio('Delivery');
+  await pressButton('Pay later');
 
   expect(screen.getByText('Fill this in')).toBeOnTheScreen();
 });
@@ -97,7 +93,7 @@ it('names the minimum when a delivery is below it', async () => {
     quoteManualOrder: buildQuote({ delivery: { distanceMeters: null, isOutsideArea: false, isBelowMinimum: true } }),
   });
 
-  await pressControl('Delivery', 'radio');
+  await selectRadio('Delivery');
 
   expect(await screen.findByText('Delivery needs a subtotal of at least $20.00.')).toBeOnTheScreen();
 });
@@ -107,7 +103,7 @@ it('flags a line that sold out before the submit', async () => {
   const refusal = createRefusal(409, 'LINES_UNAVAILABLE', { lineIndexes: [0] });
   mockApi({ createManualOrder: refusal, quoteManualOrder: refusal });
 
-  await pressControl('Pay later');
+  await pressButton('Pay later');
 
   expect(await screen.findByText('Sold out or off the menu')).toBeOnTheScreen();
 });
@@ -119,7 +115,7 @@ it('shows the new total when the submit is refused with TOTAL_CHANGED', async ()
     quoteManualOrder: buildQuote({ subtotal: 900, total: 900 }),
   });
 
-  await pressControl('Pay later');
+  await pressButton('Pay later');
 
   expect(await screen.findByText('$9.00')).toBeOnTheScreen();
 });
@@ -127,9 +123,9 @@ it('shows the new total when the submit is refused with TOTAL_CHANGED', async ()
 it('keeps the cart unchanged while a submit is unanswered', async () => {
   mockApi({ createManualOrder: NETWORK_FAILURE });
   await openCartWithDumplings();
-  await pressControl('Pay later');
+  await pressButton('Pay later');
 
-  await pressControl('Increase Pork dumplings');
+  await pressButton('Increase Pork dumplings');
 
   expect(screen.getByText('1 item')).toBeOnTheScreen();
 });
@@ -137,11 +133,11 @@ it('keeps the cart unchanged while a submit is unanswered', async () => {
 it('retries an unanswered submit with the same key and body after the price changed', async () => {
   mockApi({ createManualOrder: NETWORK_FAILURE });
   await openCartWithDumplings();
-  await pressControl('Pay later');
+  await pressButton('Pay later');
   mockApi({ quoteManualOrder: buildQuote({ total: 900 }) });
   await advanceTime(10_000);
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   const [firstRequest, secondRequest] = getRequests('createManualOrder');
   expect(secondRequest).toMatchObject({

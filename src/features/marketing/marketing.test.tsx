@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
@@ -17,14 +18,6 @@ const TEMPLATE = {
   automationTriggers: [],
 };
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function selectRadio(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 async function openMarketing(responses = {}, options = {}) {
   mockApi({
     listCouponTemplates: [TEMPLATE],
@@ -39,7 +32,7 @@ async function issueToAllMembers() {
   await pressButton('Issue');
   await selectRadio(/All members/);
   await pressButton('Review');
-  await pressButton('Issue 3 coupons');
+  await pressButton(/ 3 coupons$/);
 }
 
 it('explains the missing permission to a role without marketing.send', async () => {
@@ -59,8 +52,8 @@ describe('coupon templates', () => {
   it('creates a template with its amount in minor units', async () => {
     await openMarketing({ createCouponTemplate: TEMPLATE });
     await pressButton('New coupon');
-    await userEvent.paste(screen.getByLabelText('Coupon name'), 'Lunch');
-    await userEvent.paste(screen.getByLabelText('Discount'), '8,50');
+    await fillField('Coupon name', 'Lunch');
+    await fillField('Discount', '8,50');
 
     await pressButton('Save');
 
@@ -78,7 +71,7 @@ describe('coupon templates', () => {
     await openMarketing();
     await pressButton('Edit coupon');
     await selectRadio('Percent off');
-    await userEvent.paste(screen.getByLabelText('Discount'), '101');
+    await fillField('Discount', '101');
 
     await pressButton('Save');
 
@@ -108,7 +101,7 @@ describe('issuing', () => {
     await openMarketing({ issueCoupons: NETWORK_FAILURE });
     await issueToAllMembers();
 
-    await pressButton('Issue 3 coupons');
+    await pressButton(/ 3 coupons$/);
 
     const [firstRequest, secondRequest] = getRequests('issueCoupons');
     expect(secondRequest.headers['Idempotency-Key']).toBe(firstRequest.headers['Idempotency-Key']);
@@ -138,7 +131,7 @@ describe('issuing', () => {
     await userEvent.press(await screen.findByRole('checkbox', { name: /Teo Varn/ }));
     await pressButton('Review');
 
-    await pressButton('Issue 1 coupon');
+    await pressButton(/ 1 coupon$/);
 
     expect(getRequests('issueCoupons')[0].body).toEqual({ segment: 'selected', memberIds: ['member-2'] });
   });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CURRENT_TIME } from '@/src/test/builders';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { buildMemberDetail, buildPage } from '@/src/test/memberBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
@@ -30,33 +31,25 @@ function renderMember(overrides = {}, options = {}) {
   return renderApp('/members/member-1', options);
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 async function enterTopUp() {
-  await pressControl('Top up');
+  await pressButton('Top up');
   await fillField('Amount', '100');
   await fillField('Bonus (optional)', '10');
 }
 
 async function submitPointDeduction(text) {
-  await pressControl('Adjust');
-  await pressControl('Remove', 'radio');
+  await pressButton('Adjust');
+  await selectRadio('Remove');
   await fillField('Points', text);
   await fillField('Reason', 'Entered twice');
-  await pressControl('Save');
+  await pressButton('Save');
 }
 
 it('sends a top-up in minor units', async () => {
   await renderMember();
   await enterTopUp();
 
-  await pressControl('Take $100.00');
+  await pressButton('Take $100.00');
   await screen.findByText(/^Balance is now/);
 
   expect(getRequests('createTopUp')[0].body).toEqual({ amount: 10_000, bonus: 1000, paymentMethod: 'cash' });
@@ -66,7 +59,7 @@ it('asks for the member code on a first top-up', async () => {
   await renderMember({ hasToppedUp: false });
   await enterTopUp();
 
-  await pressControl('Take $100.00');
+  await pressButton('Take $100.00');
 
   expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
 });
@@ -75,7 +68,7 @@ it('warns that a first top-up without a device signs every device out', async ()
   await renderMember({ hasToppedUp: false });
   await enterTopUp();
 
-  await pressControl('No device here', 'radio');
+  await selectRadio('No device here');
 
   expect(screen.getByText(/^All their devices will be signed out/)).toBeOnTheScreen();
 });
@@ -85,10 +78,10 @@ it('retries a failed top-up with the same Idempotency-Key', async () => {
   mockApi({ createTopUp: createRefusal(500, 'INTERNAL_ERROR') });
   await enterTopUp();
 
-  await pressControl('Take $100.00');
+  await pressButton('Take $100.00');
   await screen.findByText(/^Something went wrong/);
   mockApi({ createTopUp: buildMemberDetail() });
-  await pressControl('Take $100.00');
+  await pressButton('Take $100.00');
   await screen.findByText(/^Balance is now/);
 
   const [firstKey, secondKey] = getRequests('createTopUp').map(({ headers }) => headers['Idempotency-Key']);
@@ -114,11 +107,11 @@ it('refuses to remove more points than the member has', async () => {
 
 it('voids a top-up by its original method', async () => {
   await renderMember();
-  await pressControl('Balance', 'radio');
-  await pressControl('Void');
-  await pressControl('Wrong amount', 'radio');
+  await selectRadio('Balance');
+  await pressButton('Void');
+  await selectRadio('Wrong amount');
 
-  await pressControl('Void top-up');
+  await pressButton('Void top-up');
   await screen.findByText('Top-up voided. Hand back $50.00.');
 
   expect(getRequests('voidTopUp')).toMatchObject([
@@ -129,7 +122,7 @@ it('voids a top-up by its original method', async () => {
 it('omits Void once the balance no longer covers the top-up and its bonus', async () => {
   await renderMember({ balance: 5999 });
 
-  await pressControl('Balance', 'radio');
+  await selectRadio('Balance');
   await screen.findByText('+$50.00');
 
   expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
@@ -138,7 +131,7 @@ it('omits Void once the balance no longer covers the top-up and its bonus', asyn
 it('omits every change without members.adjust', async () => {
   await renderMember({}, { permissions: ['members.view'] });
 
-  await pressControl('Balance', 'radio');
+  await selectRadio('Balance');
   await screen.findByText('+$50.00');
 
   expect(screen.queryAllByRole('button', { name: /Top up|Adjust|Void|More actions/ })).toEqual([]);

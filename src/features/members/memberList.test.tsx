@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
+import { disconnectNetwork } from '@/src/test/deviceEvents';
+import { fillField, pressButton } from '@/src/test/interactions';
 import { buildMemberDetail, buildPage } from '@/src/test/memberBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
@@ -19,14 +21,10 @@ function renderMembers(responses = {}, options = {}) {
   return renderApp('/members', options);
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitNewMember() {
   await pressButton('Add member');
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Teo Varn');
-  await userEvent.paste(screen.getByLabelText('Phone'), '202 555 0177');
+  await fillField('Name', 'Teo Varn');
+  await fillField('Phone', '202 555 0177');
   await pressButton('Save');
 }
 
@@ -34,6 +32,14 @@ it("shows a member's phone and last visit", async () => {
   await renderMembers();
 
   expect(await screen.findByRole('button', { name: /Mara Quill/ })).toHaveTextContent(/\(202\) 555-0143\s*Today/);
+});
+
+it('shows a visit between midnight and businessDayStartTime as Today', async () => {
+  const member = buildMemberDetail({ lastVisitAt: '2027-02-02T06:00:00Z' });
+
+  await renderMembers({ searchMembers: buildPage([member]) }, { store: { businessDayStartTime: '05:00' } });
+
+  expect(await screen.findByRole('button', { name: /Mara Quill/ })).toHaveTextContent(/Today/);
 });
 
 it('shows the balances held', async () => {
@@ -45,9 +51,20 @@ it('shows the balances held', async () => {
 it('reports no match for a search without results', async () => {
   await renderMembers({ searchMembers: ({ query }) => buildPage(query.text === '9999' ? [] : [buildMemberDetail()]) });
 
-  await userEvent.paste(await screen.findByLabelText('Search by name or phone'), '9999');
+  await fillField('Search by name or phone', '9999');
 
-  expect(await screen.findByText('No member matches')).toBeOnTheScreen();
+  expect(await screen.findByText('No members match')).toBeOnTheScreen();
+});
+
+it('replaces the previous results with an error when a search fails', async () => {
+  await renderMembers();
+  await screen.findByText('Mara Quill');
+  await disconnectNetwork();
+
+  await fillField('Search by name or phone', 'Teo');
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  expect(screen.queryByText('Mara Quill')).toBeNull();
 });
 
 it('loads the next page at the end of the list', async () => {

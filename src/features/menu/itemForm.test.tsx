@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { fillField, pressButton, setSwitch } from '@/src/test/interactions';
 import { buildItem, buildMenu, SIZE_GROUP } from '@/src/test/menuBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
@@ -19,15 +20,6 @@ jest.mock('expo-image-manipulator', () => ({
     }),
   },
 }));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(50);
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 beforeEach(() =>
   mockApi({
@@ -71,7 +63,7 @@ it('sends only the edited field', async () => {
 it('sends soldOut when the form changed it', async () => {
   await renderApp('/menu/items/item-1');
 
-  fireEvent(await screen.findByLabelText('Sold out'), 'valueChange', true);
+  await setSwitch('Sold out', true);
   await pressButton('Save item');
 
   expect(getRequests('updateItem')[0].body).toEqual({ soldOut: true });

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, selectRadio, setSwitch } from '@/src/test/interactions';
 import { buildMenu } from '@/src/test/menuBuilders';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
@@ -17,10 +18,9 @@ it('creates a category with the typed name', async () => {
   mockApi({ createCategory: { id: 'category-3', name: 'Desserts' } });
   await renderApp('/menu');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add category' }));
-  await userEvent.paste(await screen.findByLabelText('Category name'), 'Desserts');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await advanceTime(50);
+  await pressButton('Add category');
+  await fillField('Category name', 'Desserts');
+  await pressButton('Save');
 
   expect(getRequests('createCategory')).toMatchObject([{ body: { name: 'Desserts' } }]);
 });
@@ -28,16 +28,16 @@ it('creates a category with the typed name', async () => {
 it("hides other categories' items when a category is selected", async () => {
   await renderApp('/menu');
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Drinks' }));
+  await selectRadio('Drinks');
 
   expect(screen.queryByText('Pork dumplings')).not.toBeOnTheScreen();
 });
 
 it('searches beyond the selected category', async () => {
   await renderApp('/menu');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Drinks' }));
+  await selectRadio('Drinks');
 
-  await userEvent.paste(screen.getByLabelText('Search items'), 'pork');
+  await fillField('Search items', 'pork');
 
   expect(await screen.findByText('Pork dumplings')).toBeOnTheScreen();
 });
@@ -46,8 +46,7 @@ it('shows an item as sold out before the server responds', async () => {
   mockApi({ setItemSoldOut: () => new Promise(() => {}) });
   await renderApp('/menu');
 
-  fireEvent(await screen.findByLabelText('Milk tea sold out'), 'valueChange', true);
-  await advanceTime(50);
+  await setSwitch('Milk tea sold out', true);
 
   expect(screen.getByLabelText('Milk tea sold out')).toBeChecked();
 });
@@ -67,8 +66,7 @@ it('moves a category up', async () => {
   mockApi({ moveCategory: null });
   await renderApp('/menu/reorder');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Move Drinks up' }));
-  await advanceTime(50);
+  await pressButton('Move Drinks up');
 
   expect(getRequests('moveCategory')).toMatchObject([{ params: { categoryId: 'category-2' }, body: { index: 0 } }]);
 });
@@ -77,8 +75,7 @@ it('moves an item down', async () => {
   mockApi({ moveItem: null });
   await renderApp('/menu/reorder/category-1');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Move Pork dumplings down' }));
-  await advanceTime(50);
+  await pressButton('Move Pork dumplings down');
 
   expect(getRequests('moveItem')).toMatchObject([{ params: { itemId: 'item-1' }, body: { index: 1 } }]);
 });

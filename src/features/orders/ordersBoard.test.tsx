@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as orderLabels from '@/src/components/orders/orderLabels';
 import { buildBoard, buildOrder, buildStore } from '@/src/test/builders';
+import { fillField, pressButton, selectRadio, setSwitch } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
@@ -9,10 +10,6 @@ const MENU = { categories: [], items: [{ id: 'item-1', name: 'Katsu curry', phot
 function renderBoard(...orders) {
   mockApi({ listOrders: buildBoard(orders), updateOrderStatus: buildOrder({ status: 'accepted' }) });
   return renderApp('/');
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('board states', () => {
@@ -35,7 +32,7 @@ describe('board states', () => {
   it('says that no open order matches the mode filter', async () => {
     await renderBoard(buildOrder({ mode: 'pickup' }));
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Delivery' }));
+    await selectRadio('Delivery');
 
     expect(screen.getByText('No open deliveries')).toBeOnTheScreen();
   });
@@ -124,9 +121,9 @@ describe('header', () => {
   it('marks an item sold out', async () => {
     mockApi({ getMenu: MENU, setItemSoldOut: null });
     await renderApp('/');
-    await pressButton('Sold-out dishes');
+    await pressButton('Sold-out items');
 
-    fireEvent(await screen.findByLabelText('Katsu curry'), 'valueChange', true);
+    await setSwitch('Katsu curry', true);
 
     await waitFor(() =>
       expect(getRequests('setItemSoldOut')).toMatchObject([{ params: { itemId: 'item-1' }, body: { soldOut: true } }]),
@@ -136,9 +133,9 @@ describe('header', () => {
   it('counts the item as available again when the save fails', async () => {
     mockApi({ getMenu: MENU, setItemSoldOut: createRefusal(500, 'INTERNAL_ERROR') });
     await renderApp('/');
-    await pressButton('Sold-out dishes');
+    await pressButton('Sold-out items');
 
-    fireEvent(await screen.findByLabelText('Katsu curry'), 'valueChange', true);
+    await setSwitch('Katsu curry', true);
 
     await screen.findByText('Something went wrong. Please try again.');
     expect(await screen.findByRole('radio', { name: 'Sold out 0' })).toBeOnTheScreen();
@@ -151,7 +148,7 @@ describe('order search', () => {
     mockApi({ searchOrders: ({ query }) => ({ entries: entriesByText[query.text], nextOffset: null }) });
     await renderApp('/order-search');
 
-    await userEvent.paste(await screen.findByLabelText('Order number or member name'), 'mara');
+    await fillField('Order number or member name', 'mara');
 
     expect(await screen.findByText('020 · Mara Quill')).toBeOnTheScreen();
   });
@@ -160,8 +157,8 @@ describe('order search', () => {
     mockApi({ searchOrders: { entries: [], nextOffset: null } });
     await renderApp('/order-search');
 
-    await userEvent.paste(await screen.findByLabelText('Order number or member name'), '999');
+    await fillField('Order number or member name', '999');
 
-    expect(await screen.findByText('No matching orders')).toBeOnTheScreen();
+    expect(await screen.findByText('No orders match')).toBeOnTheScreen();
   });
 });

@@ -1,14 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildBoard, buildOrder } from '@/src/test/builders';
 import { disconnectNetwork } from '@/src/test/deviceEvents';
+import { fillField, pressButton, selectRadio, setSwitch } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
 const MEMBER = { id: 'member-1', name: 'Mara Quill', phone: '+12025550143', points: 312, balance: 6200 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPaymentSheet(overrides = {}, options?) {
   const order = buildOrder({ status: 'ready', total: 3450, member: MEMBER, ...overrides });
@@ -19,14 +16,14 @@ async function openPaymentSheet(overrides = {}, options?) {
 
 async function selectBalance(overrides?, options?) {
   await openPaymentSheet(overrides, options);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Balance' }));
+  await selectRadio('Balance');
 }
 
 describe('cash', () => {
   it('shows change of $5.50 when $40 is received for $34.50', async () => {
     await openPaymentSheet();
 
-    await userEvent.press(await screen.findByRole('radio', { name: '$40' }));
+    await selectRadio('$40');
 
     expect(screen.getByText('$5.50')).toBeOnTheScreen();
   });
@@ -34,7 +31,7 @@ describe('cash', () => {
   it('disables Confirm when less cash than the total is received', async () => {
     await openPaymentSheet();
 
-    await userEvent.paste(await screen.findByLabelText('Cash received'), '30');
+    await fillField('Cash received', '30');
 
     expect(screen.getByRole('button', { name: 'Confirm $34.50' })).toBeDisabled();
   });
@@ -73,7 +70,7 @@ describe('balance', () => {
     await selectBalance();
     mockApi({ payOrderByBalance: createRefusal(422, 'PAYER_CODE_INVALID') });
 
-    await userEvent.paste(screen.getByLabelText('Member code'), 'ABCD2345');
+    await fillField('Member code', 'ABCD2345');
     await pressButton('Confirm $34.50');
 
     expect(await screen.findByText(/^This code has expired/)).toBeOnTheScreen();
@@ -82,7 +79,7 @@ describe('balance', () => {
   it('sends an identity confirmation in place of a memberCode', async () => {
     await selectBalance();
 
-    fireEvent(screen.getByLabelText('I checked who this is'), 'valueChange', true);
+    await setSwitch('I checked who this is', true);
     await pressButton('Confirm $34.50');
 
     expect(getRequests('payOrderByBalance')).toMatchObject([{ body: { isIdentityConfirmed: true } }]);

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
-import { advanceTime, renderApp } from '@/src/test/renderApp';
+import { renderApp } from '@/src/test/renderApp';
 
 const PREVIOUS_WEEK = { startDate: '2027-01-25', endDate: '2027-01-31' };
 
@@ -48,11 +49,6 @@ async function renderReports() {
   await screen.findByText('Revenue by day');
 }
 
-async function pressControl(role, name) {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(50);
-}
-
 it('compares revenue with last week', async () => {
   await renderReports();
 
@@ -82,7 +78,7 @@ it('shows the profit without Ingredients expenses', async () => {
 it('requests the previous period that the server gave', async () => {
   await renderReports();
 
-  await pressControl('button', 'Previous period');
+  await pressButton('Previous period');
 
   expect(getRequests('getReport').at(-1).query).toEqual({ periodType: 'week', ...PREVIOUS_WEEK });
 });
@@ -90,9 +86,9 @@ it('requests the previous period that the server gave', async () => {
 it('requests a custom range', async () => {
   await renderReports();
 
-  await pressControl('radio', 'Custom');
-  await userEvent.paste(screen.getByLabelText('First day'), '2027-01-10');
-  await pressControl('button', 'Show these dates');
+  await selectRadio('Custom');
+  await fillField('First day', '2027-01-10');
+  await pressButton('Show these dates');
 
   expect(getRequests('getReport').at(-1).query).toEqual({
     periodType: 'custom',
@@ -105,7 +101,7 @@ it("does not show the week's figures for a month that failed to load", async () 
   await renderReports();
   mockApi({ getReport: NETWORK_FAILURE });
 
-  await pressControl('radio', 'Month');
+  await selectRadio('Month');
 
   expect(screen.queryByText('Revenue by day')).not.toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton, selectRadio } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
@@ -51,7 +52,7 @@ it('shows the pending count', async () => {
 it('requests the selected date', async () => {
   await openReservations();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Tue, Feb 2' }));
+  await selectRadio('Tue, Feb 2');
 
   expect(getRequests('listReservations').at(-1).query).toEqual({ businessDate: '2027-02-02' });
 });
@@ -59,7 +60,7 @@ it('requests the selected date', async () => {
 it('sends expectedStatus with a confirmation', async () => {
   await openReservations({ updateReservationStatus: { ...RESERVATION, status: 'confirmed' } });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+  await pressButton('Confirm');
 
   expect(getRequests('updateReservationStatus')[0].body).toEqual({ status: 'confirmed', expectedStatus: 'pending' });
 });
@@ -67,9 +68,9 @@ it('sends expectedStatus with a confirmation', async () => {
 it('asks before it declines', async () => {
   await openReservations();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
 
-  expect(await screen.findByText('Decline this booking?')).toBeOnTheScreen();
+  expect(await screen.findByText('Decline this reservation?')).toBeOnTheScreen();
   expect(getRequests('updateReservationStatus')).toEqual([]);
 });
 
@@ -98,18 +99,18 @@ it('offers no call without members.view', async () => {
 
 it('requires a time for a new reservation', async () => {
   await openReservations();
-  await userEvent.press(await screen.findByRole('button', { name: 'New reservation' }));
+  await pressButton('New reservation');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add reservation' }));
+  await pressButton('Add reservation');
 
   expect(await screen.findByText('Choose a time')).toBeOnTheScreen();
 });
 
 it('explains when no slot has enough seats for the party', async () => {
   await openReservations();
-  await userEvent.press(await screen.findByRole('button', { name: 'New reservation' }));
+  await pressButton('New reservation');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Increase Guests' }));
+  await pressButton('Increase Guests');
 
   expect(await screen.findByText('No time on this date has room for this party.')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fillField, pressButton, selectRadio, setSwitch } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
@@ -12,8 +13,8 @@ function renderStaffScreen(options = {}) {
 
 async function openNewRole(options = {}) {
   await renderStaffScreen(options);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Roles' }));
-  await userEvent.press(screen.getByRole('button', { name: 'New role' }));
+  await selectRadio('Roles');
+  await pressButton('New role');
 }
 
 it('explains a direct link to a role without staff.manage', async () => {
@@ -24,11 +25,11 @@ it('explains a direct link to a role without staff.manage', async () => {
 
 it('shares the code of a new invite', async () => {
   mockApi({ createInvite: { id: 'invite-1', code: 'ABCD2345', expiresAt: '2027-02-03T17:00:00Z' } });
-  const { adapters } = await renderStaffScreen({ adapters: { shareText: jest.fn(async () => 'shareSheet') } });
+  const { adapters } = await renderStaffScreen();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Invite someone' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Create invite' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Invite someone');
+  await pressButton('Create invite');
+  await pressButton('Share');
 
   expect(adapters.shareText).toHaveBeenCalledWith(expect.stringContaining('ABCD2345'));
 });
@@ -37,8 +38,8 @@ it('creates a role from the Cashier preset', async () => {
   mockApi({ createRole: role });
   await openNewRole();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Cashier' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await selectRadio('Cashier');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(getRequests('createRole')).toMatchObject([
@@ -50,7 +51,7 @@ it('creates a role from the Cashier preset', async () => {
 it('switches members.view on with members.adjust', async () => {
   await openNewRole();
 
-  fireEvent(await screen.findByLabelText('Change members'), 'valueChange', true);
+  await setSwitch('Change members', true);
 
   await waitFor(() => expect(screen.getByLabelText('See members')).toBeChecked());
 });
@@ -66,7 +67,7 @@ it('explains why the last owner cannot be deactivated', async () => {
   await renderStaffScreen();
 
   await userEvent.press(await screen.findByText('Kit Marsh'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Deactivate' }));
+  await pressButton('Deactivate');
   await userEvent.press(
     within(await screen.findByLabelText('Deactivate Kit Marsh?')).getByRole('button', { name: 'Deactivate' }),
   );
@@ -78,10 +79,25 @@ it('shows a refused invite code under its field', async () => {
   mockApi({ redeemInvite: createRefusal(422, 'INVITE_INVALID') });
   await renderApp('/welcome', { membership: null });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Join with an invite' }));
-  await userEvent.paste(await screen.findByLabelText('Invite code'), 'ABCD2345');
-  await userEvent.paste(screen.getByLabelText('Your name'), 'Kit Marsh');
-  await userEvent.press(screen.getByRole('button', { name: 'Join the store' }));
+  await pressButton('Join with an invite');
+  await fillField('Invite code', 'ABCD2345');
+  await fillField('Your name', 'Kit Marsh');
+  await pressButton('Join the store');
 
   expect(await screen.findByText("This code doesn't work. Check it, or ask for a new one.")).toBeOnTheScreen();
+});
+
+it('creates the Runner preset as a role when it is selected for an invite', async () => {
+  mockApi({
+    createRole: { ...role, id: 'role-runner' },
+    createInvite: { id: 'invite-1', code: 'ABCD2345', expiresAt: '2027-02-03T17:00:00Z' },
+  });
+  await renderStaffScreen();
+
+  await pressButton('Invite someone');
+  await selectRadio('Runner');
+  await pressButton('Create invite');
+  await screen.findByRole('button', { name: 'Share' });
+
+  expect(getRequests('createInvite')).toMatchObject([{ body: { roleId: 'role-runner' } }]);
 });

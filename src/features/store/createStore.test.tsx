@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { router } from 'expo-router';
 import { buildStore } from '@/src/test/builders';
+import { fillField, pressButton } from '@/src/test/interactions';
 import { getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
@@ -11,21 +12,17 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: -31.92, longitude: 115.8055 } })),
 }));
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function fillDetails(phone = '202 555 0100') {
   mockApi({ createStore: buildStore() });
   await renderApp('/welcome', { membership: null });
   await pressButton('Create a store');
-  await userEvent.paste(await screen.findByLabelText('Store name'), 'Quay Noodles');
-  await userEvent.paste(screen.getByLabelText('Address'), '1 Quay Street');
-  await userEvent.paste(screen.getByLabelText('Store phone'), phone);
-  await userEvent.paste(screen.getByLabelText('Your name'), 'Sam Okoro');
+  await fillField('Store name', 'Quay Noodles');
+  await fillField('Address', '1 Quay Street');
+  await fillField('Store phone', phone);
+  await fillField('Your name', 'Sam Okoro');
 }
 
-async function openPositionStep() {
+async function openDeliveryAreaStep() {
   await fillDetails();
   await pressButton('Continue');
   await screen.findByText('When are you open?');
@@ -41,7 +38,7 @@ it('shows an error under an incomplete phone number', async () => {
 });
 
 it("sends the device's region and no coordinates when delivery is skipped", async () => {
-  await openPositionStep();
+  await openDeliveryAreaStep();
 
   await pressButton('Skip delivery');
 
@@ -54,7 +51,7 @@ it("sends the device's region and no coordinates when delivery is skipped", asyn
 });
 
 it("sends the device's coordinates after Use my location", async () => {
-  await openPositionStep();
+  await openDeliveryAreaStep();
 
   await pressButton('Use my location');
   await pressButton('Create store');
@@ -64,7 +61,7 @@ it("sends the device's coordinates after Use my location", async () => {
 
 it('explains a denied location permission', async () => {
   requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  await openPositionStep();
+  await openDeliveryAreaStep();
 
   await pressButton('Use my location');
 
@@ -73,7 +70,7 @@ it('explains a denied location permission', async () => {
 
 it('offers the system settings after a denied location permission', async () => {
   requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  await openPositionStep();
+  await openDeliveryAreaStep();
 
   await pressButton('Use my location');
 
@@ -82,7 +79,7 @@ it('offers the system settings after a denied location permission', async () => 
 
 it('explains a failed location request', async () => {
   getCurrentPositionAsync.mockRejectedValueOnce(new Error('location services are disabled'));
-  await openPositionStep();
+  await openDeliveryAreaStep();
 
   await pressButton('Use my location');
 
@@ -108,7 +105,7 @@ it('asks before the edited first step is left', async () => {
 });
 
 it('retries with the same Idempotency-Key after a network failure', async () => {
-  await openPositionStep();
+  await openDeliveryAreaStep();
   mockApi({ createStore: NETWORK_FAILURE });
 
   await pressButton('Skip delivery');

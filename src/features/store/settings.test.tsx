@@ -1,18 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildStore } from '@/src/test/builders';
+import { fillField, pressButton, selectRadio, setSwitch } from '@/src/test/interactions';
 import { getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
-import { advanceTime, renderApp } from '@/src/test/renderApp';
+import { renderApp } from '@/src/test/renderApp';
 
 beforeEach(() => mockApi({ updateStore: ({ body }) => buildStore(body), getCurrencyLock: { isLocked: false } }));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function setSwitch(label, value) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
-  await advanceTime(50);
-}
 
 function listSavedChanges() {
   return getRequests('updateStore').map(({ body }) => body);
@@ -59,7 +51,7 @@ describe('overview', () => {
     await renderApp('/settings');
 
     await pressButton(/Language/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+    await selectRadio('Español');
 
     expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
   });
@@ -75,7 +67,7 @@ describe('store info', () => {
 
   it('asks before an edited form is left', async () => {
     await renderApp('/settings/info');
-    await userEvent.paste(await screen.findByLabelText('Store name'), 'Quay Noodles');
+    await fillField('Store name', 'Quay Noodles');
 
     await pressButton('Back');
 
@@ -109,7 +101,7 @@ describe('opening hours', () => {
   it('proposes businessDayStartTime 05:00 when hours pass midnight', async () => {
     await openMondaySheet();
 
-    await userEvent.paste(await screen.findByLabelText('Closes'), '02:00');
+    await fillField('Closes', '02:00');
     await pressButton('Done');
 
     expect(screen.getByLabelText('Business day starts at')).toHaveDisplayValue('05:00');
@@ -137,8 +129,8 @@ describe('opening hours', () => {
     await renderApp('/settings/hours');
     await pressButton('Add closed dates');
 
-    await userEvent.paste(await screen.findByLabelText('First day closed'), '2027-02-27');
-    await userEvent.paste(screen.getByLabelText('Last day closed'), '2027-03-01');
+    await fillField('First day closed', '2027-02-27');
+    await fillField('Last day closed', '2027-03-01');
     await pressButton('Add');
     await pressButton('Save');
 
@@ -150,7 +142,7 @@ describe('delivery', () => {
   it('turns delivery on when the first coordinates are saved', async () => {
     await renderApp('/settings/delivery', { store: { coordinates: null, modes: ['pickup'] } });
 
-    await userEvent.paste(await screen.findByLabelText('Store coordinates'), '-31.92, 115.8055');
+    await fillField('Store coordinates', '-31.92, 115.8055');
     await pressButton('Save');
 
     expect(listSavedChanges()[0].modes).toEqual(['pickup', 'delivery']);
@@ -159,8 +151,8 @@ describe('delivery', () => {
   it('accepts decimal commas', async () => {
     await renderApp('/settings/delivery');
 
-    await userEvent.paste(await screen.findByLabelText('Delivery radius'), '2,5');
-    await userEvent.paste(screen.getByLabelText('Delivery fee'), '8,50');
+    await fillField('Delivery radius', '2,5');
+    await fillField('Delivery fee', '8,50');
     await pressButton('Save');
 
     expect(listSavedChanges()[0]).toMatchObject({ radiusKm: 2.5, deliveryFee: 850 });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
@@ -16,13 +17,9 @@ beforeEach(() =>
   }),
 );
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openSection(name, options?) {
   const view = await renderApp('/store-qr', options);
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await selectRadio(name);
   return view;
 }
 
@@ -55,7 +52,7 @@ it('starts a new range after the highest table number', async () => {
   await openSection('Tables');
   await pressButton('Add tables');
 
-  await userEvent.paste(await screen.findByLabelText('Last number'), '12');
+  await fillField('Last number', '12');
   await pressButton('Add');
 
   expect(getRequests('createDiningTableRange')[0].body).toEqual({ firstNumber: 5, lastNumber: 12 });
@@ -65,9 +62,9 @@ it('shows a refused label under its field', async () => {
   mockApi({ createDiningTable: createRefusal(409, 'DINING_TABLE_LABEL_IN_USE') });
   await openSection('Tables');
   await pressButton('Add tables');
-  await userEvent.press(await screen.findByRole('radio', { name: 'By name' }));
+  await selectRadio('By name');
 
-  await userEvent.paste(screen.getByLabelText('Table name'), '4');
+  await fillField('Table name', '4');
   await pressButton('Add');
 
   expect(await screen.findByText('Another table already has this name')).toBeOnTheScreen();

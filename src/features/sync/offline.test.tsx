@@ -26,7 +26,8 @@ async function renderBoard(overrides?) {
   await screen.findByText('020');
 }
 
-async function pressButton(name) {
+/** A sheet's button follows the board's button of the same name. The delay outlasts useTapCooldown. */
+async function pressLastButton(name) {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
   await advanceTime(600);
 }
@@ -40,8 +41,8 @@ async function queueRefusedPayment() {
   await renderBoard({ status: 'completed' });
   mockApi({ recordPayment: createRefusal(409, 'ORDER_ALREADY_PAID') });
   await disconnectNetwork();
-  await pressButton('Record payment');
-  await pressButton('Confirm $8.50');
+  await pressLastButton('Record payment');
+  await pressLastButton('Confirm $8.50');
   await reconnectNetwork();
 }
 
@@ -126,7 +127,7 @@ describe('queue', () => {
     await renderBoard();
     await disconnectNetwork();
 
-    await pressButton('Accept');
+    await pressLastButton('Accept');
 
     expect(screen.getByRole('button', { name: 'Ready' })).toBeOnTheScreen();
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
@@ -136,7 +137,7 @@ describe('queue', () => {
     await renderBoard();
     mockApi({ updateOrderStatus: () => new Promise(() => {}) });
 
-    await pressButton('Accept');
+    await pressLastButton('Accept');
 
     expect(screen.getByRole('button', { name: 'Ready' })).toBeOnTheScreen();
     expect(screen.queryByText('Waiting to sync')).toBeNull();
@@ -145,7 +146,7 @@ describe('queue', () => {
   it('keeps a queued change through a poll', async () => {
     await renderBoard();
     mockApi({ updateOrderStatus: createRefusal(500, 'INTERNAL_ERROR') });
-    await pressButton('Accept');
+    await pressLastButton('Accept');
 
     await advanceTime(10_100);
 
@@ -157,7 +158,7 @@ describe('queue', () => {
     const storageError = new Error('database or disk is full');
     AsyncStorage.setItem.mockRejectedValueOnce(storageError).mockRejectedValueOnce(storageError);
 
-    await pressButton('Accept');
+    await pressLastButton('Accept');
 
     expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
@@ -166,10 +167,10 @@ describe('queue', () => {
   it('lists the queued changes in a sheet', async () => {
     await renderBoard();
     await disconnectNetwork();
-    await pressButton('Accept');
-    await pressButton('Ready');
+    await pressLastButton('Accept');
+    await pressLastButton('Ready');
 
-    await pressButton('View');
+    await pressLastButton('View');
 
     expect(screen.getByText('Order 020 · Preparing')).toBeOnTheScreen();
     expect(screen.getByText('Order 020 · Ready')).toBeOnTheScreen();
@@ -178,7 +179,7 @@ describe('queue', () => {
   it('explains a conflict in a toast', async () => {
     await renderBoard();
     await disconnectNetwork();
-    await pressButton('Accept');
+    await pressLastButton('Accept');
     const order = buildOrder({ status: 'cancelled' });
     mockApi({ updateOrderStatus: createRefusal(409, 'ORDER_STATUS_CONFLICT', { order }) });
 
@@ -191,7 +192,7 @@ describe('queue', () => {
     await queueRefusedPayment();
 
     await restartApp('/');
-    await pressButton('View');
+    await pressLastButton('View');
 
     expect(screen.getByText('Order 020 · Cash $8.50')).toBeOnTheScreen();
     expect(screen.getByText('This order is already paid.')).toBeOnTheScreen();
@@ -200,9 +201,9 @@ describe('queue', () => {
   it('removes a refused payment when staff dismiss it', async () => {
     await queueRefusedPayment();
 
-    await pressButton('View');
-    await pressButton('Dismiss');
-    await pressButton('Remove');
+    await pressLastButton('View');
+    await pressLastButton('Dismiss');
+    await pressLastButton('Remove');
 
     expect(screen.getByText('Nothing left to sync')).toBeOnTheScreen();
   });
@@ -210,10 +211,10 @@ describe('queue', () => {
   it('warns about queued actions before signing out', async () => {
     await renderBoard();
     await disconnectNetwork();
-    await pressButton('Accept');
+    await pressLastButton('Accept');
 
     await navigateTo('/more');
-    await pressButton('Sign out');
+    await pressLastButton('Sign out');
 
     expect(screen.getByText(/^1 change hasn't synced/)).toBeOnTheScreen();
   });

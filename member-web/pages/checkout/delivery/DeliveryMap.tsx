@@ -4,7 +4,8 @@ import { useEffect, useId, useRef, useState, type KeyboardEvent, type ReactNode 
 import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '@/common/api/memberApi.generated';
 import { IconButton } from '../../../components/Button';
-import { useFormatters, useStorefront } from '../../../hooks/useStorefront';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useStorefront } from '../../../hooks/useStorefront';
 import styles from './DeliveryMap.module.css';
 import { createMapController, type MapController } from './mapController';
 

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerEntry } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
-import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
 import { AmountField } from '@/src/components/form/AmountField';
 import { DateTimeField } from '@/src/components/form/DateTimeField';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { TextField } from '@/src/components/form/TextField';
 import { Column } from '@/src/components/layout/Column';
-import { Sheet } from '@/src/components/layout/Sheet';
-import { EXTERNAL_PAYMENT_METHODS, PaymentMethodTiles } from '@/src/components/orders/PaymentMethodTiles';
+import { PaymentMethodField } from '@/src/components/orders/PaymentMethodField';
 import { bindTextField, getFieldError } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
 import { useLedgerEntryForm } from '../hooks/useLedgerEntryForm';
@@ -21,12 +20,7 @@ export function LedgerEntryFormSheet({ entry, onClose }: { entry?: LedgerEntry; 
   const form = useLedgerEntryForm(entry, onClose);
   const isAutomatic = entry !== undefined && entry.source !== 'manual';
   return (
-    <Sheet
-      title={entry ? t('accounts.editEntry') : t('accounts.addExpense')}
-      hasUnsavedChanges={form.dirty}
-      onClose={onClose}
-      footer={<Button grow={1} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
-    >
+    <FormSheet title={entry ? t('accounts.editEntry') : t('accounts.addExpense')} form={form} onClose={onClose}>
       {isAutomatic && <AppText color="textSecondary">{t('accounts.automaticEditMessage')}</AppText>}
       <AmountField label={t('accounts.amount')} {...bindTextField(form, 'amount')} />
       {!isAutomatic && (
@@ -39,14 +33,11 @@ export function LedgerEntryFormSheet({ entry, onClose }: { entry?: LedgerEntry; 
               onChange={(category) => form.setFieldValue('category', category)}
             />
           </Column>
-          <Column gap="sm">
-            <AppText variant="label">{t('accounts.paymentMethod')}</AppText>
-            <PaymentMethodTiles
-              methods={EXTERNAL_PAYMENT_METHODS}
-              value={form.values.paymentMethod}
-              onChange={(method) => form.setFieldValue('paymentMethod', method)}
-            />
-          </Column>
+          <PaymentMethodField
+            label={t('accounts.paymentMethod')}
+            value={form.values.paymentMethod}
+            onChange={(method) => form.setFieldValue('paymentMethod', method)}
+          />
         </>
       )}
       <DateTimeField
@@ -58,6 +49,6 @@ export function LedgerEntryFormSheet({ entry, onClose }: { entry?: LedgerEntry; 
       />
       <TextField label={t('accounts.optionalNote')} maxLength={200} {...bindTextField(form, 'note')} />
       {isAutomatic && <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LedgerKind, PaymentMethod } from '@/common/api/staffApi.generated';
+import type { LedgerKind } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Chips, type Option } from '@/src/components/Chips';
@@ -8,13 +8,12 @@ import { IconButton } from '@/src/components/IconButton';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { Sheet } from '@/src/components/layout/Sheet';
-import { EXTERNAL_PAYMENT_METHODS } from '@/src/components/orders/PaymentMethodTiles';
+import { PAYMENT_METHODS } from '@/src/components/orders/PaymentMethodTiles';
 import { Pill } from '@/src/components/Pill';
 import type { LedgerFilter } from '../hooks/useLedger';
 import { EXPENSE_CATEGORIES } from '../utils/ledgerAppearance';
 
 const LEDGER_KINDS: LedgerKind[] = ['income', 'expense'];
-const PAYMENT_METHODS: PaymentMethod[] = [...EXTERNAL_PAYMENT_METHODS, 'balance'];
 
 interface FilterChipsProps<Value> {
   options: Option<Value>[];

@@ -6,9 +6,8 @@ import {
   type ExternalPaymentMethod,
   type LedgerEntry,
 } from '@/common/api/staffApi.generated';
-import { formatAmountInput } from '@/common/money';
 import { showToast } from '@/src/components/feedback/toast';
-import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { useForm, type Form } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
@@ -37,7 +36,7 @@ function getInitialValues(entry: LedgerEntry | undefined, currencyDigits: number
   }
   const { amount, category, paymentMethod, businessDate, note } = entry;
   return {
-    amount: formatAmountInput(Math.abs(amount), currencyDigits),
+    amount: toAmountText(Math.abs(amount), currencyDigits),
     // The fallbacks apply to automatic entries, whose form neither shows nor sends these two fields.
     category: category === 'sales' ? 'other' : category,
     paymentMethod: paymentMethod === null || paymentMethod === 'balance' ? 'cash' : paymentMethod,
@@ -51,7 +50,7 @@ function getInitialValues(entry: LedgerEntry | undefined, currencyDigits: number
 export function useLedgerEntryForm(entry: LedgerEntry | undefined, onSaved: () => void): Form<LedgerEntryValues> {
   const { t } = useTranslation();
   const { currencyDigits } = useMembership().store;
-  const { getLocalDate } = useFormatters();
+  const { getBusinessDate } = useFormatters();
   const { queueLedgerEntry } = useQueuedLedgerEntries();
   const [updateLedgerEntry] = useUpdateLedgerEntryMutation();
   const isAutomatic = entry !== undefined && entry.source !== 'manual';
@@ -62,7 +61,7 @@ export function useLedgerEntryForm(entry: LedgerEntry | undefined, onSaved: () =
       businessDate: string().test(
         'notInFuture',
         t('errors.BUSINESS_DATE_IN_FUTURE'),
-        (date) => date === undefined || date <= getLocalDate(Date.now()),
+        (date) => date === undefined || date <= getBusinessDate(Date.now()),
       ),
       reason: isAutomatic ? createRequiredTextSchema() : string(),
     }),

@@ -14,7 +14,7 @@ export const EXPENSE_CATEGORIES: ExpenseCategory[] = [
   'other',
 ];
 
-export const CATEGORY_ICONS: Record<LedgerCategory, IconName> = {
+const CATEGORY_ICONS: Record<LedgerCategory, IconName> = {
   sales: 'receipt-text-outline',
   ingredients: 'carrot',
   wages: 'account-cash-outline',

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Banner } from '@/src/components/feedback/Banner';
 import { BannerSlot } from '@/src/components/feedback/BannerSlot';
-import { useNotificationNotice } from '../hooks/useNotificationNotice';
+import { usePushWarning } from '../hooks/usePushWarning';
 
 export function NotificationBanner(): ReactNode {
   const { t } = useTranslation();
-  const notice = useNotificationNotice();
-  if (!notice) {
+  const warning = usePushWarning();
+  if (!warning) {
     return null;
   }
   const actions = {
-    undetermined: { label: t('common.allow'), onPress: notice.requestPermission },
+    undetermined: { label: t('common.allow'), onPress: warning.requestPermission },
     // A page cannot open the browser's settings.
     denied:
       Platform.OS === 'web' ? undefined : { label: t('common.openSettings'), onPress: () => Linking.openSettings() },
@@ -23,9 +23,9 @@ export function NotificationBanner(): ReactNode {
       <Banner
         icon="bell-off-outline"
         tone="neutral"
-        message={t(notice.reason === 'unavailable' ? 'alerts.onlyWhileOpen' : 'alerts.notificationsOff')}
-        action={actions[notice.reason]}
-        onDismiss={notice.dismiss}
+        message={t(warning.reason === 'unavailable' ? 'alerts.onlyWhileOpen' : 'alerts.notificationsOff')}
+        action={actions[warning.reason]}
+        onDismiss={warning.dismiss}
       />
     </BannerSlot>
   );

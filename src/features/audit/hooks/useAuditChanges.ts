@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { AuditEntry, AuditValues } from '@/common/api/staffApi.generated';
+import { formatBirthday } from '@/common/birthdays';
 import { formatClockTime, formatOrderNumber, formatWeekday } from '@/common/formatters';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { audit as englishAudit } from '@/src/i18n/locales/en/audit';
@@ -7,7 +8,7 @@ import { isPermission, PERMISSION_KEYS } from '@/src/i18n/permissionKeys';
 
 type AuditField = keyof typeof englishAudit.fields;
 
-export interface AuditChange {
+interface AuditChange {
   label: string;
   oldText: string | null;
   newText: string | null;
@@ -23,8 +24,6 @@ const AMOUNT_FIELDS: AuditField[] = [
   'minOrderSubtotal',
   'openingCash',
 ];
-// A leap year, so that a birthday on Feb 29 can be formatted.
-const BIRTHDAY_YEAR = 2024;
 
 /** Fields without a label, such as ids, are not shown. */
 function isAuditField(field: string): field is AuditField {
@@ -50,7 +49,7 @@ export function useAuditChanges({ oldValues, newValues }: AuditEntry): AuditChan
       case 'closedDates':
         return formatDate(text);
       case 'birthday':
-        return formatDate(`${BIRTHDAY_YEAR}-${text}`);
+        return formatBirthday(text, i18n.language);
       case 'businessDayStartTime':
         return formatClockTime(text, i18n.language);
       case 'openingHours':

@@ -24,7 +24,7 @@ function TicketGrid({ orders }: { orders: LocalOrder[] }): ReactNode {
   const { pointerEvents, startCooldown } = useTapCooldown();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   return (
-    <View style={[styles.grid, { pointerEvents }]}>
+    <View collapsable={false} style={[styles.grid, { pointerEvents }]}>
       {orders.map((order) => (
         // The percentage is rounded down, because a sum above 100 would wrap the last column.
         <View key={order.id} style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
@@ -35,7 +35,7 @@ function TicketGrid({ orders }: { orders: LocalOrder[] }): ReactNode {
   );
 }
 
-export function KitchenScreen({ notices }: { notices: ReactNode }): ReactNode {
+export function KitchenScreen({ banners }: { banners: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { store } = useMembership();
   const boardQuery = useOrderBoard();
@@ -49,7 +49,7 @@ export function KitchenScreen({ notices }: { notices: ReactNode }): ReactNode {
       subtitle={orders.length > 0 ? t('kitchen.ticketCount', { count: orders.length }) : store.name}
       toolbar={orders.length > 0 && <ItemTotalsBar orders={orders} />}
     >
-      {notices}
+      {banners}
       {pendingCount > 0 && (
         <BannerSlot>
           <Banner

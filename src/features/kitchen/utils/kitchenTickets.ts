@@ -1,7 +1,8 @@
 import type { Order } from '@/common/api/staffApi.generated';
+import { listPreparingOrders } from '@/src/components/orders/listPreparingOrders';
 import type { LocalOrder, LocalOrderBoard } from '@/src/hooks/useOrders';
 
-export interface ItemTotal {
+interface ItemTotal {
   name: string;
   quantity: number;
 }
@@ -13,11 +14,11 @@ export function getStartTime(order: Order, preparationMinutes: number): number {
     : Date.parse(order.scheduledFor) - preparationMinutes * 60_000;
 }
 
-/** The accepted orders, oldest first, without those due on a later date. */
-export function getKitchenOrders({ orders, businessDate }: LocalOrderBoard, preparationMinutes: number): LocalOrder[] {
-  return orders
-    .filter((order) => order.status === 'accepted' && order.businessDate <= businessDate)
-    .sort((first, second) => getStartTime(first, preparationMinutes) - getStartTime(second, preparationMinutes));
+/** The orders to prepare, oldest first. */
+export function getKitchenOrders(board: LocalOrderBoard, preparationMinutes: number): LocalOrder[] {
+  return listPreparingOrders(board).sort(
+    (first, second) => getStartTime(first, preparationMinutes) - getStartTime(second, preparationMinutes),
+  );
 }
 
 /** The quantity of each item across `orders`, largest first. */

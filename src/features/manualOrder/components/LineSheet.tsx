@@ -2,10 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MenuItem, OptionChoice, OptionGroup } from '@/common/api/staffApi.generated';
-import { countSelections, estimateUnitPrice, findIncompleteGroup, MAX_QUANTITY, toggleChoice } from '@/common/cart';
+import {
+  estimateUnitPrice,
+  filterSelectableChoiceIds,
+  findIncompleteGroup,
+  isGroupFull,
+  MAX_QUANTITY,
+  toggleChoice,
+} from '@/common/cart';
+import { formatWithSign } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Banner } from '@/src/components/feedback/Banner';
+import { SelectionRow } from '@/src/components/form/SelectionRow';
 import { Stepper } from '@/src/components/form/Stepper';
 import { TextField } from '@/src/components/form/TextField';
 import { Column } from '@/src/components/layout/Column';
@@ -14,8 +23,7 @@ import { Sheet } from '@/src/components/layout/Sheet';
 import { Pill } from '@/src/components/Pill';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { getSelectionRuleText } from '@/src/i18n/getSelectionRuleText';
-import { filterValidChoiceIds, type DraftLine } from '../utils/orderDraft';
-import { SelectionRow } from './SelectionRow';
+import type { DraftLine } from '../utils/orderDraft';
 
 interface ChoiceListProps {
   group: OptionGroup;
@@ -27,13 +35,13 @@ function ChoiceList({ group, choiceIds, onChange }: ChoiceListProps): ReactNode 
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isSingleChoice = group.maxSelections === 1;
-  const isFull = !isSingleChoice && countSelections(group, choiceIds) >= group.maxSelections;
+  const isFull = isGroupFull(group, choiceIds);
 
   function getTrailingText({ soldOut, priceDelta }: OptionChoice): string | undefined {
     if (soldOut) {
       return t('menu.soldOut');
     }
-    return priceDelta === 0 ? undefined : (priceDelta > 0 ? '+' : '') + formatMoney(priceDelta);
+    return priceDelta === 0 ? undefined : formatWithSign(priceDelta, formatMoney);
   }
 
   return (
@@ -71,7 +79,7 @@ interface LineSheetProps {
 export function LineSheet({ item, initialLine, isInCart, onSave, onClose }: LineSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const [choiceIds, setChoiceIds] = useState(filterValidChoiceIds(item, initialLine.choiceIds));
+  const [choiceIds, setChoiceIds] = useState(filterSelectableChoiceIds(item, initialLine.choiceIds));
   const [quantity, setQuantity] = useState(initialLine.quantity);
   const [note, setNote] = useState(initialLine.note);
   const incompleteGroup = findIncompleteGroup(item, choiceIds);

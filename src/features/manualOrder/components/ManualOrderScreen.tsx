@@ -3,7 +3,7 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useGetMenuQuery, type MenuItem, type OrderDetail } from '@/common/api/staffApi.generated';
-import { addLine } from '@/common/cart';
+import { addLine, mergeLines } from '@/common/cart';
 import { formatOrderNumber } from '@/common/formatters';
 import { showToast } from '@/src/components/feedback/toast';
 import { navigateBack } from '@/src/components/layout/Header';
@@ -76,7 +76,7 @@ export function ManualOrderScreen({ PaymentSheet }: ManualOrderScreenProps): Rea
     const lines = draft.lines.includes(initialLine)
       ? draft.lines.map((line) => (line === initialLine ? savedLine : line))
       : [...draft.lines, savedLine];
-    updateDraft({ lines: lines.reduce<DraftLine[]>((mergedLines, line) => addLine(mergedLines, line), []) });
+    updateDraft({ lines: mergeLines(lines) });
     closeSheet();
   }
 

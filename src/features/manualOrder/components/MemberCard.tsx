@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useListCouponsOfMemberQuery, type Coupon, type MenuItem } from '@/common/api/staffApi.generated';
 import { estimateSubtotal } from '@/common/cart';
+import { formatCouponValue } from '@/common/coupons';
 import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
+import { SelectionRow } from '@/src/components/form/SelectionRow';
 import { IconButton } from '@/src/components/IconButton';
 import { IconTile } from '@/src/components/IconTile';
 import { ListCard } from '@/src/components/ListCard';
@@ -13,7 +15,6 @@ import { useFormatters } from '@/src/hooks/useFormatters';
 import { spacing } from '@/src/theme';
 import type { ManualOrder } from '../hooks/useManualOrder';
 import { InlineQueryState } from './InlineQueryState';
-import { SelectionRow } from './SelectionRow';
 
 interface CouponListProps {
   coupons: Coupon[];
@@ -24,12 +25,12 @@ interface CouponListProps {
 
 function CouponList({ coupons, subtotal, selectedCouponId, onSelect }: CouponListProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
 
   function describeCoupon({ type, value, minSpend }: Coupon): string {
     return subtotal < minSpend
       ? t('manualOrder.couponMinSpend', { amount: formatMoney(minSpend) })
-      : t('manualOrder.couponDiscount', { discount: type === 'percent' ? `${value}%` : formatMoney(value) });
+      : t('manualOrder.couponDiscount', { discount: formatCouponValue({ type, value }, { formatShortMoney }) });
   }
 
   if (coupons.length === 0) {

@@ -7,9 +7,9 @@ import type {
   OrderMode,
   QuoteManualOrderApiArg,
 } from '@/common/api/staffApi.generated';
-import type { CartLine } from '@/common/cart';
+import { isRequiredSingleChoice, toRequestedLine, type CartLine } from '@/common/cart';
 
-export type ManualOrderBody = CreateManualOrderApiArg['body'];
+type ManualOrderBody = CreateManualOrderApiArg['body'];
 
 /** `name` identifies the line after its item has been deleted from the menu. */
 export interface DraftLine extends CartLine {
@@ -32,25 +32,15 @@ export const EMPTY_DRAFT: OrderDraft = { lines: [], mode: 'pickup', deliveryAddr
 /** Preselects the first available choice of each group that requires exactly one. */
 export function createDraftLine(item: MenuItem): DraftLine {
   const choiceIds = item.optionGroups
-    .filter((group) => group.minSelections === 1 && group.maxSelections === 1)
+    .filter(isRequiredSingleChoice)
     .flatMap((group) => group.choices.find((choice) => !choice.soldOut)?.id ?? []);
   return { itemId: item.id, name: item.name, quantity: 1, choiceIds, note: '' };
-}
-
-/** Drops the choices that are now sold out, deleted or beyond their group's maxSelections. */
-export function filterValidChoiceIds(item: MenuItem, choiceIds: string[]): string[] {
-  return item.optionGroups.flatMap((group) =>
-    group.choices
-      .filter((choice) => !choice.soldOut && choiceIds.includes(choice.id))
-      .slice(0, group.maxSelections)
-      .map((choice) => choice.id),
-  );
 }
 
 export function toQuoteBody({ mode, lines, member, coupon }: OrderDraft): QuoteManualOrderApiArg['body'] {
   return {
     mode,
-    lines: lines.map(({ itemId, quantity, choiceIds, note }) => ({ itemId, quantity, choiceIds, note })),
+    lines: lines.map(toRequestedLine),
     memberId: member?.id,
     couponId: coupon?.id,
   };

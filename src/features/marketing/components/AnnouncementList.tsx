@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/src/components/Button';
+import type { ButtonProps } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { ShowMoreButton } from '@/src/components/ShowMoreButton';
 import { useAnnouncements } from '../hooks/useAnnouncements';
 import { AnnouncementCard } from './AnnouncementCard';
 
@@ -25,14 +26,7 @@ export function AnnouncementList({ createAction }: { createAction: ButtonProps }
           {announcements.map((announcement) => (
             <AnnouncementCard key={announcement.id} announcement={announcement} />
           ))}
-          {announcementList.hasMore && (
-            <Button
-              variant="tinted"
-              label={t('common.showMore')}
-              isLoading={announcementList.isLoadingMore}
-              onPress={announcementList.loadMore}
-            />
-          )}
+          <ShowMoreButton list={announcementList} />
         </ScrollContent>
       )}
     </QueryState>

@@ -6,7 +6,6 @@ import {
   useUpdateCouponTemplateMutation,
   type CouponTemplate,
 } from '@/common/api/staffApi.generated';
-import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Banner } from '@/src/components/feedback/Banner';
 import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
@@ -21,16 +20,12 @@ import { useMembership } from '@/src/hooks/useMembership';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { createCouponTemplateSchema, toCouponTemplateInput, toFormValues } from '../utils/couponTemplateForm';
 
-function IntegerField({ unit, ...props }: TextFieldProps & { unit?: string }): ReactNode {
+function IntegerField(props: TextFieldProps): ReactNode {
   return (
     <TextField
       inputMode="numeric"
       maxLength={9}
-      trailing={
-        <AppText variant="label" color="textMuted">
-          {unit}
-        </AppText>
-      }
+
       {...props}
     />
   );

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getDisplayedData } from '@/common/api/getDisplayedData';
 import { useSearchMembersQuery, type MemberSummary } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { SearchField } from '@/src/components/form/SearchField';
+import { SelectionRow } from '@/src/components/form/SelectionRow';
 import { Column } from '@/src/components/layout/Column';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { SelectableRow } from './SelectableRow';
 
 const MAX_VISIBLE_MATCH_COUNT = 5;
 
@@ -31,11 +32,11 @@ export function MemberPicker({ selectedMembers, onChange }: MemberPickerProps): 
   return (
     <>
       <SearchField label={t('marketing.issue.search')} value={searchText} onChangeText={setSearchText} />
-      <QueryState query={searchQuery}>
+      <QueryState query={{ ...searchQuery, data: getDisplayedData(searchQuery) }}>
         {({ entries }) => (
           <Column style={styles.matches}>
             {entries.slice(0, MAX_VISIBLE_MATCH_COUNT).map((member) => (
-              <SelectableRow
+              <SelectionRow
                 key={member.id}
                 role="checkbox"
                 title={member.name}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberSegment, SegmentCounts } from '@/common/api/staffApi.generated';
 import { Banner } from '@/src/components/feedback/Banner';
+import { SelectionRow } from '@/src/components/form/SelectionRow';
 import { Column } from '@/src/components/layout/Column';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
-import { SelectableRow } from './SelectableRow';
 
 const RULE_SEGMENTS: MemberSegment[] = ['all', 'new', 'frequent', 'inactive'];
 
@@ -24,7 +24,7 @@ export function SegmentPicker({ counts, value, onChange }: SegmentPickerProps): 
     <>
       <Column role="radiogroup">
         {segments.map((segment) => (
-          <SelectableRow
+          <SelectionRow
             key={segment}
             role="radio"
             title={t(`marketing.segments.${segment}`)}

@@ -1,13 +1,19 @@
-import { object, string, type Schema, type StringSchema } from 'yup';
+import { object, string, type Schema } from 'yup';
 import type { CouponTemplate, CouponTemplateInput, CouponType } from '@/common/api/staffApi.generated';
-import { formatAmountInput, MAX_AMOUNT, parseAmount } from '@/common/money';
-import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
-import { i18n } from '@/src/i18n';
+import { MAX_AMOUNT } from '@/common/money';
+import {
+  createAmountSchema,
+  createIntegerSchema,
+  createRequiredTextSchema,
+  toAmount,
+  toInteger,
+  toAmountText,
+} from '@/src/components/form/validation';
 
 const MAX_VALID_DAYS = 365;
 
 /** `amount` and `percent` are separate, so that switching the type reinterprets no number. */
-export interface CouponTemplateFormValues {
+interface CouponTemplateFormValues {
   title: string;
   type: CouponType;
   amount: string;
@@ -27,29 +33,14 @@ const EMPTY_VALUES: CouponTemplateFormValues = {
   pointsCost: '',
 };
 
-/** Returns 0 unless `text` is a whole number. */
-function parseInteger(text: string): number {
-  return parseAmount(text, 0) ?? 0;
-}
-
-function createIntegerSchema(max: number, { isOptional = false } = {}): StringSchema {
-  return string()
-    .trim()
-    .test(
-      'integer',
-      () => i18n.t('marketing.coupons.invalidInteger', { max }),
-      (text) => (text ? parseInteger(text) >= 1 && parseInteger(text) <= max : isOptional),
-    );
-}
-
 export function createCouponTemplateSchema(currencyDigits: number): Schema {
   return object({
     title: createRequiredTextSchema(),
     amount: string().when('type', { is: 'amount', then: () => createAmountSchema(currencyDigits, { minAmount: 1 }) }),
-    percent: string().when('type', { is: 'percent', then: () => createIntegerSchema(100) }),
+    percent: string().when('type', { is: 'percent', then: () => createIntegerSchema(1, 100) }),
     minSpend: createAmountSchema(currencyDigits, { isOptional: true }),
-    validDays: createIntegerSchema(MAX_VALID_DAYS),
-    pointsCost: createIntegerSchema(MAX_AMOUNT, { isOptional: true }),
+    validDays: createIntegerSchema(1, MAX_VALID_DAYS),
+    pointsCost: createIntegerSchema(1, MAX_AMOUNT, { isOptional: true }),
   });
 }
 
@@ -61,9 +52,9 @@ export function toFormValues(template: CouponTemplate | undefined, currencyDigit
   return {
     title,
     type,
-    amount: type === 'amount' ? formatAmountInput(value, currencyDigits) : '',
+    amount: type === 'amount' ? toAmountText(value, currencyDigits) : '',
     percent: type === 'percent' ? String(value) : '',
-    minSpend: minSpend > 0 ? formatAmountInput(minSpend, currencyDigits) : '',
+    minSpend: minSpend > 0 ? toAmountText(minSpend, currencyDigits) : '',
     validDays: String(template.validDays),
     pointsCost: String(template.pointsCost ?? ''),
   };
@@ -73,9 +64,9 @@ export function toCouponTemplateInput(values: CouponTemplateFormValues, currency
   return {
     title: values.title.trim(),
     type: values.type,
-    value: values.type === 'amount' ? toAmount(values.amount, currencyDigits) : parseInteger(values.percent),
+    value: values.type === 'amount' ? toAmount(values.amount, currencyDigits) : toInteger(values.percent),
     minSpend: toAmount(values.minSpend, currencyDigits),
-    validDays: parseInteger(values.validDays),
-    pointsCost: values.pointsCost.trim() === '' ? null : parseInteger(values.pointsCost),
+    validDays: toInteger(values.validDays),
+    pointsCost: values.pointsCost.trim() === '' ? null : toInteger(values.pointsCost),
   };
 }

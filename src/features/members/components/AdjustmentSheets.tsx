@@ -9,13 +9,14 @@ import {
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
 import { ChoiceTiles } from '@/src/components/form/ChoiceTiles';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { TextField } from '@/src/components/form/TextField';
 import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
 import { ValueRow } from '@/src/components/ValueRow';
 import { bindTextField, useForm, type TextFieldBinding } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
-import { MemberSheet, type MemberActionSheetProps } from './MemberSheet';
+import type { MemberActionSheetProps } from './memberActionSheetProps';
 
 type Direction = 'add' | 'remove';
 
@@ -62,7 +63,7 @@ function AdjustmentSheet({
   const newAmount = currentAmount + toSignedAmount(form.values.amount);
 
   return (
-    <MemberSheet title={t(`members.adjust.${field}`)} form={form} onClose={onClose}>
+    <FormSheet title={t(`members.adjust.${field}`)} form={form} onClose={onClose}>
       <ValueRow label={member.name} value={formatAmount(currentAmount)} />
       <ChoiceTiles<Direction>
         options={[
@@ -80,7 +81,7 @@ function AdjustmentSheet({
         label={t(field === 'points' ? 'members.adjust.newPoints' : 'members.newBalance')}
         value={formatAmount(newAmount)}
       />
-    </MemberSheet>
+    </FormSheet>
   );
 }
 

@@ -1,10 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { useCreateMemberMutation, useUpdateMemberMutation, type MemberDetail } from '@/common/api/staffApi.generated';
+import {
+  useCreateMemberMutation,
+  useUpdateMemberMutation,
+  type CreateMemberApiArg,
+  type MemberDetail,
+} from '@/common/api/staffApi.generated';
 import { DAY_OPTIONS, isBirthdayValid, joinBirthday, listMonthOptions, splitBirthday } from '@/common/birthdays';
 import { showToast } from '@/src/components/feedback/toast';
 import { FieldError } from '@/src/components/form/Field';
+import { FormSheet } from '@/src/components/form/FormSheet';
+import { getChangedFields } from '@/src/components/form/getChangedFields';
 import { SelectField } from '@/src/components/form/SelectField';
 import { SwitchRow } from '@/src/components/form/SwitchRow';
 import { TextField } from '@/src/components/form/TextField';
@@ -13,7 +20,18 @@ import { Row } from '@/src/components/layout/Row';
 import { bindTextField, getFieldError, useForm } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
-import { MemberSheet } from './MemberSheet';
+
+interface MemberFormValues {
+  name: string;
+  phone: string;
+  notificationsEnabled: boolean;
+  month: string;
+  day: string;
+}
+
+function toMemberFields({ month, day, ...values }: MemberFormValues): CreateMemberApiArg['body'] {
+  return { ...values, birthday: joinBirthday(month, day) };
+}
 
 interface MemberFormSheetProps {
   /** The member to edit. Without it the sheet adds one. */
@@ -28,13 +46,15 @@ export function MemberFormSheet({ member, onCreated, onClose }: MemberFormSheetP
   const { formatPhone } = useFormatters();
   const [createMember] = useCreateMemberMutation();
   const [updateMember] = useUpdateMemberMutation();
+  // Changes are measured from the values at mount, not from a `member` that has been refetched since.
+  const [initialValues] = useState<MemberFormValues>({
+    name: member?.name ?? '',
+    phone: member ? formatPhone(member.phone) : '',
+    notificationsEnabled: member?.notificationsEnabled ?? false,
+    ...splitBirthday(member?.birthday ?? null),
+  });
   const form = useForm({
-    initialValues: {
-      name: member?.name ?? '',
-      phone: member ? formatPhone(member.phone) : '',
-      notificationsEnabled: member?.notificationsEnabled ?? false,
-      ...splitBirthday(member?.birthday ?? null),
-    },
+    initialValues,
     validationSchema: object({
       name: createRequiredTextSchema(),
       phone: createPhoneSchema(store.countryCode),
@@ -44,12 +64,15 @@ export function MemberFormSheet({ member, onCreated, onClose }: MemberFormSheetP
       ),
     }),
     errorFields: { PHONE_IN_USE: 'phone', PHONE_INVALID: 'phone' },
-    onSubmit: async ({ month, day, ...values }, idempotencyHeader) => {
-      const body = { ...values, birthday: joinBirthday(month, day) };
+    onSubmit: async (values, idempotencyHeader) => {
+      const fields = toMemberFields(values);
       if (member) {
-        await updateMember({ memberId: member.id, body }).unwrap();
+        await updateMember({
+          memberId: member.id,
+          body: getChangedFields(toMemberFields(initialValues), fields),
+        }).unwrap();
       } else {
-        const createdMember = await createMember({ ...idempotencyHeader, body }).unwrap();
+        const createdMember = await createMember({ ...idempotencyHeader, body: fields }).unwrap();
         onCreated?.(createdMember);
       }
       showToast(t(member ? 'common.saved' : 'members.added'));
@@ -59,7 +82,7 @@ export function MemberFormSheet({ member, onCreated, onClose }: MemberFormSheetP
   const emptyOption = { value: '', label: t('members.notSet') };
 
   return (
-    <MemberSheet title={t(member ? 'members.edit' : 'members.add')} form={form} onClose={onClose}>
+    <FormSheet title={t(member ? 'members.edit' : 'members.add')} form={form} onClose={onClose}>
       {/* Autofill is off because it would offer the staff member's own details. */}
       <TextField
         label={t('members.name')}
@@ -100,6 +123,6 @@ export function MemberFormSheet({ member, onCreated, onClose }: MemberFormSheetP
         value={form.values.notificationsEnabled}
         onChange={(isEnabled) => form.setFieldValue('notificationsEnabled', isEnabled)}
       />
-    </MemberSheet>
+    </FormSheet>
   );
 }

@@ -10,6 +10,7 @@ import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
 import { OrderRow } from '@/src/components/orders/OrderRow';
 import { Pill } from '@/src/components/Pill';
+import { ShowMoreButton } from '@/src/components/ShowMoreButton';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { usePolling } from '@/src/hooks/usePolling';
@@ -17,7 +18,6 @@ import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 import { useBalanceTransactions, useMemberOrders, usePointTransactions } from '../hooks/useMemberLists';
 import { HistoryList } from './HistoryList';
 import { MemberCouponRow } from './MemberCouponRow';
-import { ShowMoreButton } from './ShowMoreButton';
 import { TransactionRow } from './TransactionRow';
 import { VoidTopUpSheet } from './VoidTopUpSheet';
 

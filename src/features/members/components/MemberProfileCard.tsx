@@ -24,9 +24,9 @@ export function MemberProfileCard({
   onShowActions(): void;
 }): ReactNode {
   const { t, i18n } = useTranslation();
-  const { formatDate, formatPhone, formatRelativeDate, getLocalDate } = useFormatters();
+  const { formatDate, formatPhone, formatRelativeDate, getBusinessDate } = useFormatters();
   const canAdjust = useHasPermission('members.adjust');
-  const registrationMonth = formatDate(getLocalDate(member.registeredAt), { year: 'numeric', month: 'short' });
+  const registrationMonth = formatDate(getBusinessDate(member.registeredAt), { year: 'numeric', month: 'short' });
   return (
     <Card>
       <Row gap="md" style={styles.rowWithButton}>
@@ -49,7 +49,7 @@ export function MemberProfileCard({
           </AppText>
           <AppText variant="detail" color="textSecondary">
             {member.lastVisitAt
-              ? `${t('members.lastVisit')} · ${formatRelativeDate(getLocalDate(member.lastVisitAt))}`
+              ? `${t('members.lastVisit')} · ${formatRelativeDate(getBusinessDate(member.lastVisitAt))}`
               : t('members.noVisit')}
           </AppText>
         </Column>

@@ -19,8 +19,8 @@ interface MemberRowProps {
 export function MemberRow({ member, isSelected, onPress }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMoney, formatPhone, formatRelativeDate, getLocalDate } = useFormatters();
-  const visitText = member.lastVisitAt && formatRelativeDate(getLocalDate(member.lastVisitAt));
+  const { formatMoney, formatPhone, formatRelativeDate, getBusinessDate } = useFormatters();
+  const visitText = member.lastVisitAt && formatRelativeDate(getBusinessDate(member.lastVisitAt));
   return (
     <Touchable style={[styles.row, isSelected && styles.selectedRow]} onPress={onPress}>
       <Avatar name={member.name} />

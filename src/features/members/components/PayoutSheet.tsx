@@ -2,18 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useCreatePayoutMutation, type ExternalPaymentMethod } from '@/common/api/staffApi.generated';
-import { formatAmountInput } from '@/common/money';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { TextField } from '@/src/components/form/TextField';
-import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { AmountHero } from '@/src/components/Hero';
+import { PaymentMethodField } from '@/src/components/orders/PaymentMethodField';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
-import { MemberSheet, type MemberActionSheetProps } from './MemberSheet';
-import { PaymentMethodField } from './PaymentMethodField';
+import type { MemberActionSheetProps } from './memberActionSheetProps';
 
 export function PayoutSheet({ member, onClose }: MemberActionSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function PayoutSheet({ member, onClose }: MemberActionSheetProps): ReactN
   const [paymentMethod, setPaymentMethod] = useState<ExternalPaymentMethod>('cash');
   const maxAmount = member.balance - member.bonusBalance;
   const form = useForm<{ amount: string; reason: string }>({
-    initialValues: { amount: formatAmountInput(maxAmount, currencyDigits), reason: t('members.payout.defaultReason') },
+    initialValues: { amount: toAmountText(maxAmount, currencyDigits), reason: t('members.payout.defaultReason') },
     validationSchema: object({
       amount: createAmountSchema(currencyDigits, { minAmount: 1 }).test(
         'maxAmount',
@@ -46,7 +46,7 @@ export function PayoutSheet({ member, onClose }: MemberActionSheetProps): ReactN
   });
 
   return (
-    <MemberSheet
+    <FormSheet
       title={t('members.payout.title')}
       submitLabel={t('members.payout.submit', { amount: formatMoney(toAmount(form.values.amount, currencyDigits)) })}
       form={form}
@@ -62,6 +62,6 @@ export function PayoutSheet({ member, onClose }: MemberActionSheetProps): ReactN
       <AmountField label={t('members.amount')} {...bindTextField(form, 'amount')} />
       <PaymentMethodField label={t('members.returnedBy')} value={paymentMethod} onChange={setPaymentMethod} />
       <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />
-    </MemberSheet>
+    </FormSheet>
   );
 }

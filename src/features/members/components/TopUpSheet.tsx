@@ -7,17 +7,18 @@ import { Chips } from '@/src/components/Chips';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
 import { Column } from '@/src/components/layout/Column';
 import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { MemberCodeField } from '@/src/components/members/MemberCodeField';
+import { PaymentMethodField } from '@/src/components/orders/PaymentMethodField';
 import { ValueRow } from '@/src/components/ValueRow';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
-import { MemberSheet, type MemberActionSheetProps } from './MemberSheet';
-import { PaymentMethodField } from './PaymentMethodField';
+import type { MemberActionSheetProps } from './memberActionSheetProps';
 
 /** What a first top-up does to the member's devices. */
 type DeviceHandling = 'verify' | 'signOut';
@@ -59,7 +60,7 @@ export function TopUpSheet({ member, onClose }: MemberActionSheetProps): ReactNo
   const newBalance = member.balance + amount + toAmount(form.values.bonus, currencyDigits);
 
   return (
-    <MemberSheet
+    <FormSheet
       title={t('members.topUp.title')}
       submitLabel={t('members.topUp.submit', { amount: formatMoney(amount) })}
       form={form}
@@ -98,6 +99,6 @@ export function TopUpSheet({ member, onClose }: MemberActionSheetProps): ReactNo
         </>
       )}
       <ValueRow isTotal color="success" label={t('members.newBalance')} value={formatMoney(newBalance)} />
-    </MemberSheet>
+    </FormSheet>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BalanceTransaction, PointTransaction } from '@/common/api/staffApi.generated';
+import { formatWithSign } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import type { IconName } from '@/src/components/Icon';
 import { IconTile } from '@/src/components/IconTile';
@@ -35,7 +36,7 @@ interface TransactionRowProps {
 
 export function TransactionRow({ transaction, children, formatAmount }: TransactionRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime, getLocalDate } = useFormatters();
+  const { formatRelativeDate, formatTime, getBusinessDate } = useFormatters();
   const { kind, amount, reason, orderId, staffName, createdAt } = transaction;
   const isCredit = amount > 0;
   const paymentMethod = 'paymentMethod' in transaction ? transaction.paymentMethod : null;
@@ -43,7 +44,7 @@ export function TransactionRow({ transaction, children, formatAmount }: Transact
     t(`members.transactionKinds.${kind}`),
     paymentMethod && t(`common.paymentMethods.${paymentMethod}`),
   ];
-  const timeText = `${formatRelativeDate(getLocalDate(createdAt))} ${formatTime(createdAt)}`;
+  const timeText = `${formatRelativeDate(getBusinessDate(createdAt))} ${formatTime(createdAt)}`;
   const attribution = [staffName, reason].filter(Boolean).join(' · ');
   return (
     <ListRow
@@ -52,10 +53,9 @@ export function TransactionRow({ transaction, children, formatAmount }: Transact
       subtitle={[timeText, attribution].filter(Boolean).join('\n')}
       trailing={
         <Column align="flex-end">
-          <AppText
-            variant="amount"
-            color={isCredit ? 'success' : 'text'}
-          >{`${isCredit ? '+' : ''}${formatAmount(amount)}`}</AppText>
+          <AppText variant="amount" color={isCredit ? 'success' : 'text'}>
+            {formatWithSign(amount, formatAmount)}
+          </AppText>
           {children}
         </Column>
       }

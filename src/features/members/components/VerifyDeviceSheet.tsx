@@ -4,13 +4,14 @@ import { object } from 'yup';
 import { useVerifyMemberDeviceMutation } from '@/common/api/staffApi.generated';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { createRequiredTextSchema } from '@/src/components/form/validation';
 import { ListRow } from '@/src/components/ListRow';
 import { MemberCodeField } from '@/src/components/members/MemberCodeField';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { CallMemberButton } from './CallMemberButton';
-import { MemberSheet, type MemberActionSheetProps } from './MemberSheet';
+import type { MemberActionSheetProps } from './memberActionSheetProps';
 
 export function VerifyDeviceSheet({ member, onClose }: MemberActionSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -28,12 +29,7 @@ export function VerifyDeviceSheet({ member, onClose }: MemberActionSheetProps): 
   });
 
   return (
-    <MemberSheet
-      title={t('members.verify.title')}
-      submitLabel={t('members.verify.submit')}
-      form={form}
-      onClose={onClose}
-    >
+    <FormSheet title={t('members.verify.title')} submitLabel={t('members.verify.submit')} form={form} onClose={onClose}>
       <ListRow
         title={t('members.verify.callStep', { phone: formatPhone(member.phone) })}
         subtitle={t('members.verify.callStepMessage')}
@@ -41,6 +37,6 @@ export function VerifyDeviceSheet({ member, onClose }: MemberActionSheetProps): 
       />
       <MemberCodeField {...bindTextField(form, 'memberCode')} onSubmitEditing={form.submitForm} />
       <Banner icon="cellphone-lock" tone="primary" message={t('members.verify.consequence')} />
-    </MemberSheet>
+    </FormSheet>
   );
 }

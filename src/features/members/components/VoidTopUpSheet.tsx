@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useVoidTopUpMutation, type BalanceTransaction } from '@/common/api/staffApi.generated';
 import { showToast } from '@/src/components/feedback/toast';
 import { ReasonSheet } from '@/src/components/form/ReasonSheet';
+import { PaymentMethodField } from '@/src/components/orders/PaymentMethodField';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import type { MemberActionSheetProps } from './MemberSheet';
-import { PaymentMethodField } from './PaymentMethodField';
+import type { MemberActionSheetProps } from './memberActionSheetProps';
 
 export function VoidTopUpSheet({
   member,

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useCreateCategoryMutation, useRenameCategoryMutation, type Category } from '@/common/api/staffApi.generated';
-import { Button } from '@/src/components/Button';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { TextField } from '@/src/components/form/TextField';
 import { createRequiredTextSchema } from '@/src/components/form/validation';
-import { Sheet } from '@/src/components/layout/Sheet';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 
 interface CategorySheetProps {
@@ -32,10 +31,10 @@ export function CategorySheet({ category, onCreated, onClose }: CategorySheetPro
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={t(category ? 'menu.category.rename' : 'menu.category.add')}
-      hasUnsavedChanges={form.dirty}
-      footer={<Button grow={1} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      form={form}
+
       onClose={onClose}
     >
       <TextField
@@ -46,6 +45,6 @@ export function CategorySheet({ category, onCreated, onClose }: CategorySheetPro
         onSubmitEditing={form.submitForm}
         {...bindTextField(form, 'name')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

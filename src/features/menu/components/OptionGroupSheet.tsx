@@ -2,12 +2,11 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OptionGroup } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
-import { Button } from '@/src/components/Button';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { Stepper } from '@/src/components/form/Stepper';
 import { SwitchRow } from '@/src/components/form/SwitchRow';
 import { TextField } from '@/src/components/form/TextField';
 import { Row } from '@/src/components/layout/Row';
-import { Sheet } from '@/src/components/layout/Sheet';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
 import {
@@ -47,10 +46,11 @@ export function OptionGroupSheet({ group, onSave, onClose }: OptionGroupSheetPro
   });
   const { minSelections, maxSelections, choices } = form.values;
   return (
-    <Sheet
+    <FormSheet
       title={t(group ? 'menu.options.editGroup' : 'menu.options.addGroup')}
-      hasUnsavedChanges={form.dirty}
-      footer={<Button grow={1} label={t('common.done')} onPress={form.submitForm} />}
+      submitLabel={t('common.done')}
+      form={form}
+
       onClose={onClose}
     >
       <TextField
@@ -83,6 +83,6 @@ export function OptionGroupSheet({ group, onSave, onClose }: OptionGroupSheetPro
           onChange={(count) => form.setValues(clampSelections({ ...form.values, maxSelections: count }))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

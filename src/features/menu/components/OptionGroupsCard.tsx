@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { EditableItem, OptionChoice, OptionGroup } from '@/common/api/staffApi.generated';
+import { formatWithSign } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
@@ -43,7 +44,7 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
   }
 
   function formatChoice({ name, priceDelta, soldOut }: OptionChoice): string {
-    const priceText = priceDelta === 0 ? '' : ` ${priceDelta > 0 ? '+' : ''}${formatMoney(priceDelta)}`;
+    const priceText = priceDelta === 0 ? '' : ` ${formatWithSign(priceDelta, formatMoney)}`;
     return name + priceText + (soldOut ? ` (${t('menu.soldOut')})` : '');
   }
 
@@ -97,7 +98,7 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
               </AppText>
             </Touchable>
             <IconButton
-              icon="dots-horizontal"
+              icon="dots-vertical"
               label={t('menu.actionsFor', { name: group.name })}
               onPress={() => showGroupActions(group)}
             />

@@ -11,12 +11,12 @@ import {
 } from '@/common/api/staffApi.generated';
 import { useAdapters } from '@/src/adapters/adapters';
 import { showToast } from '@/src/components/feedback/toast';
+import { getChangedFields } from '@/src/components/form/getChangedFields';
 import { useForm, type Form } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
 import {
   createEmptyItemValues,
   createItemSchema,
-  getItemChanges,
   mergeSoldOutChoices,
   toItemFields,
   toItemFormValues,
@@ -67,7 +67,7 @@ export function useItemForm(
     validationSchema: createItemSchema(currencyDigits),
     onSubmit: async (values, idempotencyHeader) => {
       const fields = toItemFields(values, currencyDigits);
-      const changes = getItemChanges(toItemFields(initialValues, currencyDigits), fields);
+      const changes = getChangedFields(toItemFields(initialValues, currencyDigits), fields);
       if (item && changes.optionGroups) {
         changes.optionGroups = mergeSoldOutChoices(initialValues.optionGroups, changes.optionGroups, item.optionGroups);
       }

@@ -1,11 +1,10 @@
 import { object, type Schema } from 'yup';
 import type { EditableItem, OptionChoice, OptionGroup, UpdateItemApiArg } from '@/common/api/staffApi.generated';
-import { formatAmountInput, parseAmount } from '@/common/money';
+import { parseAmount } from '@/common/money';
 import type { PickedFile } from '@/src/adapters/adapters';
-import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 
-type ItemChanges = UpdateItemApiArg['body'];
-type ItemFields = Required<ItemChanges>;
+type ItemFields = Required<UpdateItemApiArg['body']>;
 
 export interface ItemFormValues {
   categoryId: string;
@@ -45,8 +44,8 @@ export function createEmptyItemValues(categoryId: string): ItemFormValues {
 export function toItemFormValues(item: EditableItem, currencyDigits: number): ItemFormValues {
   return {
     ...item,
-    price: formatAmountInput(item.price, currencyDigits),
-    cost: item.cost === null ? '' : formatAmountInput(item.cost, currencyDigits),
+    price: toAmountText(item.price, currencyDigits),
+    cost: item.cost === null ? '' : toAmountText(item.cost, currencyDigits),
   };
 }
 
@@ -61,13 +60,6 @@ export function toItemFields(values: ItemFormValues, currencyDigits: number): It
     soldOut: values.soldOut,
     optionGroups: values.optionGroups,
   };
-}
-
-/** An update carries only the edited fields, so it keeps what another device changed while the form was open. */
-export function getItemChanges(initialFields: Record<string, unknown>, fields: ItemFields): ItemChanges {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name])),
-  );
 }
 
 function findChoice(groups: OptionGroup[], choiceId: string): OptionChoice | undefined {

@@ -6,16 +6,18 @@ import {
   useListDayClosingsQuery,
   useListDiningTablesQuery,
   useListLedgerEntriesQuery,
+  useListOrdersQuery,
   useListPendingReservationsQuery,
   useListStaffQuery,
   type Permission,
 } from '@/common/api/staffApi.generated';
 import type { IconName } from '@/src/components/Icon';
+import { listPreparingOrders } from '@/src/components/orders/listPreparingOrders';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
 import type { Tone } from '@/src/theme';
 
-export interface Destination {
+interface Destination {
   name:
     | 'menu'
     | 'reservations'
@@ -65,12 +67,14 @@ function useSummaries(): Partial<Record<Destination['name'], string>> {
 
   const { data: menu } = useGetMenuQuery({ storeSlug: store.slug }, getOptions('menu.edit'));
   const { data: reservations } = useListPendingReservationsQuery(undefined, getOptions('orders.manage'));
+  const { data: board } = useListOrdersQuery(undefined, getOptions('orders.manage'));
   const { data: ledger } = useListLedgerEntriesQuery({}, getOptions('accounts.edit'));
   const { data: dayClosings } = useListDayClosingsQuery({}, getOptions('accounts.edit'));
   const { data: staff } = useListStaffQuery(undefined, getOptions('staff.manage'));
   const { data: diningTables } = useListDiningTablesQuery();
 
   const soldOutCount = menu?.items.filter((item) => item.soldOut).length;
+  const preparingCount = board && listPreparingOrders(board).length;
   const lastClosing = dayClosings?.entries[0];
   return {
     menu:
@@ -81,9 +85,10 @@ function useSummaries(): Partial<Record<Destination['name'], string>> {
       ].join(' · '),
     reservations: reservations?.length ? t('more.pendingCount', { count: reservations.length }) : undefined,
     accounts: ledger && t('more.incomeToday', { amount: formatShortMoney(ledger.totals.income) }),
-    storeQr: diningTables?.length ? t('more.tableCount', { count: diningTables.length }) : undefined,
+    storeQr: diningTables?.length ? t('more.diningTableCount', { count: diningTables.length }) : undefined,
+    kitchen: preparingCount ? t('more.preparingCount', { count: preparingCount }) : undefined,
     closeDay: lastClosing && t('more.lastClosed', { date: formatRelativeDate(lastClosing.businessDate) }),
-    staff: staff && t('staff.peopleCount', { count: staff.filter(({ active }) => active).length }),
+    staff: staff && t('staff.staffCount', { count: staff.filter(({ active }) => active).length }),
     settings: role.permissions.includes('staff.manage') ? t('more.storeSettings') : undefined,
   };
 }

@@ -4,7 +4,7 @@ import type { Permission } from '@/common/api/staffApi.generated';
 import type { IconName } from '@/src/components/Icon';
 import { useMembership } from '@/src/hooks/useMembership';
 
-export interface Tab {
+interface Tab {
   routeName: string;
   href: Href;
   label: string;

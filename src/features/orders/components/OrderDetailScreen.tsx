@@ -7,7 +7,7 @@ import { QueryState } from '@/src/components/feedback/QueryState';
 import { Row } from '@/src/components/layout/Row';
 import { Screen } from '@/src/components/layout/Screen';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { getModeLabel } from '@/src/components/orders/orderLabels';
+import { formatOrderTime, getModeLabel } from '@/src/components/orders/orderLabels';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { useOrderDetail } from '@/src/hooks/useOrders';
@@ -29,7 +29,7 @@ interface OrderDetailScreenProps {
 
 export function OrderDetailScreen({ orderId, isPane }: OrderDetailScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const formatters = useFormatters();
   const canManageOrders = useHasPermission('orders.manage');
   const canEditAccounts = useHasPermission('accounts.edit');
   const orderQuery = useOrderDetail(orderId);
@@ -63,10 +63,7 @@ export function OrderDetailScreen({ orderId, isPane }: OrderDetailScreenProps): 
     <Screen
       isRoot={isPane}
       title={t('common.orderTitle', { number: order ? formatOrderNumber(order.number) : '' })}
-      subtitle={
-        order &&
-        `${getModeLabel(t, order)} · ${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`
-      }
+      subtitle={order && `${getModeLabel(t, order)} · ${formatOrderTime(order, formatters)}`}
       headerActions={order && <OrderMenuButton order={order} onOpenSheet={setSheetRequest} />}
       footer={renderFooter()}
     >

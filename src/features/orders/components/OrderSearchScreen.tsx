@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/src/components/Button';
 import { CardList } from '@/src/components/CardList';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { SearchField } from '@/src/components/form/SearchField';
 import { Screen } from '@/src/components/layout/Screen';
 import { OrderRow } from '@/src/components/orders/OrderRow';
+import { ShowMoreButton } from '@/src/components/ShowMoreButton';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { createStyles, spacing } from '@/src/theme';
@@ -55,16 +55,7 @@ export function OrderSearchScreen(): ReactNode {
               <CardList
                 entries={orders}
                 emptyState={emptyState}
-                footer={
-                  results.hasMore && (
-                    <Button
-                      variant="text"
-                      label={t('common.showMore')}
-                      isLoading={results.isLoadingMore}
-                      onPress={results.loadMore}
-                    />
-                  )
-                }
+                footer={<ShowMoreButton list={results} />}
                 renderRow={(order) => (
                   <OrderRow
                     order={order}

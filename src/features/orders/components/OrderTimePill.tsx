@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderTime } from '@/src/components/orders/orderLabels';
 import { Pill } from '@/src/components/Pill';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useFormatters } from '@/src/hooks/useFormatters';
@@ -20,7 +21,7 @@ function formatDuration(t: TFunction, totalMinutes: number): string {
 export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
   const { t } = useTranslation();
   const { store } = useMembership();
-  const { formatTime, formatRelativeDate } = useFormatters();
+  const formatters = useFormatters();
   const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
   const countMinutesSince = (instant: string): number =>
     Math.max(0, Math.floor((currentTime - Date.parse(instant)) / MINUTE_MS));
@@ -34,7 +35,7 @@ export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
       <Pill
         icon="calendar-clock"
         tone={lateMinutes > 0 ? 'error' : 'primary'}
-        label={`${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`}
+        label={formatOrderTime(order, formatters)}
       />
     );
   }
@@ -44,7 +45,8 @@ export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
     );
   }
   if (order.scheduledFor !== null) {
-    return <Pill icon="calendar-clock" tone="primary" label={formatTime(order.scheduledFor)} />;
+    return <Pill icon="calendar-clock" tone="primary" label={formatters.formatTime(order.scheduledFor)} />;
   }
-  return <Pill icon="clock-outline" label={formatDuration(t, countMinutesSince(order.createdAt))} />;
+  const ageMinutes = countMinutesSince(order.createdAt);
+  return <Pill icon="clock-outline" label={ageMinutes > 0 ? formatDuration(t, ageMinutes) : t('orders.justNow')} />;
 }

@@ -28,7 +28,7 @@ function filterByMode(orders: LocalOrder[], modeFilter: ModeFilter): LocalOrder[
   return orders.filter((order) => modeFilter === 'all' || order.mode === modeFilter);
 }
 
-export function OrdersBoardScreen({ notices }: { notices: ReactNode }): ReactNode {
+export function OrdersBoardScreen({ banners }: { banners: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { store } = useMembership();
   const formatInstant = useInstantFormatter();
@@ -71,7 +71,7 @@ export function OrdersBoardScreen({ notices }: { notices: ReactNode }): ReactNod
       toolbar={<ChipBar options={filterOptions} value={modeFilter} onChange={setModeFilter} />}
       primaryAction={{ label: t('orders.newOrder'), onPress: () => router.push('/new-order') }}
     >
-      {notices}
+      {banners}
       <QueryState query={boardQuery} skeleton="cards">
         {({ orders }) =>
           orders.length === 0 ? (
@@ -84,7 +84,7 @@ export function OrdersBoardScreen({ notices }: { notices: ReactNode }): ReactNod
               <SetupChecklist />
             </ScrollContent>
           ) : (
-            <Column grow style={{ pointerEvents }}>
+            <Column grow collapsable={false} style={{ pointerEvents }}>
               <BoardColumns
                 key={modeFilter}
                 orders={filterByMode(orders, modeFilter)}

@@ -7,14 +7,16 @@ import { AppText } from '@/src/components/AppText';
 import { showErrorToast } from '@/src/components/feedback/toast';
 import { SwitchRow } from '@/src/components/form/SwitchRow';
 import { MemberCodeField } from '@/src/components/members/MemberCodeField';
-import { EXTERNAL_PAYMENT_METHODS, PaymentMethodTiles } from '@/src/components/orders/PaymentMethodTiles';
+import {
+  EXTERNAL_PAYMENT_METHODS,
+  PAYMENT_METHODS,
+  PaymentMethodTiles,
+} from '@/src/components/orders/PaymentMethodTiles';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { useOrderActions } from '@/src/hooks/useOrderActions';
 import type { IdempotencyHeader } from '@/src/hooks/useSubmit';
 import { useBalanceOption } from '../hooks/useBalanceOption';
 import { AmountDueSheet } from './AmountDueSheet';
-
-const PAYMENT_METHODS: PaymentMethod[] = [...EXTERNAL_PAYMENT_METHODS, 'balance'];
 
 interface PaymentSheetProps {
   order: Order;

@@ -65,20 +65,20 @@ export function TableBillCard({ bill, onPay }: { bill: TableBill; onPay(selectio
   const { formatMoney } = useFormatters();
   const [excludedOrderIds, setExcludedOrderIds] = useState<string[]>([]);
   const selectedOrders = bill.orders.filter((order) => !excludedOrderIds.includes(order.id));
-  const tableName = getDiningTableName(t, bill.diningTableLabel);
+  const diningTableName = getDiningTableName(t, bill.diningTableLabel);
 
   function toggleOrder(orderId: string): void {
     setExcludedOrderIds((ids) => (ids.includes(orderId) ? ids.filter((id) => id !== orderId) : [...ids, orderId]));
   }
 
   return (
-    <View role="article" aria-label={tableName}>
+    <View role="article" aria-label={diningTableName}>
       <Card>
         <Row gap="md">
           <IconTile icon="silverware-fork-knife" />
           <Column grow>
             <AppText role="heading" variant="subtitle">
-              {tableName}
+              {diningTableName}
             </AppText>
             <AppText variant="detail" color="textSecondary">
               {t('orders.tableBills.orderCount', { count: bill.orders.length })}

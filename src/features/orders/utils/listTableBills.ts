@@ -9,13 +9,13 @@ export interface TableBill {
 
 /** Groups the unpaid orders by dining table, in the sequence of each table's first order. */
 export function listTableBills(orders: LocalOrder[]): TableBill[] {
-  const billsByTableId = new Map<string, TableBill>();
+  const billsByDiningTableId = new Map<string, TableBill>();
   for (const order of orders.filter(isPayable)) {
     const { diningTableId, diningTableLabel } = order;
     if (diningTableId !== null && diningTableLabel !== null) {
-      const earlierOrders = billsByTableId.get(diningTableId)?.orders ?? [];
-      billsByTableId.set(diningTableId, { diningTableId, diningTableLabel, orders: [...earlierOrders, order] });
+      const earlierOrders = billsByDiningTableId.get(diningTableId)?.orders ?? [];
+      billsByDiningTableId.set(diningTableId, { diningTableId, diningTableLabel, orders: [...earlierOrders, order] });
     }
   }
-  return [...billsByTableId.values()];
+  return [...billsByDiningTableId.values()];
 }

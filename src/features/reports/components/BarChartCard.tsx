@@ -19,9 +19,11 @@ const VALUE_LABEL_SCALE = 1.15;
 /** Keeps the ticks of a small count at whole numbers. */
 const MIN_AXIS_MAXIMUM = 4;
 // A browser draws SVG text in a serif font unless one is named.
-const FONT_FAMILY = Platform.select({ web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif' });
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
-export interface ChartBar {
+interface ChartBar {
   axisLabel: string;
   value: number;
   /** Shown above the chart while the bar is selected. */

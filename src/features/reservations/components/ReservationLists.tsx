@@ -17,7 +17,7 @@ function DayTotals({ reservations }: { reservations: Reservation[] }): ReactNode
   const guestCount = activeReservations.reduce((sum, { partySize }) => sum + partySize, 0);
   return (
     <SectionTitle
-      title={`${t('reservations.bookingCount', { count: activeReservations.length })} · ${t('reservations.guestCount', { count: guestCount })}`}
+      title={`${t('reservations.reservationCount', { count: activeReservations.length })} · ${t('reservations.guestCount', { count: guestCount })}`}
     />
   );
 }

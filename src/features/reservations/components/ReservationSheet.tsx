@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { getDisplayedData } from '@/common/api/getDisplayedData';
 import {
   useCreateManualReservationMutation,
   useGetManualReservationAvailabilityQuery,
@@ -57,6 +58,7 @@ export function ReservationSheet({ initialDate, onCreated, onClose }: Reservatio
   });
   const { partySize, businessDate, startsAt } = form.values;
   const availabilityQuery = useGetManualReservationAvailabilityQuery({ businessDate });
+  const displayedAvailability = getDisplayedData(availabilityQuery);
 
   if (isLookupOpen) {
     return <MemberLookupSheet onSelect={setMember} onClose={() => setIsLookupOpen(false)} />;
@@ -98,12 +100,12 @@ export function ReservationSheet({ initialDate, onCreated, onClose }: Reservatio
       hasUnsavedChanges={form.dirty || member !== undefined}
       onClose={onClose}
       footer={
-        availabilityQuery.data && (
+        displayedAvailability && (
           <Button grow={1} label={t('reservations.add')} isLoading={form.isSubmitting} onPress={form.submitForm} />
         )
       }
     >
-      <QueryState query={availabilityQuery}>
+      <QueryState query={{ ...availabilityQuery, data: displayedAvailability }}>
         {(availability) => (
           <>
             <Row>

@@ -7,7 +7,7 @@ import { Row } from '@/src/components/layout/Row';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useDayLabel } from '../hooks/useDayLabel';
 
-export interface SlotSelection {
+interface SlotSelection {
   businessDate: string;
   /** Empty until a time is selected. */
   startsAt: string;

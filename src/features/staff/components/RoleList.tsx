@@ -6,9 +6,8 @@ import { Card } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
-import { Pill } from '@/src/components/Pill';
 import { getRoleName } from '@/src/i18n/getRoleName';
-import { PERMISSION_KEYS } from '@/src/i18n/permissionKeys';
+import { PermissionPills } from './PermissionPills';
 
 export function RoleList({
   roles,
@@ -33,25 +32,12 @@ export function RoleList({
           <Column grow>
             <AppText variant="subtitle">{getRoleName(t, role)}</AppText>
             <AppText variant="detail" color="textSecondary">
-              {t('staff.peopleCount', { count })}
+              {t('staff.staffCount', { count })}
             </AppText>
           </Column>
           <Icon name={isEditable ? 'chevron-right' : 'lock-outline'} color="textSecondary" />
         </Row>
-        <Row wrap>
-          {role.isOwner ? (
-            <Pill tone="delivery" label={t('staff.role.allPermissions')} />
-          ) : (
-            role.permissions.map((permission) => (
-              <Pill
-                key={permission}
-                tone="primary"
-                label={t(`staff.permissions.${PERMISSION_KEYS[permission]}.name`)}
-              />
-            ))
-          )}
-          {role.permissions.length === 0 && <Pill label={t('staff.role.noPermissions')} />}
-        </Row>
+        <PermissionPills role={role} />
       </Card>
     );
   });

@@ -5,6 +5,7 @@ import { useUpdateStaffMutation, type Role, type Staff, type UpdateStaffApiArg }
 import { Button } from '@/src/components/Button';
 import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
+import { getChangedFields } from '@/src/components/form/getChangedFields';
 import { TextField } from '@/src/components/form/TextField';
 import { createRequiredTextSchema } from '@/src/components/form/validation';
 import { Sheet } from '@/src/components/layout/Sheet';
@@ -23,12 +24,15 @@ export function StaffSheet({ staff, roles, onClose }: { staff: Staff; roles: Rol
     onClose();
   }
 
+  const initialValues = { displayName: staff.displayName, roleId: staff.role.id };
   const form = useForm({
-    initialValues: { displayName: staff.displayName, roleId: staff.role.id },
+    initialValues,
     validationSchema: object({ displayName: createRequiredTextSchema() }),
-    onSubmit: (values) => saveStaff(values),
+    onSubmit: (values) => saveStaff(getChangedFields(initialValues, values)),
   });
-  const activationChange = useSubmit(() => saveStaff({ ...form.values, active: !staff.active }));
+  const activationChange = useSubmit(() =>
+    saveStaff({ ...getChangedFields(initialValues, form.values), active: !staff.active }),
+  );
 
   async function confirmDeactivation(): Promise<void> {
     if (

@@ -1,7 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { addDaysToDate, countDaysBetween } from '@/common/dates';
 
 /** Both dates are included. */
 export interface DateRange {
@@ -9,16 +6,10 @@ export interface DateRange {
   lastDate: string;
 }
 
-function formatIsoDate(date: Date): string {
-  return formatISO(date, { representation: 'date' });
-}
-
-export function addDaysToDate(date: string, dayCount: number): string {
-  return formatIsoDate(addDays(parseISO(date), dayCount));
-}
-
 export function listDatesInRange({ firstDate, lastDate }: DateRange): string[] {
-  return eachDayOfInterval({ start: parseISO(firstDate), end: parseISO(lastDate) }).map(formatIsoDate);
+  return Array.from({ length: countDaysBetween(firstDate, lastDate) + 1 }, (_, dayOffset) =>
+    addDaysToDate(firstDate, dayOffset),
+  );
 }
 
 export function groupConsecutiveDates(dates: string[]): DateRange[] {

@@ -7,25 +7,26 @@ import {
   type DiningTable,
 } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
-import { Button } from '@/src/components/Button';
 import { showToast } from '@/src/components/feedback/toast';
 import { ChoiceTiles } from '@/src/components/form/ChoiceTiles';
-import { createIntegerSchema } from '@/src/components/form/integerValidation';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { TextField } from '@/src/components/form/TextField';
+import { createIntegerSchema, toInteger } from '@/src/components/form/validation';
 import { Row } from '@/src/components/layout/Row';
-import { Sheet } from '@/src/components/layout/Sheet';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { LABEL_FORM_OPTIONS, LabelField } from './LabelField';
 
-const MAX_TABLE_NUMBER = 9999;
-const SUGGESTED_TABLE_COUNT = 10;
+const MAX_DINING_TABLE_NUMBER = 9999;
+const SUGGESTED_DINING_TABLE_COUNT = 10;
 
 function suggestRange(diningTables: DiningTable[]): { firstNumber: string; lastNumber: string } {
-  const tableNumbers = diningTables.filter(({ label }) => /^\d{1,3}$/.test(label)).map(({ label }) => Number(label));
-  const firstNumber = Math.max(0, ...tableNumbers) + 1;
+  const diningTableNumbers = diningTables
+    .filter(({ label }) => /^\d{1,3}$/.test(label))
+    .map(({ label }) => Number(label));
+  const firstNumber = Math.max(0, ...diningTableNumbers) + 1;
   return {
     firstNumber: String(firstNumber),
-    lastNumber: String(firstNumber === 1 ? SUGGESTED_TABLE_COUNT : firstNumber),
+    lastNumber: String(firstNumber === 1 ? SUGGESTED_DINING_TABLE_COUNT : firstNumber),
   };
 }
 
@@ -48,15 +49,15 @@ export function AddDiningTablesSheet({ diningTables, onClose }: AddDiningTablesS
   const rangeForm = useForm({
     initialValues: suggestRange(diningTables),
     validationSchema: object({
-      firstNumber: createIntegerSchema(1, MAX_TABLE_NUMBER),
-      lastNumber: createIntegerSchema(1, MAX_TABLE_NUMBER).test(
+      firstNumber: createIntegerSchema(1, MAX_DINING_TABLE_NUMBER),
+      lastNumber: createIntegerSchema(1, MAX_DINING_TABLE_NUMBER).test(
         'range',
         t('storeQr.tables.rangeInvalid'),
-        (text, { parent }) => !text || !(Number(text) < Number(parent.firstNumber)),
+        (text, { parent }) => !text || toInteger(text) >= toInteger(parent.firstNumber ?? ''),
       ),
     }),
     onSubmit: async ({ firstNumber, lastNumber }, idempotencyHeader) => {
-      const body = { firstNumber: Number(firstNumber), lastNumber: Number(lastNumber) };
+      const body = { firstNumber: toInteger(firstNumber), lastNumber: toInteger(lastNumber) };
       await createDiningTableRange({ ...idempotencyHeader, body }).unwrap();
       handleAdded();
     },
@@ -72,12 +73,7 @@ export function AddDiningTablesSheet({ diningTables, onClose }: AddDiningTablesS
   const form = labelKind === 'numbered' ? rangeForm : labelForm;
 
   return (
-    <Sheet
-      title={t('storeQr.tables.add')}
-      hasUnsavedChanges={form.dirty}
-      onClose={onClose}
-      footer={<Button grow={1} label={t('common.add')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
-    >
+    <FormSheet title={t('storeQr.tables.add')} submitLabel={t('common.add')} form={form} onClose={onClose}>
       <ChoiceTiles
         options={[
           { value: 'numbered', icon: 'numeric', label: t('storeQr.tables.numbered') },
@@ -113,6 +109,6 @@ export function AddDiningTablesSheet({ diningTables, onClose }: AddDiningTablesS
       ) : (
         <LabelField form={labelForm} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

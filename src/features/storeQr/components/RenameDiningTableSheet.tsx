@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRenameDiningTableMutation, type DiningTable } from '@/common/api/staffApi.generated';
-import { Button } from '@/src/components/Button';
 import { showToast } from '@/src/components/feedback/toast';
-import { Sheet } from '@/src/components/layout/Sheet';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { useForm } from '@/src/hooks/useForm';
 import { getDiningTableName } from '@/src/i18n/getDiningTableName';
 import { LABEL_FORM_OPTIONS, LabelField } from './LabelField';
@@ -26,13 +25,12 @@ export function RenameDiningTableSheet({ diningTable, onClose }: RenameDiningTab
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('storeQr.tables.renameTitle', { name: getDiningTableName(t, diningTable.label) })}
-      hasUnsavedChanges={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={<Button grow={1} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
     >
       <LabelField form={form} hint={t('storeQr.tables.renameHint')} />
-    </Sheet>
+    </FormSheet>
   );
 }

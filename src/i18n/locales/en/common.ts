@@ -48,6 +48,7 @@ export const common = {
   keepEditing: 'Keep editing',
   validation: {
     required: 'Fill this in',
+    integer: 'Enter a whole number from {{min}} to {{max, number}}',
     amount: 'Enter an amount, like {{example}}',
     phone: 'Enter a complete phone number',
   },

@@ -43,7 +43,6 @@ export const marketing = {
     pointsCost: 'Price in points (optional)',
     pointsCostHint: 'Makes it a reward that members buy with points.',
     editNotice: 'Coupons already issued keep their terms.',
-    invalidInteger: 'Enter a whole number from 1 to {{max, number}}',
     archive: 'Archive',
     archiveTitle: 'Archive “{{title}}”?',
     archiveMessage:
@@ -65,7 +64,7 @@ export const marketing = {
     done_other: '{{count, number}} coupons issued',
     emptySegment: 'Nobody is in this group yet.',
     search: 'Search by name or phone',
-    noMatch: 'No member matches.',
+    noMatch: 'No members match.',
     moreMatches: 'Search to find other members.',
   },
   announcements: {

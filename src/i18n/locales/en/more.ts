@@ -1,7 +1,7 @@
 export const more = {
   destinations: {
-    menu: { title: 'Menu', description: 'Dishes and prices' },
-    reservations: { title: 'Reservations', description: 'Bookings by day' },
+    menu: { title: 'Menu', description: 'Items and prices' },
+    reservations: { title: 'Reservations', description: 'Who is coming, and when' },
     accounts: { title: 'Accounts', description: 'Income and expenses' },
     storeQr: { title: 'Store QR', description: 'Share your ordering page' },
     kitchen: { title: 'Kitchen', description: 'What to cook next' },
@@ -18,8 +18,10 @@ export const more = {
   soldOutCount_other: '{{count}} sold out',
   pendingCount_one: '{{count}} to confirm',
   pendingCount_other: '{{count}} to confirm',
-  tableCount_one: '{{count}} table',
-  tableCount_other: '{{count}} tables',
+  preparingCount_one: '{{count}} preparing',
+  preparingCount_other: '{{count}} preparing',
+  diningTableCount_one: '{{count}} table',
+  diningTableCount_other: '{{count}} tables',
   incomeToday: '{{amount}} in today',
   lastClosed: 'Last closed: {{date}}',
 };

@@ -4,8 +4,8 @@ export const staff = {
   name: 'Name',
   you: '{{name}} (you)',
   sections: { people: 'People', roles: 'Roles' },
-  peopleCount_one: '{{count}} person',
-  peopleCount_other: '{{count}} people',
+  staffCount_one: '{{count}} person',
+  staffCount_other: '{{count}} people',
   deactivated: 'Deactivated',
   deactivate: 'Deactivate',
   reactivate: 'Reactivate',
@@ -48,9 +48,9 @@ export const staff = {
   permissions: {
     ordersManage: {
       name: 'Orders',
-      description: 'Take orders and payments, handle reservations, pause ordering and mark dishes sold out.',
+      description: 'Take orders and payments, handle reservations, pause ordering and mark items sold out.',
     },
-    menuEdit: { name: 'Menu', description: 'Change and import dishes, prices and costs.' },
+    menuEdit: { name: 'Menu', description: 'Change and import items, prices and costs.' },
     membersView: { name: 'See members', description: 'Open the member list and see full phone numbers.' },
     membersAdjust: {
       name: 'Change members',

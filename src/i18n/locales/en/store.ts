@@ -1,5 +1,4 @@
 export const store = {
-  integerInvalid: 'Enter a whole number from {{min}} to {{max}}',
   wizard: {
     title: 'Create store',
     submit: 'Create store',
@@ -9,7 +8,7 @@ export const store = {
       title: 'When are you open?',
       message: 'Tap a day to set its hours. While closed, you still take orders for later.',
     },
-    position: {
+    deliveryArea: {
       title: 'Do you deliver?',
       message: 'Set where the store is and how far you go. You can also do this later.',
     },
@@ -57,12 +56,12 @@ export const store = {
     remove: 'Remove {{dates}}',
     firstDate: 'First day closed',
     lastDate: 'Last day closed',
-    existingHint: "Orders and bookings already made for these dates aren't cancelled.",
+    existingHint: "Orders and reservations already made for these dates aren't cancelled.",
     inPast: 'Choose today or a later date',
     beforeFirst: "Can't be before the first day",
     tooLate: 'Choose a date within the next year',
   },
-  position: {
+  deliveryArea: {
     useLocation: 'Use my location',
     coordinates: 'Store coordinates',
     coordinatesHint: 'Not at the store? Press and hold on it in a maps app, then copy and paste its coordinates.',
@@ -82,7 +81,7 @@ export const store = {
     hoursToday: 'Today: {{hours}}',
     delivery: 'Delivery area and fees',
     deliverySummary: 'Within {{distance}} · {{fee}} fee',
-    noPosition: 'Not set up yet',
+    noDeliveryArea: 'Not set up yet',
     deliveryTurnsOn: "Saving the store's position turns delivery on.",
     area: 'Area',
     fees: 'Fees',
@@ -98,7 +97,7 @@ export const store = {
     preparationUnit: 'min',
     preparationHint: 'The earliest time a customer can choose is this far from now.',
     seats: 'Seats',
-    seatsHint: 'Each booking holds its seats for 90 minutes. Leave empty for no limit.',
+    seatsHint: 'Each reservation holds its seats for 90 minutes. Leave empty for no limit.',
     ordersSection: 'Taking orders',
     modeDescriptions: {
       pickup: 'Customers collect at the counter',
@@ -106,7 +105,7 @@ export const store = {
       dine_in: "Guests order from their table's QR",
     },
     lastMode: 'At least one way to order stays on',
-    deliveryNeedsPosition: "Off. Set the store's position to turn it on.",
+    deliveryNeedsArea: "Off. Set the store's position to turn it on.",
     autoAccept: 'Auto-accept orders',
     autoAcceptDescription: 'New orders go straight to the kitchen',
     voiceSection: 'Voice call',

@@ -12,7 +12,7 @@ export const common: typeof en.common = {
   continue: 'Continuar',
   delete: 'Eliminar',
   dismiss: 'Descartar',
-  done: 'Listo',
+  done: 'Hecho',
   edit: 'Editar',
   loading: 'Cargando',
   moreActions: 'Más acciones',
@@ -50,6 +50,7 @@ export const common: typeof en.common = {
   keepEditing: 'Seguir editando',
   validation: {
     required: 'Completa este campo',
+    integer: 'Escribe un número entero del {{min}} al {{max, number}}',
     amount: 'Escribe un importe, como {{example}}',
     phone: 'Escribe un número de teléfono completo',
   },

@@ -43,7 +43,6 @@ export const marketing = {
     pointsCost: 'Precio en puntos (opcional)',
     pointsCostHint: 'Lo convierte en una recompensa que se canjea con puntos.',
     editNotice: 'Los cupones ya emitidos conservan sus condiciones.',
-    invalidInteger: 'Escribe un número entero de 1 a {{max, number}}',
     archive: 'Archivar',
     archiveTitle: '¿Archivar «{{title}}»?',
     archiveMessage:

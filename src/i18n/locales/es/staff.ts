@@ -6,8 +6,8 @@ export const staff: typeof en.staff = {
   name: 'Nombre',
   you: '{{name}} (tú)',
   sections: { people: 'Personas', roles: 'Roles' },
-  peopleCount_one: '{{count}} persona',
-  peopleCount_other: '{{count}} personas',
+  staffCount_one: '{{count}} persona',
+  staffCount_other: '{{count}} personas',
   deactivated: 'Desactivados',
   deactivate: 'Desactivar',
   reactivate: 'Reactivar',
@@ -62,7 +62,7 @@ export const staff: typeof en.staff = {
     marketingSend: { name: 'Marketing', description: 'Enviar cupones y anuncios.' },
     accountsEdit: {
       name: 'Cuentas',
-      description: 'Llevar las cuentas, reembolsar pedidos, darlos por incobrables y cerrar el día.',
+      description: 'Llevar las cuentas, reembolsar pedidos, darlos por incobrables y cerrar la caja.',
     },
     reportsView: { name: 'Informes', description: 'Ver y exportar ventas y beneficios.' },
     staffManage: {

@@ -1,7 +1,6 @@
 import type * as en from '../en/store';
 
 export const store: typeof en.store = {
-  integerInvalid: 'Escribe un número entero del {{min}} al {{max}}',
   wizard: {
     title: 'Crear local',
     submit: 'Crear local',
@@ -14,7 +13,7 @@ export const store: typeof en.store = {
       title: '¿Cuándo abres?',
       message: 'Toca un día para fijar su horario. Con el local cerrado, recibes pedidos para más tarde.',
     },
-    position: {
+    deliveryArea: {
       title: '¿Haces reparto?',
       message: 'Indica dónde está el local y hasta dónde llegas. También puedes hacerlo después.',
     },
@@ -32,7 +31,7 @@ export const store: typeof en.store = {
     currencyLocked: 'Bloqueada porque ya hay pedidos o importes registrados.',
     currencyChangeTitle: '¿Cambiar la moneda a {{currencyCode}}?',
     currencyChangeMessage:
-      'Los importes no se convierten: {{oldAmount}} pasa a ser {{newAmount}}. Revisa después los precios de la carta, los cupones, el coste de envío y el pedido mínimo.',
+      'Los importes no se convierten: {{oldAmount}} pasa a ser {{newAmount}}. Revisa después los precios de la carta, los cupones, los gastos de envío y el pedido mínimo.',
     currencyChangeConfirm: 'Cambiar moneda',
   },
   hours: {
@@ -67,7 +66,7 @@ export const store: typeof en.store = {
     beforeFirst: 'No puede ser anterior al primer día',
     tooLate: 'Elige una fecha a menos de un año',
   },
-  position: {
+  deliveryArea: {
     useLocation: 'Usar mi ubicación',
     coordinates: 'Coordenadas del local',
     coordinatesHint: '¿No estás en el local? Mantén pulsado sobre él en una app de mapas y pega aquí sus coordenadas.',
@@ -88,7 +87,7 @@ export const store: typeof en.store = {
     hoursToday: 'Hoy: {{hours}}',
     delivery: 'Zona de reparto',
     deliverySummary: 'Hasta {{distance}} · envío {{fee}}',
-    noPosition: 'Sin configurar',
+    noDeliveryArea: 'Sin configurar',
     deliveryTurnsOn: 'Al guardar la ubicación del local se activa el reparto.',
     area: 'Zona',
     fees: 'Tarifas',
@@ -112,7 +111,7 @@ export const store: typeof en.store = {
       dine_in: 'El cliente pide con el QR de su mesa',
     },
     lastMode: 'Debe quedar al menos una forma de pedir',
-    deliveryNeedsPosition: 'Desactivado. Indica la ubicación del local para activarlo.',
+    deliveryNeedsArea: 'Desactivado. Indica la ubicación del local para activarlo.',
     autoAccept: 'Aceptar automáticamente',
     autoAcceptDescription: 'Los pedidos nuevos van directos a cocina',
     voiceSection: 'Llamada por voz',

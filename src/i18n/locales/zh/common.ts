@@ -48,7 +48,12 @@ export const common: typeof en.common = {
   discardMessage: '您输入的内容尚未保存。',
   discard: '放弃',
   keepEditing: '继续编辑',
-  validation: { required: '请填写此项', amount: '请输入金额，例如 {{example}}', phone: '请输入完整的电话号码' },
+  validation: {
+    required: '请填写此项',
+    integer: '请输入 {{min}} 到 {{max, number}} 之间的整数',
+    amount: '请输入金额，例如 {{example}}',
+    phone: '请输入完整的电话号码',
+  },
   tabs: { orders: '订单', members: '会员', marketing: '营销', reports: '报表', more: '更多' },
   modes: { pickup: '自取', delivery: '外送', dine_in: '堂食' },
   paymentMethods: { cash: '现金', card: '刷卡', transfer: '转账', balance: '余额' },

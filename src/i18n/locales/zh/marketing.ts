@@ -37,7 +37,6 @@ export const marketing = {
     pointsCost: '兑换所需积分（选填）',
     pointsCostHint: '填写后，会员可用积分兑换此券。',
     editNotice: '已发放的优惠券保持原有条件。',
-    invalidInteger: '请输入 1 到 {{max, number}} 的整数',
     archive: '归档',
     archiveTitle: '要归档“{{title}}”吗？',
     archiveMessage: '此券将不再发放、自动发送或供积分兑换。会员已持有的券仍可使用。',

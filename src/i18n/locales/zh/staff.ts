@@ -6,8 +6,8 @@ export const staff: typeof en.staff = {
   name: '姓名',
   you: '{{name}}（我）',
   sections: { people: '员工', roles: '角色' },
-  peopleCount_one: '{{count}} 人',
-  peopleCount_other: '{{count}} 人',
+  staffCount_one: '{{count}} 人',
+  staffCount_other: '{{count}} 人',
   deactivated: '已停用',
   deactivate: '停用',
   reactivate: '重新启用',
@@ -41,7 +41,7 @@ export const staff: typeof en.staff = {
     deleteTitle: '删除角色“{{name}}”？',
     deleteMessage: '此角色未使用的邀请码将失效。',
   },
-  presets: { cashier: '收银员', kitchen: '厨房', runner: '传菜员', rider: '骑手' },
+  presets: { cashier: '收银员', kitchen: '后厨', runner: '传菜员', rider: '骑手' },
   permissions: {
     ordersManage: { name: '订单', description: '接单收款、处理订座、暂停接单、标记售罄。' },
     menuEdit: { name: '菜单', description: '修改和导入菜品、价格与成本。' },
@@ -50,7 +50,7 @@ export const staff: typeof en.staff = {
     marketingSend: { name: '营销', description: '发送优惠券和公告。' },
     accountsEdit: { name: '账目', description: '记账、退款、报损和日结。' },
     reportsView: { name: '报表', description: '查看和导出销售额与利润。' },
-    staffManage: { name: '员工与设置', description: '管理员工、角色、桌台和门店设置，查看操作记录。' },
+    staffManage: { name: '员工与设置', description: '管理员工、角色、餐桌和门店设置，查看操作记录。' },
   },
 };
 

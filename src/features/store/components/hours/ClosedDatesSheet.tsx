@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { Button } from '@/src/components/Button';
+import { addDaysToDate } from '@/common/dates';
 import { DateTimeField } from '@/src/components/form/DateTimeField';
-import { Sheet } from '@/src/components/layout/Sheet';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { getFieldError, useForm } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
-import { addDaysToDate, type DateRange } from '../../utils/dateRanges';
+import type { DateRange } from '../../utils/dateRanges';
 
 // With today and the previous date, this gives the server's limit of 366 closedDates.
 const MAX_DAYS_AHEAD = 364;
@@ -36,12 +36,7 @@ export function ClosedDatesSheet({ onAdd, onClose }: { onAdd(range: DateRange): 
   }
 
   return (
-    <Sheet
-      title={t('store.closedDates.add')}
-      hasUnsavedChanges={form.dirty}
-      onClose={onClose}
-      footer={<Button grow={1} label={t('common.add')} onPress={form.submitForm} />}
-    >
+    <FormSheet title={t('store.closedDates.add')} submitLabel={t('common.add')} form={form} onClose={onClose}>
       <DateTimeField
         mode="date"
         label={t('store.closedDates.firstDate')}
@@ -57,6 +52,6 @@ export function ClosedDatesSheet({ onAdd, onClose }: { onAdd(range: DateRange): 
         value={lastDate}
         onChange={(date) => form.setFieldValue('lastDate', date)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
-import { createIntegerSchema } from '@/src/components/form/integerValidation';
 import { TextField } from '@/src/components/form/TextField';
+import { createIntegerSchema, toInteger } from '@/src/components/form/validation';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
 import { useSaveAndClose } from '../../hooks/useSaveAndClose';
@@ -27,8 +26,8 @@ export function CapacitySettingsScreen(): ReactNode {
     validationSchema: capacitySchema,
     onSubmit: ({ preparationMinutes, seatCapacity }) =>
       saveAndClose({
-        preparationMinutes: Number(preparationMinutes),
-        seatCapacity: seatCapacity.trim() === '' ? null : Number(seatCapacity),
+        preparationMinutes: toInteger(preparationMinutes),
+        seatCapacity: seatCapacity.trim() === '' ? null : toInteger(seatCapacity),
       }),
   });
   return (
@@ -39,11 +38,7 @@ export function CapacitySettingsScreen(): ReactNode {
           hint={t('store.settings.preparationHint')}
           inputMode="numeric"
           maxLength={3}
-          trailing={
-            <AppText variant="label" color="textMuted">
-              {t('store.settings.preparationUnit')}
-            </AppText>
-          }
+          unit={t('store.settings.preparationUnit')}
           {...bindTextField(form, 'preparationMinutes')}
         />
       </Card>

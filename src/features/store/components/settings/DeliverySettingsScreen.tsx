@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAmountInput } from '@/common/money';
 import { Card } from '@/src/components/Card';
 import { Banner } from '@/src/components/feedback/Banner';
 import { AmountField } from '@/src/components/form/AmountField';
-import { createAmountSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
 import { useSaveAndClose } from '../../hooks/useSaveAndClose';
-import { positionSchema, toPosition, toPositionValues } from '../../utils/positionForm';
-import { PositionFields } from '../fields/PositionFields';
+import { deliveryAreaSchema, toDeliveryArea, toDeliveryAreaValues } from '../../utils/deliveryAreaForm';
+import { DeliveryAreaFields } from '../fields/DeliveryAreaFields';
 import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function DeliverySettingsScreen(): ReactNode {
@@ -18,18 +17,18 @@ export function DeliverySettingsScreen(): ReactNode {
   const saveAndClose = useSaveAndClose();
   const isFirstSetup = store.coordinates === null;
   const amountSchema = createAmountSchema(store.currencyDigits, { isOptional: true });
-  const toAmountText = (amount: number): string =>
-    amount === 0 ? '' : formatAmountInput(amount, store.currencyDigits);
+  const toOptionalAmountText = (amount: number): string =>
+    amount === 0 ? '' : toAmountText(amount, store.currencyDigits);
   const form = useForm({
     initialValues: {
-      ...toPositionValues(store),
-      deliveryFee: toAmountText(store.deliveryFee),
-      minOrderSubtotal: toAmountText(store.minOrderSubtotal),
+      ...toDeliveryAreaValues(store),
+      deliveryFee: toOptionalAmountText(store.deliveryFee),
+      minOrderSubtotal: toOptionalAmountText(store.minOrderSubtotal),
     },
-    validationSchema: positionSchema.shape({ deliveryFee: amountSchema, minOrderSubtotal: amountSchema }),
+    validationSchema: deliveryAreaSchema.shape({ deliveryFee: amountSchema, minOrderSubtotal: amountSchema }),
     onSubmit: (values) =>
       saveAndClose({
-        ...toPosition(values),
+        ...toDeliveryArea(values),
         deliveryFee: toAmount(values.deliveryFee, store.currencyDigits),
         minOrderSubtotal: toAmount(values.minOrderSubtotal, store.currencyDigits),
         modes: isFirstSetup ? [...store.modes, 'delivery'] : undefined,
@@ -41,7 +40,7 @@ export function DeliverySettingsScreen(): ReactNode {
         <Banner icon="information-outline" tone="primary" message={t('store.settings.deliveryTurnsOn')} />
       )}
       <Card title={t('store.settings.area')}>
-        <PositionFields form={form} />
+        <DeliveryAreaFields form={form} />
       </Card>
       <Card title={t('store.settings.fees')}>
         <AmountField

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addDaysToDate } from '@/common/dates';
 import { useForm } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
 import { useSaveAndClose } from '../../hooks/useSaveAndClose';
-import { addDaysToDate } from '../../utils/dateRanges';
 import { hoursSchema, toDays, toOpeningHours } from '../../utils/hoursForm';
 import { ClosedDatesCard } from '../hours/ClosedDatesCard';
 import { HoursFields } from '../hours/HoursFields';

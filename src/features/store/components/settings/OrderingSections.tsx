@@ -28,7 +28,7 @@ export function OrderingSections(): ReactNode {
         <ListRow
           key={mode}
           title={label}
-          subtitle={t('store.settings.deliveryNeedsPosition')}
+          subtitle={t('store.settings.deliveryNeedsArea')}
           onPress={() => router.push('/settings/delivery')}
         />
       );

@@ -27,7 +27,7 @@ export function StoreSection(): ReactNode {
         distance: formatDistance(store.radiusKm * 1000),
         fee: formatMoney(store.deliveryFee),
       })
-    : t('store.settings.noPosition');
+    : t('store.settings.noDeliveryArea');
   const seatSummary =
     store.seatCapacity === null
       ? t('store.settings.noSeatLimit')

@@ -14,14 +14,14 @@ import { useSubmit } from '@/src/hooks/useSubmit';
 import { detailsSchema, getDeviceRegion } from '../../utils/detailsForm';
 import { DEFAULT_HOURS_VALUES, hoursSchema, toOpeningHours } from '../../utils/hoursForm';
 import {
-  DEFAULT_POSITION,
-  positionSchema,
-  toPosition,
-  toPositionValues,
-  type Position,
-} from '../../utils/positionForm';
+  DEFAULT_DELIVERY_AREA,
+  deliveryAreaSchema,
+  toDeliveryArea,
+  toDeliveryAreaValues,
+  type DeliveryArea,
+} from '../../utils/deliveryAreaForm';
 import { ContactFields } from '../fields/ContactFields';
-import { PositionFields } from '../fields/PositionFields';
+import { DeliveryAreaFields } from '../fields/DeliveryAreaFields';
 import { RegionCard } from '../fields/RegionCard';
 import { HoursFields } from '../hours/HoursFields';
 import { STEP_NAMES, WizardStep, type StepName } from './WizardStep';
@@ -41,23 +41,23 @@ export function CreateStoreScreen(): ReactNode {
   const hoursForm = useForm({
     initialValues: DEFAULT_HOURS_VALUES,
     validationSchema: hoursSchema,
-    onSubmit: async () => setStepName('position'),
+    onSubmit: async () => setStepName('deliveryArea'),
   });
-  const creation = useSubmit(async (idempotencyHeader, position: Position) => {
+  const creation = useSubmit(async (idempotencyHeader, deliveryArea: DeliveryArea) => {
     const { days, businessDayStartTime } = hoursForm.values;
-    const body = { ...detailsForm.values, openingHours: toOpeningHours(days), businessDayStartTime, ...position };
+    const body = { ...detailsForm.values, openingHours: toOpeningHours(days), businessDayStartTime, ...deliveryArea };
     await createStore({ ...idempotencyHeader, body }).unwrap();
     playHaptic('success');
   });
-  const positionForm = useForm({
-    initialValues: toPositionValues(DEFAULT_POSITION),
-    validationSchema: positionSchema,
-    onSubmit: (values) => creation.submit(toPosition(values)),
+  const deliveryAreaForm = useForm({
+    initialValues: toDeliveryAreaValues(DEFAULT_DELIVERY_AREA),
+    validationSchema: deliveryAreaSchema,
+    onSubmit: (values) => creation.submit(toDeliveryArea(values)),
   });
 
   // After success the buttons stay busy until the refetched session replaces this screen with the board.
   const isCreating = isLoading || isSuccess;
-  const isPositionSkipped = originalArgs?.body.coordinates === null;
+  const isDeliverySkipped = originalArgs?.body.coordinates === null;
   const previousStepName = STEP_NAMES[STEP_NAMES.indexOf(stepName) - 1];
 
   usePreventRemove(detailsForm.dirty && !isCreating, async ({ data }) => {
@@ -69,22 +69,22 @@ export function CreateStoreScreen(): ReactNode {
   });
 
   const footer =
-    stepName === 'position' ? (
+    stepName === 'deliveryArea' ? (
       <>
         <Button
           grow={1}
           variant="neutral"
           label={t('store.wizard.skip')}
-          isLoading={isCreating && isPositionSkipped}
-          disabled={isCreating && !isPositionSkipped}
-          onPress={() => creation.submit(DEFAULT_POSITION)}
+          isLoading={isCreating && isDeliverySkipped}
+          disabled={isCreating && !isDeliverySkipped}
+          onPress={() => creation.submit(DEFAULT_DELIVERY_AREA)}
         />
         <Button
           grow={2}
           label={t('store.wizard.submit')}
-          isLoading={isCreating && !isPositionSkipped}
-          disabled={isCreating && isPositionSkipped}
-          onPress={positionForm.submitForm}
+          isLoading={isCreating && !isDeliverySkipped}
+          disabled={isCreating && isDeliverySkipped}
+          onPress={deliveryAreaForm.submitForm}
         />
       </>
     ) : (
@@ -117,9 +117,9 @@ export function CreateStoreScreen(): ReactNode {
         </>
       )}
       {stepName === 'hours' && <HoursFields form={hoursForm} />}
-      {stepName === 'position' && (
+      {stepName === 'deliveryArea' && (
         <Card>
-          <PositionFields form={positionForm} />
+          <DeliveryAreaFields form={deliveryAreaForm} />
         </Card>
       )}
     </WizardStep>

@@ -11,14 +11,14 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ProgressBar } from '@/src/components/ProgressBar';
 import { spacing } from '@/src/theme';
 
-export const STEP_NAMES = ['details', 'hours', 'position'] as const;
+export const STEP_NAMES = ['details', 'hours', 'deliveryArea'] as const;
 
 export type StepName = (typeof STEP_NAMES)[number];
 
 const STEP_ICONS: Record<StepName, IconName> = {
   details: 'storefront-outline',
   hours: 'clock-outline',
-  position: 'moped-outline',
+  deliveryArea: 'moped-outline',
 };
 
 interface WizardStepProps {

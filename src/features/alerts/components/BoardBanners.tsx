@@ -4,7 +4,7 @@ import { NotificationBanner } from './NotificationBanner';
 import { SoundPrompt } from './SoundPrompt';
 
 /** Keeps the board awake, and shows one at a time the reasons why a new order could go unnoticed. */
-export function BoardNotices(): ReactNode {
+export function BoardBanners(): ReactNode {
   useKeepScreenAwake();
   return <SoundPrompt fallback={<NotificationBanner />} />;
 }

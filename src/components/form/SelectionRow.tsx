@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/src/components/AppText';
-import { Icon, type IconName } from '@/src/components/Icon';
-import { Column } from '@/src/components/layout/Column';
-import { Touchable } from '@/src/components/Touchable';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Column } from '../layout/Column';
+import { Touchable } from '../Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 type SelectionRole = 'radio' | 'checkbox';
@@ -40,7 +40,9 @@ export function SelectionRow({
         color={isChecked ? 'primary' : 'inputBorder'}
       />
       <Column grow>
-        <AppText color={disabled ? 'textMuted' : 'text'}>{title}</AppText>
+        <AppText variant={subtitle === undefined ? 'body' : 'bodyStrong'} color={disabled ? 'textMuted' : 'text'}>
+          {title}
+        </AppText>
         {subtitle !== undefined && (
           <AppText variant="detail" color="textSecondary">
             {subtitle}

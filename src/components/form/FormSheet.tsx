@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MemberDetail } from '@/common/api/staffApi.generated';
-import { Button } from '@/src/components/Button';
-import { Sheet } from '@/src/components/layout/Sheet';
+import { Button } from '../Button';
+import { Sheet } from '../layout/Sheet';
 
-export interface MemberActionSheetProps {
-  member: MemberDetail;
-  onClose(): void;
-}
-
-interface MemberSheetProps {
+interface FormSheetProps {
   title: string;
   submitLabel?: string;
   form: { dirty: boolean; isSubmitting: boolean; submitForm(): unknown };
@@ -18,7 +12,7 @@ interface MemberSheetProps {
 }
 
 /** A sheet around a form, with its submit button. */
-export function MemberSheet({ title, submitLabel, form, children, onClose }: MemberSheetProps): ReactNode {
+export function FormSheet({ title, submitLabel, form, children, onClose }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet

@@ -4,19 +4,19 @@ import { useAdapters, type NotificationPermission } from '@/src/adapters/adapter
 import { useIsAppActive } from '@/src/hooks/useIsAppActive';
 import { useSession } from '@/src/hooks/useSession';
 
-const DISMISSED_REASON_KEY = 'dishbell.staff.dismissedNotificationNotice';
+const DISMISSED_REASON_KEY = 'dishbell.staff.dismissedPushWarning';
 
 /** Why no push would reach this device. `unavailable` means that the server has no PushSender. */
-type NoticeReason = Exclude<NotificationPermission, 'granted'> | 'unavailable';
+type WarningReason = Exclude<NotificationPermission, 'granted'> | 'unavailable';
 
-interface NotificationNotice {
-  reason: NoticeReason;
+interface PushWarning {
+  reason: WarningReason;
   requestPermission(): Promise<void>;
   dismiss(): Promise<void>;
 }
 
-/** Null while pushes can arrive, and after the user has dismissed the notice for the current reason. */
-export function useNotificationNotice(): NotificationNotice | null {
+/** Null while pushes can arrive, and after the user has dismissed the warning for the current reason. */
+export function usePushWarning(): PushWarning | null {
   const { getNotificationPermission, requestNotificationPermission } = useAdapters();
   const isPushAvailable = useSession()?.pushAvailable;
   const isAppActive = useIsAppActive();

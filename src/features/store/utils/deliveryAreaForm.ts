@@ -8,11 +8,11 @@ const MAX_RADIUS_KM = 100;
 
 export const EXAMPLE_COORDINATES = '40.7128, -74.0060';
 
-export type Position = Pick<Store, 'coordinates' | 'radiusKm'>;
+export type DeliveryArea = Pick<Store, 'coordinates' | 'radiusKm'>;
 
-export const DEFAULT_POSITION: Position = { coordinates: null, radiusKm: 3 };
+export const DEFAULT_DELIVERY_AREA: DeliveryArea = { coordinates: null, radiusKm: 3 };
 
-export interface PositionValues {
+export interface DeliveryAreaValues {
   coordinates: string;
   radiusKm: string;
 }
@@ -21,23 +21,23 @@ function parseRadius(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
-export const positionSchema = object({
+export const deliveryAreaSchema = object({
   coordinates: string().test(
     'coordinates',
-    () => i18n.t('store.position.coordinatesInvalid', { example: EXAMPLE_COORDINATES }),
+    () => i18n.t('store.deliveryArea.coordinatesInvalid', { example: EXAMPLE_COORDINATES }),
     (text = '') => parseCoordinates(text) !== null,
   ),
   radiusKm: string().test(
     'radius',
-    () => i18n.t('store.position.radiusInvalid', { min: MIN_RADIUS_KM, max: MAX_RADIUS_KM }),
+    () => i18n.t('store.deliveryArea.radiusInvalid', { min: MIN_RADIUS_KM, max: MAX_RADIUS_KM }),
     (text = '') => parseRadius(text) >= MIN_RADIUS_KM && parseRadius(text) <= MAX_RADIUS_KM,
   ),
 });
 
-export function toPositionValues({ coordinates, radiusKm }: Position): PositionValues {
+export function toDeliveryAreaValues({ coordinates, radiusKm }: DeliveryArea): DeliveryAreaValues {
   return { coordinates: coordinates ? formatCoordinates(coordinates) : '', radiusKm: String(radiusKm) };
 }
 
-export function toPosition({ coordinates, radiusKm }: PositionValues): Position {
+export function toDeliveryArea({ coordinates, radiusKm }: DeliveryAreaValues): DeliveryArea {
   return { coordinates: parseCoordinates(coordinates), radiusKm: parseRadius(radiusKm) };
 }

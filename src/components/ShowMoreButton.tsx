@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedList } from '@/common/api/paging';
-import { Button } from '@/src/components/Button';
+import { Button } from './Button';
 
-export function ShowMoreButton({ list }: { list: PagedList<unknown> }): ReactNode {
+interface ShowMoreButtonProps {
+  list: Pick<PagedList<unknown>, 'hasMore' | 'isLoadingMore' | 'loadMore'>;
+}
+
+export function ShowMoreButton({ list }: ShowMoreButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     list.hasMore && (

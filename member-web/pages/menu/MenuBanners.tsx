@@ -7,7 +7,7 @@ import { useSlotFormatters } from '../../hooks/useSlotFormatters';
 import { useStorefront } from '../../hooks/useStorefront';
 import { OpenOrderLinks } from './OpenOrderLinks';
 
-export function MenuNotices(): ReactNode {
+export function MenuBanners(): ReactNode {
   const { t } = useTranslation();
   const { formatSlot } = useSlotFormatters();
   const { availability, modes, orderSlots, pinnedAnnouncement } = useStorefront();

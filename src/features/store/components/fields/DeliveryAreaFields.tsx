@@ -2,7 +2,6 @@ import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } 
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Banner } from '@/src/components/feedback/Banner';
 import { TextField } from '@/src/components/form/TextField';
@@ -10,9 +9,9 @@ import { Icon } from '@/src/components/Icon';
 import { bindTextField, type Form } from '@/src/hooks/useForm';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
-import { EXAMPLE_COORDINATES, type PositionValues } from '../../utils/positionForm';
+import { EXAMPLE_COORDINATES, type DeliveryAreaValues } from '../../utils/deliveryAreaForm';
 
-export function PositionFields<Values extends PositionValues>({ form }: { form: Form<Values> }): ReactNode {
+export function DeliveryAreaFields<Values extends DeliveryAreaValues>({ form }: { form: Form<Values> }): ReactNode {
   const { t } = useTranslation();
   const [locationFailure, setLocationFailure] = useState<'denied' | 'unavailable'>();
   const locationRequest = useSubmit(
@@ -32,22 +31,22 @@ export function PositionFields<Values extends PositionValues>({ form }: { form: 
       <Button
         variant="tinted"
         icon="crosshairs-gps"
-        label={t('store.position.useLocation')}
+        label={t('store.deliveryArea.useLocation')}
         isLoading={locationRequest.isSubmitting}
         onPress={locationRequest.submit}
       />
       {locationFailure && (
         <Banner
           icon="map-marker-off-outline"
-          message={t(`store.position.${locationFailure}`)}
+          message={t(`store.deliveryArea.${locationFailure}`)}
           action={
             canOpenSettings ? { label: t('common.openSettings'), onPress: () => Linking.openSettings() } : undefined
           }
         />
       )}
       <TextField
-        label={t('store.position.coordinates')}
-        hint={t('store.position.coordinatesHint')}
+        label={t('store.deliveryArea.coordinates')}
+        hint={t('store.deliveryArea.coordinatesHint')}
         placeholder={EXAMPLE_COORDINATES}
         autoCapitalize="none"
         autoComplete="off"
@@ -57,15 +56,11 @@ export function PositionFields<Values extends PositionValues>({ form }: { form: 
         {...bindTextField(form, 'coordinates')}
       />
       <TextField
-        label={t('store.position.radius')}
-        hint={t('store.position.radiusHint')}
+        label={t('store.deliveryArea.radius')}
+        hint={t('store.deliveryArea.radiusHint')}
         inputMode="decimal"
         maxLength={5}
-        trailing={
-          <AppText variant="label" color="textMuted">
-            {t('store.position.radiusUnit')}
-          </AppText>
-        }
+        unit={t('store.deliveryArea.radiusUnit')}
         {...bindTextField(form, 'radiusKm')}
       />
     </>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { ExternalPaymentMethod } from '@/common/api/staffApi.generated';
-import { AppText } from '@/src/components/AppText';
-import { Column } from '@/src/components/layout/Column';
-import { EXTERNAL_PAYMENT_METHODS, PaymentMethodTiles } from '@/src/components/orders/PaymentMethodTiles';
+import { AppText } from '../AppText';
+import { Column } from '../layout/Column';
+import { EXTERNAL_PAYMENT_METHODS, PaymentMethodTiles } from './PaymentMethodTiles';
 
 interface PaymentMethodFieldProps {
   label: string;
