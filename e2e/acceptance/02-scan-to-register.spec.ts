@@ -1,7 +1,7 @@
 import { decodeQr } from '../support/decodeQr';
-import { createItem, createStore } from '../support/factories';
+import { createItem, createStore, listStoreOrders } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { listStoreOrders, openCheckoutWithItem, placeOrderAsGuest } from '../support/memberPage';
+import { openCheckoutWithItem, placeOrderAsGuest } from '../support/memberPage';
 
 test('a customer who scans the store QR and orders becomes a member with pending order 1', async ({
   request,

@@ -1,5 +1,6 @@
+import { createOrderingFixture } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { createOrderingFixture, openCheckoutWithItem, placeOrderAsGuest } from '../support/memberPage';
+import { openCheckoutWithItem, placeOrderAsGuest } from '../support/memberPage';
 
 test('registering a known phone signs the member in and creates no duplicate', async ({ request, openMemberPage }) => {
   const { ownerClient, store } = await createOrderingFixture(request);

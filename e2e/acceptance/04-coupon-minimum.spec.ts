@@ -1,12 +1,6 @@
+import { createOrderingFixture, listStoreOrders } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  createOrderingFixture,
-  getPlaceOrderButton,
-  issueCoupon,
-  listStoreOrders,
-  openCheckoutWithItem,
-  selectCoupon,
-} from '../support/memberPage';
+import { getPlaceOrderButton, issueCoupon, openCheckoutWithItem, selectCoupon } from '../support/memberPage';
 
 test('a 5.00 coupon with minSpend 30.00 is refused at 25.00 and gives a total of 25.00 at 30.00', async ({
   request,

@@ -1,10 +1,6 @@
+import { createOrderingFixture } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  clickMapAtDistance,
-  createOrderingFixture,
-  getPlaceOrderButton,
-  openCheckoutWithItem,
-} from '../support/memberPage';
+import { clickMapAtDistance, getPlaceOrderButton, openCheckoutWithItem } from '../support/memberPage';
 
 test('coordinates 5 km from a store with radius 3 km show "Outside delivery area" and disable submit', async ({
   request,

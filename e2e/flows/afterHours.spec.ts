@@ -1,12 +1,6 @@
+import { closeStore, createOrderingFixture, listStoreOrders } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  closeStore,
-  createOrderingFixture,
-  getPlaceOrderButton,
-  listStoreOrders,
-  openCheckoutWithItem,
-  runBeforeNextOrder,
-} from '../support/memberPage';
+import { getPlaceOrderButton, openCheckoutWithItem, runBeforeNextOrder } from '../support/memberPage';
 
 const NEXT_SLOT_OFFER = /Order for \w{3}, \w{3} \d+, 8:00\sAM/;
 

@@ -1,11 +1,9 @@
-import { createItem } from '../support/factories';
+import { createItem, createOrderingFixture, listStoreOrders } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
   addItemToCart,
-  createOrderingFixture,
   getPlaceOrderButton,
   issueCoupon,
-  listStoreOrders,
   openCheckoutWithItem,
   runBeforeNextOrder,
   selectCoupon,

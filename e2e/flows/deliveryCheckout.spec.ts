@@ -1,11 +1,6 @@
+import { createOrderingFixture, listStoreOrders } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  clickMapAtDistance,
-  createOrderingFixture,
-  getPlaceOrderButton,
-  listStoreOrders,
-  openCheckoutWithItem,
-} from '../support/memberPage';
+import { clickMapAtDistance, getPlaceOrderButton, openCheckoutWithItem } from '../support/memberPage';
 
 async function openDeliveryCheckout(page) {
   await openCheckoutWithItem(page);

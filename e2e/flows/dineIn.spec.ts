@@ -1,12 +1,6 @@
+import { createDiningTable, createOrderingFixture, listStoreOrders } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  createDiningTable,
-  createOrderingFixture,
-  getPlaceOrderButton,
-  listStoreOrders,
-  openCheckoutWithItem,
-  placeOrderAsGuest,
-} from '../support/memberPage';
+import { getPlaceOrderButton, openCheckoutWithItem, placeOrderAsGuest } from '../support/memberPage';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

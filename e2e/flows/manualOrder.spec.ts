@@ -1,5 +1,6 @@
-import { createItem, createStore, registerMember } from '../support/factories';
+import { createDiningTable, createItem, createStore, listStoreOrders, registerMember } from '../support/factories';
 import { expect, test } from '../support/fixtures';
+import { issueCouponToAll } from '../support/marketingFactories';
 
 async function createStoreWithItems(request) {
   const fixture = await createStore(request);
@@ -15,10 +16,6 @@ async function reviewBothItems(page) {
   await page.getByRole('button', { name: 'Review order' }).click();
 }
 
-async function listOrders(ownerClient) {
-  return (await ownerClient.callOperation('listOrders')).orders;
-}
-
 test('a two-item cash sale takes 6 taps from the board until it is paid', async ({ request, openStaffApp }) => {
   const { ownerClient } = await createStoreWithItems(request);
   const page = await openStaffApp(ownerClient);
@@ -32,7 +29,7 @@ test('a two-item cash sale takes 6 taps from the board until it is paid', async 
   await page.getByRole('button', { name: 'Confirm $14.00' }).click();
 
   await expect
-    .poll(() => listOrders(ownerClient))
+    .poll(() => listStoreOrders(ownerClient))
     .toMatchObject([{ status: 'accepted', total: 1400, paid: true, paymentMethod: 'cash' }]);
   await expect(page.getByText('001', { exact: true })).toBeVisible();
   expect(await page.evaluate(() => window.tapCount)).toBe(6);
@@ -41,14 +38,8 @@ test('a two-item cash sale takes 6 taps from the board until it is paid', async 
 test("a dine-in order carries its table, member and the member's coupon", async ({ request, openStaffApp }) => {
   const { ownerClient, store } = await createStoreWithItems(request);
   await registerMember(request, store);
-  await ownerClient.callOperation('createDiningTable', { body: { label: '6' } });
-  const template = await ownerClient.callOperation('createCouponTemplate', {
-    body: { title: 'Lunch treat', type: 'amount', value: 500, minSpend: 0, validDays: 7, pointsCost: null },
-  });
-  await ownerClient.callOperation('issueCoupons', {
-    params: { couponTemplateId: template.id },
-    body: { segment: 'all' },
-  });
+  await createDiningTable(ownerClient, '6');
+  await issueCouponToAll(ownerClient, { title: 'Lunch treat', value: 500 });
   const page = await openStaffApp(ownerClient);
   await reviewBothItems(page);
 
@@ -61,7 +52,7 @@ test("a dine-in order carries its table, member and the member's coupon", async 
   await page.getByRole('button', { name: 'Pay later' }).click();
 
   await expect
-    .poll(() => listOrders(ownerClient))
+    .poll(() => listStoreOrders(ownerClient))
     .toMatchObject([{ mode: 'dine_in', diningTableLabel: '6', memberName: 'Mara Quill', discount: 500, total: 900 }]);
 });
 
@@ -74,7 +65,9 @@ test('a delivery order carries its address', async ({ request, openStaffApp }) =
   await page.getByLabel('Delivery address').fill('12 Grantham Street');
   await page.getByRole('button', { name: 'Pay later' }).click();
 
-  await expect.poll(() => listOrders(ownerClient)).toMatchObject([{ delivery: { address: '12 Grantham Street' } }]);
+  await expect
+    .poll(() => listStoreOrders(ownerClient))
+    .toMatchObject([{ delivery: { address: '12 Grantham Street' } }]);
 });
 
 test('the rest of the cart is ordered after a line that sold out is removed', async ({ request, openStaffApp }) => {
@@ -86,7 +79,7 @@ test('the rest of the cart is ordered after a line that sold out is removed', as
   await page.getByRole('button', { name: 'Remove' }).click();
   await page.getByRole('button', { name: 'Pay later' }).click();
 
-  await expect.poll(() => listOrders(ownerClient)).toMatchObject([{ lines: [{ name: 'Milk tea' }] }]);
+  await expect.poll(() => listStoreOrders(ownerClient)).toMatchObject([{ lines: [{ name: 'Milk tea' }] }]);
 });
 
 test('retrying a submit whose response was lost creates one order', async ({ request, openStaffApp }) => {
@@ -104,5 +97,5 @@ test('retrying a submit whose response was lost creates one order', async ({ req
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(page.getByText('Due for order 001')).toBeVisible();
-  expect(await listOrders(ownerClient)).toHaveLength(1);
+  expect(await listStoreOrders(ownerClient)).toHaveLength(1);
 });

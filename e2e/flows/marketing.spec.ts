@@ -1,21 +1,15 @@
 import { listAccessibilityViolations } from '../support/accessibility';
-import { createItem, createStore, registerMember } from '../support/factories';
+import { createOrderingFixture } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { createCouponTemplate, grantPoints, issueCouponToAll } from '../support/marketingFactories';
 import { MEMBER_PIN } from '../support/members';
-
-async function createStoreWithMember(request) {
-  const fixture = await createStore(request);
-  await createItem(fixture.ownerClient);
-  return { ...fixture, memberClient: await registerMember(request, fixture.store) };
-}
 
 test('an announcement that is sent and pinned appears on the menu and in the inbox', async ({
   request,
   openStaffApp,
   openMemberPage,
 }) => {
-  const { ownerClient, store, memberClient } = await createStoreWithMember(request);
+  const { ownerClient, store, memberClient } = await createOrderingFixture(request);
   const staffPage = await openStaffApp(ownerClient, '/marketing');
   await staffPage.getByRole('radio', { name: 'Announcements' }).click();
   await staffPage.getByRole('button', { name: 'New announcement' }).first().click();
@@ -33,7 +27,7 @@ test('an announcement that is sent and pinned appears on the menu and in the inb
 });
 
 test('opening the inbox clears the unread count', async ({ request, openMemberPage }) => {
-  const { ownerClient, store, memberClient } = await createStoreWithMember(request);
+  const { ownerClient, store, memberClient } = await createOrderingFixture(request);
   await issueCouponToAll(ownerClient);
 
   await openMemberPage(store, memberClient, '/account/inbox');
@@ -42,7 +36,7 @@ test('opening the inbox clears the unread count', async ({ request, openMemberPa
 });
 
 test('a member sets a memberPin and buys a coupon with points', async ({ request, openMemberPage }) => {
-  const { ownerClient, store, memberClient } = await createStoreWithMember(request);
+  const { ownerClient, store, memberClient } = await createOrderingFixture(request);
   await createCouponTemplate(ownerClient, { title: 'Free drink', pointsCost: 100 });
   await grantPoints(ownerClient, 150);
   const page = await openMemberPage(store, memberClient, '/account');
@@ -65,7 +59,7 @@ for (const colorScheme of ['light', 'dark']) {
     request,
     openMemberPage,
   }) => {
-    const { ownerClient, store, memberClient } = await createStoreWithMember(request);
+    const { ownerClient, store, memberClient } = await createOrderingFixture(request);
     await issueCouponToAll(ownerClient, { pointsCost: 100 });
     const page = await openMemberPage(store, memberClient, '/account', { colorScheme });
 

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listAccessibilityViolations } from '../support/accessibility';
 import { createStore } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
@@ -8,11 +8,6 @@ import {
   signInSecondDevice,
   submitNewMemberPin,
 } from '../support/members';
-
-async function listViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 test('a guest registers in My account', async ({ request, openMemberPage }) => {
   const page = await openMemberPage((await createStore(request)).store, undefined, '/account');
@@ -103,7 +98,7 @@ test('My account has no axe violation, signed out, verified or unverified', asyn
     const page = await openMemberPage(store, client, '/account');
     await page.getByRole('button', { name: /Continue|Order again|See the menu/ }).waitFor();
 
-    expect(await listViolations(page)).toEqual([]);
+    expect(await listAccessibilityViolations(page)).toEqual([]);
   }
 });
 
@@ -122,7 +117,7 @@ test('the sheets of My account have no axe violation', async ({ request, openMem
     await page.getByRole('button', { name }).click();
     await page.getByRole('progressbar').waitFor({ state: 'detached' });
 
-    expect(await listViolations(page)).toEqual([]);
+    expect(await listAccessibilityViolations(page)).toEqual([]);
     await page.getByRole('button', { name: 'Close' }).click();
   }
 });

@@ -1,6 +1,6 @@
-import { createItem, createPendingOrder } from '../support/factories';
+import { buildOptionGroup, createItem, createOrderingFixture, createPendingOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { addItemToCart, buildOptionGroup, createOrderingFixture } from '../support/memberPage';
+import { addItemToCart } from '../support/memberPage';
 
 const optionGroups = [buildOptionGroup('Size', 1, 1, { Regular: 0, Large: 200 })];
 

@@ -71,3 +71,20 @@ test('an edit beside the list updates the list on a wide screen', async ({ reque
 
   await expect(page.getByRole('button', { name: /^Mara Stone/ })).toBeVisible();
 });
+
+test('saving the edit form keeps notificationsEnabled that the member has changed meanwhile', async ({
+  request,
+  openStaffApp,
+}) => {
+  const { ownerClient, memberClient, memberPath, params } = await createMemberWithOrder(request);
+  const page = await openStaffApp(ownerClient, memberPath);
+  await chooseMemberAction(page, 'Edit member');
+  await page.getByRole('dialog').getByLabel('Name').fill('Mara Stone');
+
+  await memberClient.callOperation('updateMemberAccount', { body: { notificationsEnabled: false } });
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(() => ownerClient.callOperation('getMember', { params }))
+    .toMatchObject({ name: 'Mara Stone', notificationsEnabled: false });
+});

@@ -1,21 +1,19 @@
-import AxeBuilder from '@axe-core/playwright';
-import { createItem, createPendingOrder } from '../support/factories';
+import { listAccessibilityViolations } from '../support/accessibility';
+import {
+  buildOptionGroup,
+  closeStore,
+  createItem,
+  createOrderingFixture,
+  createPendingOrder,
+} from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
   addItemToCart,
-  buildOptionGroup,
   clickMapAtDistance,
-  closeStore,
-  createOrderingFixture,
   getPlaceOrderButton,
   issueCoupon,
   openCheckoutWithItem,
 } from '../support/memberPage';
-
-async function listAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
-}
 
 for (const colorScheme of ['light', 'dark']) {
   test.describe(`${colorScheme} color scheme`, () => {
@@ -30,7 +28,7 @@ for (const colorScheme of ['light', 'dark']) {
 
       await addItemToCart(page);
 
-      expect(await listAxeViolations(page)).toEqual([]);
+      expect(await listAccessibilityViolations(page)).toEqual([]);
     });
 
     test('the item sheet has no axe violation', async ({ request, openMemberPage }) => {
@@ -40,7 +38,7 @@ for (const colorScheme of ['light', 'dark']) {
 
       await addItemToCart(page);
 
-      expect(await listAxeViolations(page)).toEqual([]);
+      expect(await listAccessibilityViolations(page)).toEqual([]);
     });
 
     test('checkout and its sheets have no axe violation', async ({ request, openMemberPage }) => {
@@ -53,14 +51,14 @@ for (const colorScheme of ['light', 'dark']) {
       await page.getByRole('radio', { name: 'Delivery' }).check();
       await clickMapAtDistance(page, 5);
       await page.getByText('We deliver up to 3 km').waitFor();
-      expect.soft(await listAxeViolations(page)).toEqual([]);
+      expect.soft(await listAccessibilityViolations(page)).toEqual([]);
 
       await page.getByRole('button', { name: 'Change' }).click();
-      expect.soft(await listAxeViolations(page)).toEqual([]);
+      expect.soft(await listAccessibilityViolations(page)).toEqual([]);
 
       await page.keyboard.press('Escape');
       await page.getByRole('button', { name: 'Use a coupon' }).click();
-      expect(await listAxeViolations(page)).toEqual([]);
+      expect(await listAccessibilityViolations(page)).toEqual([]);
     });
 
     test('registration has no axe violation', async ({ request, openMemberPage }) => {
@@ -71,7 +69,7 @@ for (const colorScheme of ['light', 'dark']) {
       await getPlaceOrderButton(page).click();
       await page.getByRole('button', { name: 'Confirm and order' }).click();
 
-      expect(await listAxeViolations(page)).toEqual([]);
+      expect(await listAccessibilityViolations(page)).toEqual([]);
     });
 
     test('order status has no axe violation', async ({ request, openMemberPage }) => {
@@ -80,7 +78,7 @@ for (const colorScheme of ['light', 'dark']) {
       const page = await openMemberPage(store, memberClient, `/orders/${order.id}`, { colorScheme });
       await page.getByRole('heading', { name: 'Placed' }).waitFor();
 
-      expect(await listAxeViolations(page)).toEqual([]);
+      expect(await listAccessibilityViolations(page)).toEqual([]);
     });
   });
 }

@@ -1,14 +1,20 @@
 import { createItem, createPendingOrder, createStore } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { createPaidOrder } from '../support/orderFactories';
+import { reloadWithoutTimeouts } from '../support/timers';
 
+const TAP_COOLDOWN_MS = 500;
 const WITH_MOTION = { reducedMotion: 'no-preference' };
 
 test('a double tap on Accept advances the order by one status', async ({ request, openStaffApp }) => {
   const { ownerClient } = await createPendingOrder(request);
   const page = await openStaffApp(ownerClient, '/', WITH_MOTION);
+  await reloadWithoutTimeouts(page, TAP_COOLDOWN_MS);
 
   await page.getByRole('button', { name: 'Accept' }).dblclick({ delay: 80 });
+  await page.getByRole('button', { name: 'Ready', exact: true }).waitFor();
+  // The reload ends the cooldown.
+  await page.reload();
 
   await page.getByRole('button', { name: 'Ready', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Call', exact: true })).toBeVisible();

@@ -62,7 +62,7 @@ test('issuing, with long names', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'marketing/issue-members');
   await page.getByRole('button', { name: 'Review' }).click();
   await captureScreen(page, 'marketing/issue-review');
-  await page.getByRole('button', { name: 'Issue 1 coupon' }).click();
+  await page.getByRole('button', { name: / 1 coupon$/ }).click();
   await page.getByRole('button', { name: 'Done' }).waitFor();
   await captureScreen(page, 'marketing/issue-result');
 });

@@ -1,13 +1,20 @@
 import { ApiClient } from '../support/apiClient';
-import { advanceOrder, createItem, createOrder, createPendingOrder, createStore } from '../support/factories';
+import {
+  advanceOrder,
+  buildOptionGroup,
+  closeStore,
+  createDiningTable,
+  createItem,
+  createOrder,
+  createOrderingFixture,
+  createPendingOrder,
+  createStore,
+  recordCashPayment,
+} from '../support/factories';
 import { test } from '../support/fixtures';
 import {
   addItemToCart,
-  buildOptionGroup,
   clickMapAtDistance,
-  closeStore,
-  createDiningTable,
-  createOrderingFixture,
   getPlaceOrderButton,
   issueCoupon,
   openCheckoutWithItem,
@@ -142,10 +149,16 @@ test('order status', async ({ request, openMemberPage }) => {
   const readyOrder = await advanceOrder(ownerClient, order, 'accepted', 'ready');
   await page.getByRole('heading', { name: 'Ready' }).waitFor();
   await captureScreen(page, 'ordering/status-ready');
-  await ownerClient.callOperation('recordPayment', { params: { orderId: order.id }, body: { paymentMethod: 'cash' } });
+  await recordCashPayment(ownerClient, order);
   await advanceOrder(ownerClient, readyOrder, 'completed');
   await page.getByRole('heading', { name: 'Collected' }).waitFor();
   await captureScreen(page, 'ordering/status-completed');
+  await ownerClient.callOperation('refundOrder', {
+    params: { orderId: order.id },
+    body: { amount: 1050, reason: 'Missing item' },
+  });
+  await page.getByText('$10.50 refunded').waitFor();
+  await captureScreen(page, 'ordering/status-refunded');
   const rejectedOrder = await createOrder(memberClient, item);
   await ownerClient.callOperation('updateOrderStatus', {
     params: { orderId: rejectedOrder.id },
@@ -157,6 +170,28 @@ test('order status', async ({ request, openMemberPage }) => {
   await page.goto(`/s/${store.slug}/orders/${item.id}`);
   await page.getByText("We can't show this order").waitFor();
   await captureScreen(page, 'ordering/status-not-found');
+});
+
+test('written-off order', async ({ request, openMemberPage }) => {
+  const { ownerClient, store, memberClient, order } = await createPendingOrder(request);
+  await advanceOrder(ownerClient, order, 'accepted', 'ready');
+  await ownerClient.callOperation('writeOffOrder', {
+    params: { orderId: order.id },
+    body: { reason: 'Never collected' },
+  });
+  const page = await openMemberPage(store, memberClient, `/orders/${order.id}`);
+  await page.getByRole('heading', { name: 'Closed' }).waitFor();
+  await captureScreen(page, 'ordering/status-written-off');
+});
+
+test('editing a cart line', async ({ request, openMemberPage }) => {
+  const optionGroups = [buildOptionGroup('Extras', 0, 2, { Egg: 150, 'Chilli oil': 0 })];
+  const { store } = await createOrderingFixture(request, { optionGroups });
+  const page = await openMemberPage(store);
+  await openCheckoutWithItem(page);
+  await page.getByRole('button', { name: /^Pork dumplings/ }).click();
+  await page.getByRole('checkbox', { name: 'Egg' }).check();
+  await captureScreen(page, 'ordering/checkout-line');
 });
 
 test('long names', async ({ request, openMemberPage }) => {

@@ -83,8 +83,42 @@ export async function advanceOrder(staffClient, order, ...statuses) {
 
 /** Creates a store with one item, one member and that member's pending order. */
 export async function createPendingOrder(request, { total = 850 } = {}) {
-  const fixture = await createStore(request);
-  const item = await createItem(fixture.ownerClient, { price: total });
-  const memberClient = await registerMember(request, fixture.store);
-  return { ...fixture, item, memberClient, order: await createOrder(memberClient, item) };
+  const fixture = await createOrderingFixture(request, { price: total });
+  return { ...fixture, order: await createOrder(fixture.memberClient, fixture.item) };
+}
+
+/** Creates an open store with one item, "Pork dumplings", and one member. */
+export async function createOrderingFixture(request, itemOverrides = {}, storeOverrides = {}) {
+  const fixture = await createStore(request, storeOverrides);
+  const item = await createItem(fixture.ownerClient, itemOverrides);
+  return { ...fixture, item, memberClient: await registerMember(request, fixture.store) };
+}
+
+export function buildOptionGroup(name, minSelections, maxSelections, priceDeltasByName) {
+  const choices = Object.entries(priceDeltasByName).map(([choiceName, priceDelta]) => ({
+    id: randomUUID(),
+    name: choiceName,
+    priceDelta,
+    soldOut: false,
+  }));
+  return { id: randomUUID(), name, minSelections, maxSelections, choices };
+}
+
+export async function createDiningTable(ownerClient, label = '6') {
+  const diningTable = await ownerClient.callOperation('createDiningTable', { body: { label } });
+  return { ...diningTable, queryString: new URL(diningTable.url).search };
+}
+
+/** It is midday in a store from createStore, so these hours close it until 08:00 on the next date. */
+export function closeStore(ownerClient) {
+  const openingHours = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, startTime: '08:00', endTime: '11:00' }));
+  return ownerClient.callOperation('updateStore', { body: { openingHours } });
+}
+
+export async function listStoreOrders(ownerClient) {
+  return (await ownerClient.callOperation('searchOrders')).entries;
+}
+
+export function recordCashPayment(staffClient, order) {
+  return staffClient.callOperation('recordPayment', { params: { orderId: order.id }, body: { paymentMethod: 'cash' } });
 }

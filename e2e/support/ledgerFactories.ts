@@ -1,4 +1,4 @@
-import { advanceOrder, createItem, createStore } from './factories';
+import { advanceOrder, createItem, createStore, recordCashPayment } from './factories';
 
 /** Creates a store with one completed order of 48.00, paid in cash, whose item costs 15.00. */
 export async function createStoreWithIncome(request, { storeOverrides = {}, itemOverrides = {} } = {}) {
@@ -8,7 +8,7 @@ export async function createStoreWithIncome(request, { storeOverrides = {}, item
   const order = await ownerClient.callOperation('createManualOrder', {
     body: { mode: 'pickup', lines: [{ itemId: item.id, quantity: 1 }], expectedTotal: item.price },
   });
-  await ownerClient.callOperation('recordPayment', { params: { orderId: order.id }, body: { paymentMethod: 'cash' } });
+  await recordCashPayment(ownerClient, order);
   await advanceOrder(ownerClient, order, 'ready', 'completed');
   return fixture;
 }

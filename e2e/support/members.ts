@@ -1,14 +1,13 @@
 import { chooseMenuAction } from './actionMenu';
-import { advanceOrder, createPendingOrder, registerMember } from './factories';
+import { registerMember } from './factories';
+import { createPaidOrder } from './orderFactories';
 
 export const MEMBER_PIN = '481526';
 
 /** Creates a store whose member, Mara Quill, has one settled order of 48.00. `params` holds her memberId. */
 export async function createMemberWithOrder(request) {
-  const fixture = await createPendingOrder(request, { total: 4800 });
-  const { ownerClient, order } = fixture;
-  await ownerClient.callOperation('recordPayment', { params: { orderId: order.id }, body: { paymentMethod: 'cash' } });
-  const { member } = await advanceOrder(ownerClient, order, 'accepted', 'ready', 'completed');
+  const fixture = await createPaidOrder(request, 'accepted', 'ready', 'completed');
+  const { member } = fixture.order;
   return { ...fixture, params: { memberId: member.id }, memberPath: `/members/${member.id}` };
 }
 

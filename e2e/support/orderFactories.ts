@@ -1,4 +1,13 @@
-import { advanceOrder, createItem, createOrder, createPendingOrder, createStore, registerMember } from './factories';
+import {
+  advanceOrder,
+  createDiningTable,
+  createItem,
+  createOrder,
+  createPendingOrder,
+  createStore,
+  recordCashPayment,
+  registerMember,
+} from './factories';
 
 export const DELIVERY_INPUT = {
   mode: 'delivery',
@@ -14,7 +23,7 @@ export const DELIVERY_INPUT = {
 export async function createPaidOrder(request, ...statuses) {
   const fixture = await createPendingOrder(request, { total: 4800 });
   const { ownerClient, order } = fixture;
-  await ownerClient.callOperation('recordPayment', { params: { orderId: order.id }, body: { paymentMethod: 'cash' } });
+  await recordCashPayment(ownerClient, order);
   return { ...fixture, order: await advanceOrder(ownerClient, order, ...statuses) };
 }
 
@@ -29,7 +38,7 @@ export async function createDeliveryOrder(request) {
 export async function createTableWithOrders(request) {
   const fixture = await createStore(request);
   const { ownerClient } = fixture;
-  const diningTable = await ownerClient.callOperation('createDiningTable', { body: { label: '6' } });
+  const diningTable = await createDiningTable(ownerClient, '6');
   for (const [name, price] of Object.entries({
     'Seafood hot pot': 1850,
     'Dan dan noodles': 1250,

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { chooseMenuAction } from '../support/actionMenu';
 import { decodeQr, decodeQrImage } from '../support/decodeQr';
-import { createStore } from '../support/factories';
+import { createDiningTable, createStore } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 
 async function openTables({ request, openStaffApp }, label) {
   const { ownerClient } = await createStore(request);
-  const diningTable = await ownerClient.callOperation('createDiningTable', { body: { label } });
+  const diningTable = await createDiningTable(ownerClient, label);
   const page = await openStaffApp(ownerClient, '/store-qr');
   await page.getByRole('radio', { name: 'Tables' }).click();
   return { page, ownerClient, diningTable };
