@@ -9,7 +9,7 @@ test('refunding 10.50 of 48.00 leaves the member 37 points', async ({ request, o
 
   await page.getByRole('button', { name: 'Refund' }).click();
   await page.getByLabel('Amount to refund').fill('10.50');
-  await page.getByRole('radio', { name: 'Wrong dish' }).click();
+  await page.getByRole('radio', { name: 'Wrong item' }).click();
   await page.getByRole('button', { name: 'Refund $10.50' }).click();
 
   await expect(page.getByText('37 points')).toBeVisible();

@@ -18,7 +18,7 @@ test('member list', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'members/list');
   await page.reload();
   await page.getByLabel('Search by name or phone').fill('9999');
-  await page.getByText('No member matches').waitFor();
+  await page.getByText('No members match').waitFor();
   await captureScreen(page, 'members/list-no-match');
   await page.getByRole('button', { name: 'Scan code' }).click();
   await page.getByLabel('Member code').fill('ABCD 2345');

@@ -33,7 +33,7 @@ test('filled board and its sheets', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(await getDemoOwnerClient(request));
   await captureAfterClick(page, page.getByRole('radio', { name: 'All' }), 'No peanuts', 'board');
   await captureAfterClick(page, getButton(page, 'Online orders: Open'), 'Rest of the day', 'availability');
-  await captureAfterClick(page, page.getByText('Sold-out dishes'), 'Tempura prawns', 'sold-out');
+  await captureAfterClick(page, page.getByText('Sold-out items'), 'Tempura prawns', 'sold-out');
 });
 
 test('paused board with closed orders', async ({ request, openStaffApp }) => {
@@ -94,7 +94,7 @@ test('refund', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(ownerClient, `/orders/${order.id}`);
   await getButton(page, 'Refund').click();
   await page.getByLabel('Amount to refund').fill('10.50');
-  await captureAfterClick(page, page.getByRole('radio', { name: 'Wrong dish' }), 'Hand back', 'refund');
+  await captureAfterClick(page, page.getByRole('radio', { name: 'Wrong item' }), 'Hand back', 'refund');
   await captureAfterClick(page, getButton(page, 'Refund $10.50'), 'Part refunded', 'detail-refunded');
 });
 
@@ -104,7 +104,7 @@ test('order search', async ({ request, openStaffApp }) => {
   });
   await captureAfterClick(page, page.getByText('Teo Varn').first(), 'History', 'search');
   await page.getByRole('textbox').fill('Nobody');
-  await page.getByText('No matching orders').waitFor();
+  await page.getByText('No orders match').waitFor();
   await captureScreen(page, 'orders/search-no-match');
   await captureLoadingAndError(page, 'orders/search', '**/api/v1/order-search*');
 });

@@ -20,7 +20,7 @@ test('staff list and sheets', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'reservations/new-invalid');
   await page.getByLabel('Date', { exact: true }).selectOption({ index: 1 });
   await page.getByLabel('Time').selectOption({ index: 77 });
-  await page.getByRole('button', { name: 'Find a member' }).click();
+  await page.getByRole('button', { name: 'Find member' }).click();
   await page.getByRole('textbox').fill('202 555 0143');
   await page.getByRole('textbox').press('Enter');
   await page.getByRole('button', { name: 'Remove' }).waitFor();

@@ -67,7 +67,7 @@ export const account = {
     cancelled: 'Cancelled',
     emptyTitle: 'No orders yet',
     emptyOnDeviceTitle: 'No orders on this device yet',
-    browseMenu: 'See the menu',
+    browseMenu: 'Browse the menu',
   },
   settings: 'Settings',
   notifications: 'Notices',

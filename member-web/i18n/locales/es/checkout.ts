@@ -87,7 +87,7 @@ export const checkout: typeof en.checkout = {
       expired: 'Caducado',
     },
     none: 'Sin cupón',
-    done: 'Listo',
+    done: 'Hecho',
     emptyTitle: 'Aún no tienes cupones',
     emptyMessage: 'Los cupones de este local aparecerán aquí.',
     lockedTitle: 'Tus cupones están protegidos',

@@ -3,12 +3,12 @@ import type * as en from '../en/checkout';
 export const checkout: typeof en.checkout = {
   title: '您的订单',
   emptyTitle: '购物车是空的',
-  emptyMessage: '从菜单中选些菜品开始点单吧。',
+  emptyMessage: '从菜单中选些菜品开始点餐吧。',
   browseMenu: '浏览菜单',
   mode: '取餐方式',
   modes: {
     pickup: '自取',
-    delivery: '配送',
+    delivery: '外送',
     dine_in: '堂食',
   },
   note: '添加订单备注',
@@ -43,12 +43,12 @@ export const checkout: typeof en.checkout = {
     closed: '门店已打烊。',
     paused: '门店暂停接单。',
     slotUnavailable: '所选时间已不可用。',
-    orderAhead: '您仍可提前预订。',
-    noSlots: '暂无可预订的时间，购物车已保存。',
-    orderFor: '预订 {{time}}',
+    orderAhead: '您仍可预约下单。',
+    noSlots: '暂无可预约的时间，购物车已保存。',
+    orderFor: '预约 {{time}}',
     scheduled: {
       pickup: '预约自取',
-      delivery: '预约配送',
+      delivery: '预约外送',
     },
     estimates: {
       pickup: '预计 {{time}} 可取',
@@ -117,6 +117,6 @@ export const checkoutErrors: typeof en.checkoutErrors = {
   MODE_UNAVAILABLE: '门店暂不提供该方式，请另选一种。',
   DINING_TABLE_TOKEN_INVALID: '该桌的二维码已更换，请重新扫描桌上的二维码或联系店员。',
   OUTSIDE_DELIVERY_AREA: '超出配送范围',
-  BELOW_MIN_ORDER_SUBTOTAL: '订单金额未达到起送价。',
+  BELOW_MIN_ORDER_SUBTOTAL: '订单金额未达到起送金额。',
   AMOUNT_TOO_LARGE: '订单金额过大，请致电门店。',
 };

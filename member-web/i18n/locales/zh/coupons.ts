@@ -30,7 +30,7 @@ export const coupons = {
     confirm_one: '使用 {{count, number}} 积分',
     confirm_other: '使用 {{count, number}} 积分',
     redeemed: '“{{title}}”已放入您的优惠券。',
-    member_pin_required: '请先设置 PIN 码，确保只有您能使用积分。',
+    member_pin_required: '请先设置密码，确保只有您能使用积分。',
     device_not_verified: '请先在“我的账户”中验证此设备，再使用积分。',
   },
 };
@@ -38,5 +38,5 @@ export const coupons = {
 export const couponsErrors = {
   POINTS_INSUFFICIENT: '您的积分不足。',
   REWARD_COST_CHANGED: '此奖励现需 {{pointsCost, number}} 积分。',
-  REWARD_REQUIRES_MEMBER_PIN: '使用积分前请先设置 PIN 码。',
+  REWARD_REQUIRES_MEMBER_PIN: '使用积分前请先设置密码。',
 };

@@ -4,13 +4,13 @@ export const inbox = {
   unreadLabel_other: '消息，{{count}} 条未读',
   unread: '新',
   emptyTitle: '暂无消息',
-  emptyMessage: '优惠券、门店公告以及订单和预订动态会显示在这里。',
+  emptyMessage: '优惠券、门店公告以及订单和订座动态会显示在这里。',
   announcement: '门店公告',
   coupon_issued: '您收到一张新优惠券',
   coupon_expiring: '您的优惠券即将过期',
   couponDetail: '{{title}} · 有效期至{{date}}',
   order: '订单 {{number}}',
-  reservationReminder: '您的预订时间快到了',
+  reservationReminder: '您的订座时间快到了',
   orderStatuses: {
     pending: '您的订单已提交',
     accepted: '您的订单正在制作',
@@ -22,12 +22,12 @@ export const inbox = {
     written_off: '您的订单已关闭',
   },
   reservationStatuses: {
-    pending: '您的预订已提交',
-    confirmed: '您的预订已确认',
-    declined: '您的预订已被婉拒',
+    pending: '您的订座已提交',
+    confirmed: '您的订座已确认',
+    declined: '您的订座已被婉拒',
     seated: '您已入座',
-    no_show: '您错过了预订',
-    cancelled: '您的预订已取消',
+    no_show: '您错过了订座',
+    cancelled: '您的订座已取消',
   },
 };
 

@@ -9,7 +9,7 @@ export const menu: typeof en.menu = {
   closedUntil: '已打烊 · {{time}} 营业',
   preparationTime: '约 {{minutes}} 分钟',
   diningTable: '{{label}} 号桌',
-  orderAhead: '可预订 {{time}} 及之后的订单。',
+  orderAhead: '可预约 {{time}} 及之后的订单。',
   openOrder: '您的订单 {{number}}',
   categories: '分类',
   search: '搜索菜单',

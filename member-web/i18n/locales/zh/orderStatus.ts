@@ -42,7 +42,7 @@ export const orderStatus: typeof en.orderStatus = {
   pointsEarned_other: '已付款 · 获得 {{count}} 积分',
   refunded: '已退款 {{amount}}',
   callStore: '致电门店',
-  orderMore: '继续点单',
+  orderMore: '继续点餐',
   notFoundTitle: '无法显示该订单',
   notFoundMessage: '请在下单的手机上打开，或登录您的账户。',
   openAccount: '打开我的账户',

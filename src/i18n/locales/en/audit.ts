@@ -73,7 +73,7 @@ export const audit = {
     preparationMinutes: 'Preparation (min)',
     seatCapacity: 'Seats',
     autoAccept: 'Auto-accept',
-    voiceEnabled: 'Voice calls',
+    voiceEnabled: 'Voice call',
     voiceRepeatCount: 'Voice repeats',
   },
 };

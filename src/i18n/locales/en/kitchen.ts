@@ -10,7 +10,7 @@ export const kitchen = {
   waitingToSync: 'Waiting to sync',
   pendingOrders_one: '{{count}} new order to accept',
   pendingOrders_other: '{{count}} new orders to accept',
-  openBoard: 'Open orders',
+  openBoard: 'Go to Orders',
   emptyTitle: 'Nothing to prepare',
   emptyMessage: 'Accepted orders appear here, oldest first.',
 };

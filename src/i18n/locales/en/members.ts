@@ -10,7 +10,7 @@ export const members = {
   emptyTitle: 'No members yet',
   emptyMessage: 'Customers join by scanning your store QR. You can also add them at the counter.',
   showStoreQr: 'Show store QR',
-  noMatchTitle: 'No member matches',
+  noMatchTitle: 'No members match',
   noMatchMessage: 'Try part of the name, or the last 4 digits of the phone.',
   chooseTitle: 'Choose a member',
   chooseMessage: 'Their balance, points, orders and coupons appear here.',
@@ -133,7 +133,7 @@ export const members = {
     action: 'Delete member',
     title: 'Delete {{name}}?',
     message:
-      "Their name, phone, addresses and notes are erased, their points and coupons are lost, and their bookings are cancelled. Past orders keep their amounts. This can't be undone.",
+      "Their name, phone, addresses and notes are erased, their points and coupons are lost, and their reservations are cancelled. Past orders keep their amounts. This can't be undone.",
     done: 'Member deleted',
   },
 };

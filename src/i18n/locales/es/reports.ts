@@ -49,7 +49,7 @@ export const reports: typeof en.reports = {
     empty: 'No se usaron cupones en este periodo.',
   },
   staff: {
-    title: 'Rendimiento del equipo',
+    title: 'Rendimiento del personal',
     name: 'Nombre',
     handled: 'Atendidos',
     empty: 'Nadie atendió pedidos en este periodo.',
@@ -60,7 +60,7 @@ export const reports: typeof en.reports = {
     title: 'Saldos de socios',
     opening: 'Saldo inicial',
     topUps: 'Recargas',
-    bonuses: 'Bonos',
+    bonuses: 'Regalos',
     payments: 'Gastado en pedidos',
     payouts: 'Devuelto',
     adjustments: 'Ajustes e importaciones',

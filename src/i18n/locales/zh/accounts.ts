@@ -32,7 +32,7 @@ export const accounts: typeof en.accounts = {
   openOrder: '查看订单',
   expenseAdded: '已记支出',
   deleteTitle: '删除这笔账目？',
-  deleteMessage: '{{title}}（{{amount}}）将从账目和报表中移除，操作日志会保留记录。',
+  deleteMessage: '{{title}}（{{amount}}）将从账目和报表中移除，操作记录中会留有副本。',
   deleted: '账目已删除',
   waiting: '等待同步',
   notInTotals: '尚未计入合计',

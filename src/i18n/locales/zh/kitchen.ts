@@ -5,7 +5,7 @@ export const kitchen: typeof en.kitchen = {
   ticketCount_one: '{{count}} 单待制作',
   ticketCount_other: '{{count}} 单待制作',
   itemTotals: '菜品合计',
-  ready: '已备好',
+  ready: '出餐',
   late: '已超时',
   due: '预约',
   dueSoon: '即将超时',

@@ -1,7 +1,7 @@
 import type * as en from '../en/manualOrder';
 
 export const manualOrder: typeof en.manualOrder = {
-  title: '新订单',
+  title: '新建订单',
   review: '确认订单',
   closeSearch: '关闭搜索',
   findMember: '查找会员',
@@ -12,7 +12,7 @@ export const manualOrder: typeof en.manualOrder = {
   emptyMenuMessage: '添加到菜单的菜品会显示在这里。',
   openMenu: '去编辑菜单',
   emptyCartTitle: '还没有添加菜品',
-  emptyCartMessage: '点按菜品即可加入此订单。',
+  emptyCartMessage: '点击菜品即可加入此订单。',
   inCart: '已点 {{quantity}} 份',
   editLine: '编辑{{name}}',
   addLine: '加入 · {{amount}}',

@@ -85,7 +85,7 @@ export const members: typeof en.members = {
   topUp: {
     title: '充值',
     bonus: '赠送（选填）',
-    paidBy: '付款方式',
+    paidBy: '支付方式',
     submit: '收款 {{amount}}',
     done: '当前余额 {{amount}}',
     firstTitle: '首次充值',
@@ -133,7 +133,7 @@ export const members: typeof en.members = {
   deletion: {
     action: '删除会员',
     title: '删除{{name}}？',
-    message: '姓名、手机号、地址和备注将被清除，积分和优惠券作废，预订将被取消。历史订单保留金额。此操作无法撤销。',
+    message: '姓名、手机号、地址和备注将被清除，积分和优惠券作废，订座将被取消。历史订单保留金额。此操作无法撤销。',
     done: '已删除会员',
   },
 };

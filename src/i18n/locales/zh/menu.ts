@@ -34,7 +34,7 @@ export const menu: typeof en.menu = {
   reorder: {
     categories: '分类排序',
     items: '菜品排序',
-    hint: '按住左侧手柄拖动，或点按箭头。顾客会立即看到新的顺序。',
+    hint: '按住左侧手柄拖动，或点击箭头。顾客会立即看到新的顺序。',
     moveUp: '上移{{name}}',
     moveDown: '下移{{name}}',
     emptyTitle: '没有可排序的内容',
