@@ -16,6 +16,10 @@ it.each(['8,5,0', '', '.', '-1', '1,280', '1e3', '99999999999'])('returns null f
   expect(parseAmount(text, 2)).toBeNull();
 });
 
-it('formats 850 as the input text 8.50', () => {
-  expect(formatAmountInput(850, 2)).toBe('8.50');
+it.each([
+  ['en-US', '8.50'],
+  ['es-ES', '8,50'],
+  ['es-MX', '8.50'],
+])('formats 850 in %s as the input text %s', (locale, expectedText) => {
+  expect(formatAmountInput(850, 2, locale)).toBe(expectedText);
 });

@@ -11,7 +11,8 @@ export function parseAmount(text: string, currencyDigits: number): number | null
   return amount <= MAX_AMOUNT ? amount : null;
 }
 
-/** The text that an amount field starts with: no currency sign and no grouping. */
-export function formatAmountInput(amount: number, currencyDigits: number): string {
-  return (amount / 10 ** currencyDigits).toFixed(currencyDigits);
+/** The text that an amount field starts with: the decimal mark of `locale`, no currency sign and no grouping. */
+export function formatAmountInput(amount: number, currencyDigits: number, locale: string): string {
+  const decimalMark = (0.5).toLocaleString(locale).includes(',') ? ',' : '.';
+  return (amount / 10 ** currencyDigits).toFixed(currencyDigits).replace('.', decimalMark);
 }

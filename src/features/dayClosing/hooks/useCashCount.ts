@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useCreateDayClosingMutation, type DaySummary } from '@/common/api/staffApi.generated';
-import { formatAmountInput } from '@/common/money';
 import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
-import { createAmountSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { useForm, type Form } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useMembership } from '@/src/hooks/useMembership';
@@ -29,7 +28,7 @@ export function useCashCount(summary: DaySummary | undefined): CashCount {
   const { formatMoney, formatDate } = useFormatters();
   const confirm = useConfirm();
   const [createDayClosing] = useCreateDayClosingMutation();
-  const defaultOpeningCashText = formatAmountInput(summary?.previousClosing?.openingCash ?? 0, currencyDigits);
+  const defaultOpeningCashText = toAmountText(summary?.previousClosing?.openingCash ?? 0, currencyDigits);
   const cashNet = summary?.totals.cash.net ?? 0;
 
   const form = useForm<CashCountValues>({

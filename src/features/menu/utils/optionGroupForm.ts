@@ -1,7 +1,6 @@
 import { array, object, type Schema } from 'yup';
 import type { OptionChoice, OptionGroup } from '@/common/api/staffApi.generated';
-import { formatAmountInput } from '@/common/money';
-import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { generateId } from '@/src/services/generateId';
 
 /** A decimal keypad has no minus key, so priceDelta is edited as an unsigned `amount` and a sign. */
@@ -39,7 +38,7 @@ export function clampSelections(values: OptionGroupFormValues): OptionGroupFormV
 export function toOptionGroupValues(group: OptionGroup, currencyDigits: number): OptionGroupFormValues {
   const choices = group.choices.map(({ priceDelta, ...choice }) => ({
     ...choice,
-    amount: priceDelta === 0 ? '' : formatAmountInput(Math.abs(priceDelta), currencyDigits),
+    amount: priceDelta === 0 ? '' : toAmountText(Math.abs(priceDelta), currencyDigits),
     isNegative: priceDelta < 0,
   }));
   return { ...group, choices };

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '@/common/api/staffApi.generated';
-import { formatAmountInput, parseAmount } from '@/common/money';
+import { parseAmount } from '@/common/money';
 import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
+import { toAmountText } from '@/src/components/form/validation';
 import { AmountHero } from '@/src/components/Hero';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { ValueRow } from '@/src/components/ValueRow';
@@ -40,7 +41,7 @@ export function AmountDueSheet({
   const { t } = useTranslation();
   const { currencyDigits } = useMembership().store;
   const { formatMoney, formatShortMoney } = useFormatters();
-  const [receivedText, setReceivedText] = useState(formatAmountInput(total, currencyDigits));
+  const [receivedText, setReceivedText] = useState(toAmountText(total, currencyDigits));
   const receivedAmount = parseAmount(receivedText, currencyDigits) ?? 0;
   const change = paymentMethod === 'cash' ? receivedAmount - total : 0;
   const amount = formatMoney(total);
@@ -91,7 +92,7 @@ export function AmountDueSheet({
           <Chips
             options={cashOptions}
             value={receivedAmount}
-            onChange={(value) => setReceivedText(formatAmountInput(value, currencyDigits))}
+            onChange={(value) => setReceivedText(toAmountText(value, currencyDigits))}
           />
           <ValueRow
             isTotal

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useRefundOrderMutation, type Order } from '@/common/api/staffApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
-import { formatAmountInput } from '@/common/money';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
@@ -11,7 +10,7 @@ import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
 import { TextField } from '@/src/components/form/TextField';
-import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
+import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
@@ -27,7 +26,7 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose(): void 
   const reasons = [t('orders.refund.wrongItem'), t('orders.refund.missingItem'), t('orders.refund.complaint')];
 
   const form = useForm({
-    initialValues: { amount: formatAmountInput(refundableAmount, currencyDigits), reason: '' },
+    initialValues: { amount: toAmountText(refundableAmount, currencyDigits), reason: '' },
     validationSchema: object({
       amount: createAmountSchema(currencyDigits, { minAmount: 1 }).test(
         'refundable',
