@@ -6,7 +6,7 @@ test('a new user joins with the invite that the owner created for a new role', a
   const ownerPage = await openStaffApp(ownerClient, '/team');
   await ownerPage.getByRole('button', { name: 'Invite someone' }).click();
   await ownerPage.getByRole('button', { name: 'New role' }).click();
-  await ownerPage.getByRole('radio', { name: 'Kitchen' }).click();
+  await ownerPage.getByRole('dialog', { name: 'New role' }).getByRole('radio', { name: 'Kitchen' }).click();
   await ownerPage.getByRole('button', { name: 'Save' }).click();
   await ownerPage.getByRole('button', { name: 'Create invite' }).click();
   const code = await ownerPage.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();

@@ -37,6 +37,8 @@ test('invites', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'staff/audit-log-empty');
   await page.goto('/staff/team');
   await page.getByRole('button', { name: 'Invite someone' }).click();
+  await page.getByRole('radio', { name: 'Cashier' }).waitFor();
+  await captureScreen(page, 'staff/invite-preset');
   await page.getByRole('radio', { name: 'Owner' }).click();
   await captureScreen(page, 'staff/invite');
   await page.getByRole('button', { name: 'Create invite' }).click();

@@ -1,28 +1,50 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCreateInviteMutation, type InviteCode, type Role } from '@/common/api/staffApi.generated';
+import {
+  useCreateInviteMutation,
+  useCreateRoleMutation,
+  type InviteCode,
+  type Role,
+} from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { useSubmit } from '@/src/hooks/useSubmit';
+import { useRolePresets, type RoleOption } from '../hooks/useRolePresets';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { RoleChips } from './RoleChips';
 
 interface InviteSheetProps {
-  roles: Role[];
+  /** Undefined until the roles have loaded. */
+  storeRoles: Role[] | undefined;
   initialRoleId: string | undefined;
   onCreateRole(): void;
   onClose(): void;
 }
 
-export function InviteSheet({ roles, initialRoleId, onCreateRole, onClose }: InviteSheetProps): ReactNode {
+export function InviteSheet({ storeRoles, initialRoleId, onCreateRole, onClose }: InviteSheetProps): ReactNode {
   const { t } = useTranslation();
   const [createInvite] = useCreateInviteMutation();
-  const [selectedRoleId, setSelectedRoleId] = useState(initialRoleId ?? roles.find((role) => !role.isOwner)?.id);
+  const [createRole] = useCreateRoleMutation();
+  const presets = useRolePresets();
+  const [selectedRoleId, setSelectedRoleId] = useState(initialRoleId);
   const [invite, setInvite] = useState<InviteCode | null>(null);
-  const creation = useSubmit(async (_idempotencyHeader, roleId: string) =>
-    setInvite(await createInvite({ body: { roleId } }).unwrap()),
+
+  // A new store has only the Owner role. A preset that the store lacks is created with its first invite.
+  const unusedPresets = presets.filter((preset) =>
+    storeRoles?.every(({ name }) => name.toLowerCase() !== preset.name.toLowerCase()),
   );
+  const roles = [...(storeRoles?.filter((role) => role.isManageable) ?? []), ...unusedPresets];
+  const selectedRole = roles.find(({ id, isOwner }) => (selectedRoleId ? id === selectedRoleId : !isOwner));
+
+  const creation = useSubmit(async (idempotencyHeader, { id, name, permissions }: RoleOption) => {
+    const isPreset = unusedPresets.some((preset) => preset.id === id);
+    const roleId = isPreset
+      ? (await createRole({ ...idempotencyHeader, body: { name, permissions } }).unwrap()).id
+      : id;
+    setSelectedRoleId(roleId);
+    setInvite(await createInvite({ body: { roleId } }).unwrap());
+  });
 
   if (invite) {
     return <InviteCodeSheet invite={invite} onClose={onClose} />;
@@ -37,15 +59,15 @@ export function InviteSheet({ roles, initialRoleId, onCreateRole, onClose }: Inv
           <Button
             grow={2}
             label={t('staff.invite.create')}
-            disabled={!selectedRoleId}
+            disabled={!selectedRole}
             isLoading={creation.isSubmitting}
-            onPress={() => selectedRoleId && creation.submit(selectedRoleId)}
+            onPress={() => selectedRole && creation.submit(selectedRole)}
           />
         </>
       }
     >
       <AppText color="textSecondary">{t('staff.invite.message')}</AppText>
-      <RoleChips roles={roles} roleId={selectedRoleId} onChange={setSelectedRoleId} />
+      <RoleChips roles={roles} roleId={selectedRole?.id} onChange={setSelectedRoleId} />
     </Sheet>
   );
 }

@@ -17,9 +17,8 @@ import { createRequiredTextSchema } from '@/src/components/form/validation';
 import { Column } from '@/src/components/layout/Column';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
-import { useMembership } from '@/src/hooks/useMembership';
 import { useSubmit } from '@/src/hooks/useSubmit';
-import { PRESET_PERMISSIONS, ROLE_PRESET_NAMES, type RolePresetName } from '../utils/rolePermissions';
+import { useRolePresets } from '../hooks/useRolePresets';
 import { PermissionSwitches } from './PermissionSwitches';
 
 export function RoleSheet({
@@ -33,7 +32,7 @@ export function RoleSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const ownPermissions = useMembership().role.permissions;
+  const presets = useRolePresets();
   const [createRole] = useCreateRoleMutation();
   const [updateRole] = useUpdateRoleMutation();
   const [deleteRole] = useDeleteRoleMutation();
@@ -67,14 +66,13 @@ export function RoleSheet({
     }
   }
 
-  function applyPreset(presetName: RolePresetName): void {
-    void form.setValues({
-      name: t(`staff.presets.${presetName}`),
-      permissions: PRESET_PERMISSIONS[presetName].filter((permission) => ownPermissions.includes(permission)),
-    });
+  function applyPreset(presetId: string): void {
+    const preset = presets.find(({ id }) => id === presetId);
+    if (preset) {
+      void form.setValues({ name: preset.name, permissions: preset.permissions });
+    }
   }
 
-  const presetOptions = ROLE_PRESET_NAMES.map((value) => ({ value, label: t(`staff.presets.${value}`) }));
   return (
     <Sheet
       title={role?.name ?? t('staff.role.new')}
@@ -100,8 +98,8 @@ export function RoleSheet({
         <Column gap="xs">
           <AppText variant="label">{t('staff.role.startFrom')}</AppText>
           <Chips
-            options={presetOptions}
-            value={presetOptions.find(({ label }) => label === form.values.name)?.value}
+            options={presets.map(({ id, name }) => ({ value: id, label: name }))}
+            value={presets.find(({ name }) => name === form.values.name)?.id}
             onChange={applyPreset}
           />
         </Column>

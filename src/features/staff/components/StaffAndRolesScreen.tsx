@@ -5,6 +5,7 @@ import { ChipBar } from '@/src/components/Chips';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { Screen } from '@/src/components/layout/Screen';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { useMembership } from '@/src/hooks/useMembership';
 import { usePolling } from '@/src/hooks/usePolling';
 import { InviteList } from './InviteList';
 import { InviteSheet } from './InviteSheet';
@@ -22,6 +23,7 @@ type SheetRequest =
 
 export function StaffAndRolesScreen(): ReactNode {
   const { t } = useTranslation();
+  const { store } = useMembership();
   const staffQuery = useListStaffQuery(undefined, usePolling());
   const rolesQuery = useListRolesQuery(undefined, usePolling());
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('people');
@@ -32,6 +34,7 @@ export function StaffAndRolesScreen(): ReactNode {
   return (
     <Screen
       title={t('staff.title')}
+      subtitle={store.name}
       toolbar={
         <ChipBar
           options={SECTIONS.map((value) => ({ value, label: t(`staff.sections.${value}`) }))}
@@ -69,7 +72,7 @@ export function StaffAndRolesScreen(): ReactNode {
       )}
       {sheet?.type === 'invite' && (
         <InviteSheet
-          roles={assignableRoles}
+          storeRoles={rolesQuery.data}
           initialRoleId={sheet.roleId}
           onCreateRole={() => setSheet({ type: 'role', isForInvite: true })}
           onClose={closeSheet}

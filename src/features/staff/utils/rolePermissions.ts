@@ -2,7 +2,7 @@ import type { Permission } from '@/common/api/staffApi.generated';
 
 export const ROLE_PRESET_NAMES = ['cashier', 'kitchen', 'runner', 'rider'] as const;
 
-export type RolePresetName = (typeof ROLE_PRESET_NAMES)[number];
+type RolePresetName = (typeof ROLE_PRESET_NAMES)[number];
 
 export const PRESET_PERMISSIONS: Record<RolePresetName, Permission[]> = {
   cashier: ['orders.manage', 'members.view', 'members.adjust'],
