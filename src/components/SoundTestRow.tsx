@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playAlertSound } from '../services/sound/alertSound';
 import { enqueueVoiceCall } from '../services/voice/voiceCalls';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
@@ -20,7 +21,8 @@ export function SoundTestRow(): ReactNode {
     <ListRow
       title={t('alerts.soundTest')}
       subtitle={t('alerts.soundTestHint')}
-      trailing={<IconTile icon="play" isRound />}
+      leading={<IconTile icon="volume-high" />}
+      trailing={<Icon name="play-circle-outline" color="primary" />}
       onPress={playTestSounds}
     />
   );

@@ -29,7 +29,7 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
         background: 'none',
         // The browser highlights the focused part of the value.
         outline: 0,
-        font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
+        font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         color: colors.text,
         colorScheme: isDark ? 'dark' : 'light',
       }}

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from './Row';
 
@@ -13,6 +14,8 @@ export interface HeaderProps {
   subtitle?: string;
   /** A tab's own screen, or a pane beside a list, has no back button. */
   isRoot?: boolean;
+  /** A decoration in front of a root screen's title. */
+  headerIcon?: IconName;
   /** Controls at the right of the header, usually `<IconButton isOnHeader />`. */
   headerActions?: ReactNode;
   onBack?(): void;
@@ -27,7 +30,14 @@ export function navigateBack(): void {
   }
 }
 
-export function Header({ title, subtitle, isRoot, headerActions, onBack = navigateBack }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  subtitle,
+  isRoot,
+  headerIcon,
+  headerActions,
+  onBack = navigateBack,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,8 +45,13 @@ export function Header({ title, subtitle, isRoot, headerActions, onBack = naviga
     <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Row style={styles.row}>
         {!isRoot && <IconButton isOnHeader icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-        <View style={[styles.titles, !isRoot && styles.titlesAfterButton]}>
-          <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
+        {headerIcon && (
+          <View style={styles.icon}>
+            <Icon name={headerIcon} color="onHeader" />
+          </View>
+        )}
+        <View style={[styles.titles, (!isRoot || headerIcon) && styles.titlesAfterIcon]}>
+          <AppText role="heading" variant="title" color="onHeader" maxFontSizeMultiplier={1.15} numberOfLines={1}>
             {title}
           </AppText>
           {subtitle ? (
@@ -54,6 +69,14 @@ export function Header({ title, subtitle, isRoot, headerActions, onBack = naviga
 const useStyles = createStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
   row: { minHeight: 72, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  icon: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.headerControl,
+  },
   titles: { flex: 1 },
-  titlesAfterButton: { marginLeft: spacing.xs },
+  titlesAfterIcon: { marginLeft: spacing.xs },
 }));

@@ -71,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 52,
     paddingHorizontal: 20,
     borderRadius: radius.pill,
-    boxShadow: shadows.floating,
+    // The ring separates the button from a card's button of the same color that scrolls under it.
+    boxShadow: `0px 0px 0px 2px ${colors.page}, ${shadows.floating}`,
   },
 }));

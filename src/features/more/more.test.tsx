@@ -1,5 +1,5 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
-import { buildSession } from '@/src/test/builders';
+import { buildBoard, buildOrder, buildSession } from '@/src/test/builders';
 import { mockApi } from '@/src/test/mockApi';
 import { advanceTime, renderApp } from '@/src/test/renderApp';
 
@@ -22,6 +22,15 @@ it('summarizes the menu on its tile', async () => {
   await renderApp('/more');
 
   expect(await screen.findByText('2 items · 1 sold out')).toBeOnTheScreen();
+});
+
+it('counts the accepted orders on the Kitchen tile', async () => {
+  const orders = [buildOrder({ id: 'order-1', status: 'accepted' }), buildOrder({ id: 'order-2', status: 'ready' })];
+  mockApi({ listOrders: buildBoard(orders) });
+
+  await renderApp('/more');
+
+  expect(await screen.findByText('1 preparing')).toBeOnTheScreen();
 });
 
 it('hides the Reports tab at the next poll after reports.view is removed', async () => {

@@ -10,7 +10,7 @@ import { getDiningTableName } from '@/src/i18n/getDiningTableName';
 import type { ManualOrder } from '../hooks/useManualOrder';
 import { InlineQueryState } from './InlineQueryState';
 
-const ORDER_MODES: OrderMode[] = ['pickup', 'dine_in', 'delivery'];
+const ORDER_MODES: OrderMode[] = ['pickup', 'delivery', 'dine_in'];
 const NO_DINING_TABLE = 'none';
 
 function DiningTableField({ manualOrder: { draft, updateDraft } }: { manualOrder: ManualOrder }): ReactNode {

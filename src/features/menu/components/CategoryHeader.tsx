@@ -62,7 +62,7 @@ export function CategoryHeader({ category, itemCount, onRename }: CategoryHeader
         <AppText grow role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
           {name}
         </AppText>
-        <IconButton icon="dots-horizontal" label={t('menu.actionsFor', { name })} onPress={showCategoryActions} />
+        <IconButton icon="dots-vertical" label={t('menu.actionsFor', { name })} onPress={showCategoryActions} />
       </Row>
       {itemCount > 0 ? (
         <Row style={styles.captionRow}>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
@@ -16,14 +16,23 @@ import { getRoleName } from '@/src/i18n/getRoleName';
 import { spacing } from '@/src/theme';
 import { useDestinations } from '../hooks/useDestinations';
 
+const TWO_COLUMN_MIN_WIDTH = 280;
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { store, staff, role } = useMembership();
   const destinations = useDestinations();
   const signOut = useSignOut();
-  const cellWidth = useIsWide() ? '25%' : '50%';
+  const { width, fontScale } = useWindowDimensions();
+  const phoneCellWidth = width >= TWO_COLUMN_MIN_WIDTH * fontScale ? '50%' : '100%';
+  const cellWidth = useIsWide() ? '25%' : phoneCellWidth;
   return (
-    <Screen isRoot title={store.name} subtitle={`${staff.displayName} · ${getRoleName(t, role)}`}>
+    <Screen
+      isRoot
+      headerIcon="storefront-outline"
+      title={store.name}
+      subtitle={`${staff.displayName} · ${getRoleName(t, role)}`}
+    >
       <ScrollContent maxWidth="100%">
         <View style={styles.grid}>
           {destinations.map(({ name, href, icon, tone, summary }) => (
