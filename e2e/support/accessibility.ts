@@ -5,3 +5,15 @@ export async function listAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations.map(({ id, nodes }) => ({ id, targets: nodes.flatMap((node) => node.target) }));
 }
+
+/** Returns one line per element that violates a serious or critical axe rule, in the light or the dark color scheme. */
+export async function listSeriousViolations(page) {
+  const lightResults = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  // The markup is the same in both color schemes, so only the contrast rule runs again.
+  const darkResults = await new AxeBuilder({ page }).setLegacyMode().withRules('color-contrast').analyze();
+  await page.emulateMedia({ colorScheme: 'light' });
+  return [...lightResults.violations, ...darkResults.violations]
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+}

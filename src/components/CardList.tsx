@@ -29,6 +29,8 @@ export function CardList<Entry extends { id: string }>({
   const styles = useStyles();
   return (
     <FlashList
+      // A list whose rows have no control can be scrolled by keyboard only if it takes the focus itself.
+      tabIndex={0}
       data={entries}
       keyExtractor={(entry) => entry.id}
       contentContainerStyle={styles.content}

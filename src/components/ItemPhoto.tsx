@@ -21,7 +21,7 @@ export function ItemPhoto({ photo, size = 48, isDimmed, style }: ItemPhotoProps)
     <View aria-hidden style={[styles.frame, { width: size, height: size }, isDimmed && styles.dimmed, style]}>
       {photo ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={serverUrl + photo.thumbnailPath}
           recyclingKey={photo.thumbnailPath}
           cachePolicy="memory-disk"

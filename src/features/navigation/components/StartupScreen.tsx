@@ -12,7 +12,7 @@ export function StartupScreen(): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.page}>
-      <Image source={logo} alt="" style={styles.logo} />
+      <Image source={logo} accessibilityLabel="" style={styles.logo} />
       <ActivityIndicator aria-label={t('common.loading')} color={colors.onSignInPage} style={styles.spinner} />
     </View>
   );
