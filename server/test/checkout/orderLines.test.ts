@@ -102,6 +102,19 @@ describe('a stale cart', () => {
     expect((await submitOrder(fixture)).body.code).toBe('LINES_UNAVAILABLE');
   });
 
+  it("is refused when its item's category is deleted", async () => {
+    const fixture = await createOrderingStore();
+    await fixture.ownerClient.callOperation('deleteCategory', { params: { categoryId: fixture.item.categoryId } });
+
+    expect((await submitOrder(fixture)).body.code).toBe('LINES_UNAVAILABLE');
+  });
+
+  it('gets 404 for an itemId that the store never had', async () => {
+    const response = await submitOrder(await createOrderingStore(), { lines: [buildLine({ id: randomUUID() })] });
+
+    expect(response.status).toBe(404);
+  });
+
   it('makes no order when a price has changed', async () => {
     const fixture = await createOrderingStore({ price: 850 });
     await updateItem(fixture, { price: 900 });

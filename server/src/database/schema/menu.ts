@@ -56,5 +56,13 @@ export const items = pgTable(
   ],
 );
 
+/** Distinguishes a deleted item, which a stale cart can still hold, from an id that the store never had. */
+export const deletedItems = pgTable('deleted_items', {
+  id: uuid().primaryKey(),
+  storeId: uuid()
+    .notNull()
+    .references(() => stores.id),
+});
+
 export type CategoryRow = typeof categories.$inferSelect;
 export type ItemRow = typeof items.$inferSelect;

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { Executor } from '../../database/connection.js';
-import type { CouponRow, StoreRow } from '../../database/schema/index.js';
+import type { CouponRow, ItemRow, StoreRow } from '../../database/schema/index.js';
 import { getDeliveryEligibility, type DeliveryEligibility } from '../../domain/delivery.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { canAccessRewards } from '../../domain/memberAccess.js';
@@ -8,7 +8,7 @@ import { calculatePoints } from '../../domain/money.js';
 import { calculateTotals, priceLines, type OrderTotals, type PricedLine } from '../../domain/pricing.js';
 import type { MemberCaller, StaffCaller } from '../../http/callers.js';
 import { getMember } from '../members/members.repository.js';
-import { listItemsByIds } from '../menu/menu.repository.js';
+import { countDeletedItems, listItemsByIds } from '../menu/menu.repository.js';
 import { lockCoupon } from '../orders/orderCoupons.repository.js';
 import { getStoreBySlug } from '../stores/stores.repository.js';
 import type { Quote, QuoteInput } from './checkout.schemas.js';
@@ -18,6 +18,17 @@ export interface PricedOrder {
   coupon: CouponRow | null;
   totals: OrderTotals;
   delivery: DeliveryEligibility | null;
+}
+
+/** Omits deleted items, whose lines priceLines reports. An id that the store never had is not found. */
+async function listRequestedItems(executor: Executor, storeId: string, { lines }: QuoteInput): Promise<ItemRow[]> {
+  const itemIds = [...new Set(lines.map((line) => line.itemId))];
+  const items = await listItemsByIds(executor, storeId, itemIds);
+  const missingCount = itemIds.length - items.length;
+  if (missingCount > 0 && (await countDeletedItems(executor, storeId, itemIds)) < missingCount) {
+    throw new DomainError('NOT_FOUND', `an itemId in lines was not found in store ${storeId}`);
+  }
+  return items;
 }
 
 async function getUsableCoupon(
@@ -48,11 +59,7 @@ export async function priceOrder(
   input: QuoteInput,
   now: Date,
 ): Promise<PricedOrder> {
-  const items = await listItemsByIds(
-    executor,
-    store.id,
-    input.lines.map((line) => line.itemId),
-  );
+  const items = await listRequestedItems(executor, store.id, input);
   const lines = priceLines(input.lines, items);
   const coupon = await getUsableCoupon(executor, input, now);
   const isDelivery = input.mode === 'delivery';

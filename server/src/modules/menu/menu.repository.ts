@@ -1,8 +1,15 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery } from '../../database/queryHelpers.js';
-import { categories, items, stores, type CategoryRow, type ItemRow } from '../../database/schema/index.js';
+import {
+  categories,
+  deletedItems,
+  items,
+  stores,
+  type CategoryRow,
+  type ItemRow,
+} from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
 
 const getMenuVersionQuery = definePreparedQuery((executor) =>
@@ -99,8 +106,15 @@ export function saveCategoryOrder(executor: Executor, categoryIds: string[]): Pr
   return saveSortIndexes(executor, categories, categoryIds);
 }
 
+async function deleteItems(executor: Executor, condition: SQL): Promise<void> {
+  const rows = await executor.delete(items).where(condition).returning({ id: items.id, storeId: items.storeId });
+  if (rows.length > 0) {
+    await executor.insert(deletedItems).values(rows);
+  }
+}
+
 export async function deleteCategoryWithItems(executor: Executor, categoryId: string): Promise<void> {
-  await executor.delete(items).where(eq(items.categoryId, categoryId));
+  await deleteItems(executor, eq(items.categoryId, categoryId));
   await executor.delete(categories).where(eq(categories.id, categoryId));
 }
 
@@ -159,5 +173,9 @@ export function saveItemOrder(executor: Executor, itemIds: string[]): Promise<vo
 }
 
 export async function deleteItem(executor: Executor, itemId: string): Promise<void> {
-  await executor.delete(items).where(eq(items.id, itemId));
+  await deleteItems(executor, eq(items.id, itemId));
+}
+
+export function countDeletedItems(executor: Executor, storeId: string, itemIds: string[]): Promise<number> {
+  return executor.$count(deletedItems, and(eq(deletedItems.storeId, storeId), inArray(deletedItems.id, itemIds)));
 }
