@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { auditEntries, categories, items, members, type CategoryRow } from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
@@ -55,6 +55,18 @@ export async function lockMembers(transaction: Transaction, memberIds: string[])
     .for('no key update');
 }
 
+/** One lookup in members_phone_unique per phone. The ordered range excludes the trigram index, which also serves `=`. */
+function matchPhones(storeId: string, phones: string[]): SQL {
+  return sql`${members.id} = any(array(
+    select (
+      select id from members
+      where ${isStoreMember(storeId)} and phone between requested.phone and requested.phone
+      order by phone limit 1
+    )
+    from unnest(${sql.param(phones)}::text[]) as requested (phone)
+  ))`;
+}
+
 export function listMembersByPhone(executor: Executor, storeId: string, phones: string[]): Promise<ExistingMember[]> {
   return executor
     .select({
@@ -68,7 +80,7 @@ export function listMembersByPhone(executor: Executor, storeId: string, phones: 
       },
     })
     .from(members)
-    .where(and(isStoreMember(storeId), sql`${members.phone} = any(${sql.param(phones)}::text[])`));
+    .where(matchPhones(storeId, phones));
 }
 
 /** CTEs that write a transaction for each positive amount in the preceding CTE `opening (id, points, balance)`. */
