@@ -1,16 +1,6 @@
 import { generateEmail, signIn } from '../support/factories';
-import { expect, signInOnPage, test } from '../support/fixtures';
-import { continueToStep, fillStoreDetails } from '../support/storeWizard';
-
-async function createStoreOnPage(page, email) {
-  await signInOnPage(page, email);
-  await page.getByRole('button', { name: 'Create a store' }).click();
-  await fillStoreDetails(page);
-  await continueToStep(page, 2);
-  await continueToStep(page, 3);
-  await page.getByLabel('Store coordinates').fill('-31.92, 115.8055');
-  await page.getByRole('button', { name: 'Create store' }).click();
-}
+import { expect, test } from '../support/fixtures';
+import { continueToStep, createStoreOnPage, fillStoreDetails } from '../support/storeWizard';
 
 test('a new store has an Owner role with all permissions and an empty board', async ({ request, openStaffApp }) => {
   const email = generateEmail();
