@@ -177,7 +177,7 @@ test('written-off order', async ({ request, openMemberPage }) => {
   await advanceOrder(ownerClient, order, 'accepted', 'ready');
   await ownerClient.callOperation('writeOffOrder', {
     params: { orderId: order.id },
-    body: { reason: 'Never collected' },
+    body: { expectedStatus: 'ready', reason: 'Never collected' },
   });
   const page = await openMemberPage(store, memberClient, `/orders/${order.id}`);
   await page.getByRole('heading', { name: 'Closed' }).waitFor();
