@@ -8,6 +8,7 @@ import { createActionQueue, type ActionQueue } from '../services/offline/actionQ
 import { createCachingClient } from '../services/offline/cachedRequests';
 import { createConnectivity, type Connectivity } from '../services/offline/connectivity';
 import { createResponseCache, type ResponseCache } from '../services/offline/responseCache';
+import { reuseUnansweredKeys } from '../services/offline/unansweredRequests';
 import { endSession, refreshSession, selectMembershipId } from './authSlice';
 import type { ReduxStore } from './reduxStore';
 import { sendPendingAction } from './sendPendingAction';
@@ -45,7 +46,7 @@ export function createThunkDependencies(
   });
 
   const sendRequest = createCachingClient({
-    sendRequest: connectivity.monitorRequests(sendHttpRequest),
+    sendRequest: connectivity.monitorRequests(reuseUnansweredKeys(sendHttpRequest)),
     responseCache,
     connectivity,
     getToken,
