@@ -28,7 +28,7 @@ test('an imported member orders an imported item', async ({ request, openStaffAp
   await placeOrderAsGuest(memberPage);
 
   await expect(memberPage.getByRole('heading', { name: 'Your number 001' })).toBeVisible();
-  expect(await listStoreOrders(ownerClient)).toMatchObject([{ total: 1250, member: { name: 'Mara Quill' } }]);
+  expect(await listStoreOrders(ownerClient)).toMatchObject([{ total: 1250, memberName: 'Mara Quill' }]);
   expect((await ownerClient.callOperation('searchMembers')).entries).toMatchObject([{ points: 312 }]);
 });
 
