@@ -96,7 +96,7 @@ test('My account has no axe violation, signed out, verified or unverified', asyn
 
   for (const client of [undefined, memberClient, await signInSecondDevice(request, store)]) {
     const page = await openMemberPage(store, client, '/account');
-    await page.getByRole('button', { name: /Continue|Order again|See the menu/ }).waitFor();
+    await page.getByRole('button', { name: /Continue|Order again|Browse the menu/ }).waitFor();
 
     expect(await listAccessibilityViolations(page)).toEqual([]);
   }
