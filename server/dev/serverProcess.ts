@@ -9,12 +9,13 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs a server as its own process on a free loopback port, which it must log as `"port":<number>`. */
-export async function startServerProcess(
-  nodeArguments: string[],
-  environment: NodeJS.ProcessEnv,
-): Promise<ServerProcess> {
-  const childProcess = spawn(process.execPath, nodeArguments, {
+/**
+ * Runs a server as its own process on a free loopback port, which it must log as `"port":<number>`.
+ * `command` starts with `exec`, so that signals reach the server and not its shell.
+ */
+export async function startServerProcess(command: string, environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
+  const childProcess = spawn(command, {
+    shell: true,
     cwd: new URL('..', import.meta.url),
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {

@@ -10,7 +10,7 @@ export const PRODUCTION_APPLICATION_NAME = 'dishbell-production-test';
 /** Runs the production entry point as a process on the test file's database, with its own local SMTP server. */
 export async function startProductionServer(databaseUrl = context.configuration.databaseUrl) {
   const smtpServer = await startLocalSmtpServer();
-  const server = await startServerProcess(['--import', 'tsx', 'src/main.ts'], {
+  const server = await startServerProcess('exec node --import tsx src/main.ts', {
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpServer.url,
     PGAPPNAME: PRODUCTION_APPLICATION_NAME,

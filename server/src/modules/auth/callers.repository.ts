@@ -1,20 +1,26 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { defineBatchedLookup } from '../../database/batchedLookup.js';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery } from '../../database/queryHelpers.js';
 import { memberDevices, members, roles, staff, stores, users, userSessions } from '../../database/schema/index.js';
 import type { MemberCaller, UserCaller } from '../../http/callers.js';
 
-const getUserCallerQuery = definePreparedQuery((executor) =>
+const findUserSession = defineBatchedLookup((executor) =>
   executor
-    .select({ user: { id: users.id, email: users.email }, staff, role: roles, store: stores })
+    .select({
+      key: userSessions.tokenHash,
+      expiresAt: userSessions.expiresAt,
+      user: { id: users.id, email: users.email },
+      staff,
+      role: roles,
+      store: stores,
+    })
     .from(userSessions)
     .innerJoin(users, eq(users.id, userSessions.userId))
     .leftJoin(staff, and(eq(staff.userId, users.id), staff.active))
     .leftJoin(roles, eq(roles.id, staff.roleId))
     .leftJoin(stores, eq(stores.id, staff.storeId))
-    .where(
-      and(eq(userSessions.tokenHash, sql.placeholder('tokenHash')), gt(userSessions.expiresAt, sql.placeholder('now'))),
-    )
+    .where(sql`${userSessions.tokenHash} = any(${sql.placeholder('keys')})`)
     .prepare('find_user_caller'),
 );
 
@@ -33,8 +39,8 @@ export async function findUserCaller(
   tokenHash: string,
   now: Date,
 ): Promise<UserCaller | undefined> {
-  const [row] = await getUserCallerQuery(executor).execute({ tokenHash, now });
-  if (!row) {
+  const row = await findUserSession(executor, tokenHash);
+  if (!row || row.expiresAt <= now) {
     return undefined;
   }
   const staffCaller =

@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { defineBatchedLookup } from '../../database/batchedLookup.js';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery } from '../../database/queryHelpers.js';
 import {
@@ -12,11 +13,11 @@ import {
 } from '../../database/schema/index.js';
 import { requireFound } from '../../domain/errors/DomainError.js';
 
-const getMenuVersionQuery = definePreparedQuery((executor) =>
+const findMenuVersion = defineBatchedLookup((executor) =>
   executor
-    .select({ storeId: stores.id, menuVersion: stores.menuVersion })
+    .select({ key: stores.slug, storeId: stores.id, menuVersion: stores.menuVersion })
     .from(stores)
-    .where(eq(stores.slug, sql.placeholder('slug')))
+    .where(sql`${stores.slug} = any(${sql.placeholder('keys')})`)
     .prepare('get_menu_version'),
 );
 
@@ -24,8 +25,7 @@ export async function getMenuVersion(
   executor: Executor,
   slug: string,
 ): Promise<{ storeId: string; menuVersion: number }> {
-  const [row] = await getMenuVersionQuery(executor).execute({ slug });
-  return requireFound(row, 'store', slug);
+  return requireFound(await findMenuVersion(executor, slug), 'store', slug);
 }
 
 /** Every menu write starts here. The update also locks the store row, which serializes those writes. */
