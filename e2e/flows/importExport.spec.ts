@@ -52,7 +52,7 @@ test('the preview has no serious accessibility violation', async ({ request, ope
 });
 
 const EXPORTS = [
-  { path: '/members', button: 'More actions', action: 'Export members', text: "Mara Quill,'+12025550143" },
+  { path: '/members', button: 'Import and export', action: 'Export members', text: "Mara Quill,'+12025550143" },
   { path: '/menu', button: 'More actions', action: 'Export menu', text: '\ufeffCategory,Name,Price' },
   { path: '/reports', button: 'Export', action: 'Export this report', text: 'Top items,Quantity,Sales' },
   { path: '/reports', button: 'Export', action: "Export this period's orders", text: ',Pickup,Completed,' },
@@ -83,7 +83,7 @@ test('a refused export shows the reason', async ({ request, openStaffApp }) => {
   const page = await openStaffApp((await createStore(request)).ownerClient, '/members');
   await page.route('**/exports/members', (route) => route.fulfill({ status: 403, json: { code: 'FORBIDDEN' } }));
 
-  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Import and export' }).click();
   await chooseMenuAction(page, 'Export members');
 
   await expect(page.getByText("Your role doesn't allow this.")).toBeVisible();

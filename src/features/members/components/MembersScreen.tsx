@@ -57,7 +57,7 @@ export function MembersScreen(): ReactNode {
           {canAdjust && (
             <HeaderButton
               icon="dots-vertical"
-              label={t('common.moreActions')}
+              label={t('exports.importAndExport')}
               isLoading={isExporting}
               onPress={showMoreActions}
             />

@@ -1,5 +1,6 @@
 export const exports = {
   title: 'Export',
+  importAndExport: 'Import and export',
   members: 'Export members',
   menu: 'Export menu',
   ledger: 'Export these entries',

@@ -2,6 +2,7 @@ import type * as en from '../en/exports';
 
 export const exports: typeof en.exports = {
   title: 'Exportar',
+  importAndExport: 'Importar y exportar',
   members: 'Exportar socios',
   menu: 'Exportar carta',
   ledger: 'Exportar estos movimientos',

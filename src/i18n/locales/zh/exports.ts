@@ -2,6 +2,7 @@ import type * as en from '../en/exports';
 
 export const exports: typeof en.exports = {
   title: '导出',
+  importAndExport: '导入与导出',
   members: '导出会员',
   menu: '导出菜单',
   ledger: '导出这些账目',
