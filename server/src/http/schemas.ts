@@ -35,8 +35,11 @@ export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** An ISO 8601 string in JSON and a Date in code. */
 export const instantSchema = z.codec(
-  z.iso.datetime({ offset: true }).refine(isInYearRange, YEAR_RANGE_MESSAGE),
-  z.date().meta({ format: 'date-time' }),
+  z.iso.datetime({ offset: true }),
+  z
+    .date()
+    .refine((date) => isInYearRange(date.toISOString()), YEAR_RANGE_MESSAGE)
+    .meta({ format: 'date-time' }),
   {
     decode: (text) => new Date(text),
     encode: (date) => date.toISOString(),
