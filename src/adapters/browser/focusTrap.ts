@@ -1,7 +1,7 @@
 function listFocusableElements(container: HTMLElement): HTMLElement[] {
-  return [...container.querySelectorAll<HTMLElement>('a[href], button, input, select, textarea, [tabindex]')].filter(
-    (element) => element.tabIndex >= 0 && !element.matches(':disabled'),
-  );
+  return Array.from(
+    container.querySelectorAll<HTMLElement>('a[href], button, input, select, textarea, [tabindex]'),
+  ).filter((element) => element.tabIndex >= 0 && !element.matches(':disabled'));
 }
 
 function wrapTabKey(container: HTMLElement, event: KeyboardEvent): void {
