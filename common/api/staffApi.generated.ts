@@ -931,7 +931,7 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["Orders", "Members", "Ledger"],
+        invalidatesTags: ["Orders", "Members", "Ledger", "Marketing"],
       }),
       payOrderByBalance: build.mutation<
         PayOrderByBalanceApiResponse,
@@ -945,7 +945,7 @@ const injectedRtkApi = api
             "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ["Orders", "Members", "Ledger", "Audit"],
+        invalidatesTags: ["Orders", "Members", "Ledger", "Audit", "Marketing"],
       }),
       refundOrder: build.mutation<RefundOrderApiResponse, RefundOrderApiArg>({
         query: (queryArg) => ({
@@ -982,7 +982,7 @@ const injectedRtkApi = api
               "Idempotency-Key": queryArg["Idempotency-Key"],
             },
           }),
-          invalidatesTags: ["Orders", "Members", "Ledger"],
+          invalidatesTags: ["Orders", "Members", "Ledger", "Marketing"],
         },
       ),
       searchOrders: build.query<SearchOrdersApiResponse, SearchOrdersApiArg>({
