@@ -10,6 +10,7 @@ import { authorizeRequest } from './authentication.js';
 import type { AccessRule, CallerOf } from './callers.js';
 import { RawResponse, type Route, type RouteRequest } from './defineRoute.js';
 import { readIdempotencyScope } from './idempotency.js';
+import { resolveReplayRefusal } from './replayRefusal.js';
 import { readJsonBody, readMultipartBody } from './requestBody.js';
 
 export const API_BASE_PATH = '/api/v1';
@@ -83,8 +84,15 @@ function sendRawResponse(
   }
 }
 
+/** A device's HTTP cache outlives the session, so it may store only what anyone can read. */
+function applyCachePolicy(route: Route, request: Request, response: Response): void {
+  const isPublicRead = route.method === 'get' && route.accessRule === 'public';
+  response.set('Cache-Control', isPublicRead ? 'private, no-cache' : 'no-store');
+  // The Fetch standard adds `Cache-Control: no-cache` to a script's If-None-Match, and Express then never sends a 304.
+  delete request.headers['cache-control'];
+}
+
 function sendResult(response: Response, route: Route, result: unknown, logger: Logger): void {
-  response.set('Cache-Control', 'private, no-cache');
   if (result instanceof RawResponse) {
     sendRawResponse(response, route.responseContentType ?? 'application/json', result, logger);
   } else if (route.responseSchema) {
@@ -94,23 +102,32 @@ function sendResult(response: Response, route: Route, result: unknown, logger: L
   }
 }
 
+async function handleRequest(context: AppContext, route: Route, request: Request, response: Response): Promise<void> {
+  // Access is checked before the body is read, so a refused caller cannot make the server buffer an upload.
+  const caller = await authorizeRequest(context, route.accessRule, request.headers.authorization);
+  if (route.maxFileBytes !== undefined) {
+    await readMultipartBody(request, response, route.maxFileBytes);
+  } else if (route.bodySchema) {
+    await readJsonBody(request, response);
+  }
+  const result = await route.handle(createRouteRequest(context, route, caller, request));
+  if (route.method !== 'get' && route.tags.length > 0 && caller && 'store' in caller) {
+    publishChange(context, { storeId: caller.store.id, tags: route.tags });
+  }
+  sendResult(response, route, result, context.logger);
+}
+
 export function createApiRouter(context: AppContext, routes: Route[]): Router {
   const router = Router();
   for (const route of routes) {
     router[route.method](route.path, async (request, response) => {
       response.locals.operationId = route.operationId;
-      // Access is checked before the body is read, so a refused caller cannot make the server buffer an upload.
-      const caller = await authorizeRequest(context, route.accessRule, request.headers.authorization);
-      if (route.maxFileBytes !== undefined) {
-        await readMultipartBody(request, response, route.maxFileBytes);
-      } else if (route.bodySchema) {
-        await readJsonBody(request, response);
+      applyCachePolicy(route, request, response);
+      try {
+        await handleRequest(context, route, request, response);
+      } catch (error) {
+        throw await resolveReplayRefusal(context, route, request, error);
       }
-      const result = await route.handle(createRouteRequest(context, route, caller, request));
-      if (route.method !== 'get' && route.tags.length > 0 && caller && 'store' in caller) {
-        publishChange(context, { storeId: caller.store.id, tags: route.tags });
-      }
-      sendResult(response, route, result, context.logger);
     });
   }
   return router;

@@ -26,11 +26,16 @@ const getInsertKeyQuery = definePreparedQuery((executor) =>
     .prepare('insert_idempotency_key'),
 );
 
-function getCallerId(caller: NonNullable<CallerOf<AccessRule>>): string {
+export function getCallerId(caller: NonNullable<CallerOf<AccessRule>>): string {
   if ('member' in caller) {
     return caller.device.id;
   }
   return 'user' in caller ? caller.user.id : caller.staff.id;
+}
+
+/** Returns undefined if the header is missing or malformed. */
+export function readIdempotencyKey(request: Request): string | undefined {
+  return tokenSchema.safeParse(request.get('Idempotency-Key')).data;
 }
 
 export function readIdempotencyScope(
@@ -42,7 +47,7 @@ export function readIdempotencyScope(
   if (!idempotent || !caller) {
     throw new Error(`route ${operationId} reads idempotencyScope but is public or does not set idempotent`);
   }
-  const key = tokenSchema.safeParse(request.get('Idempotency-Key')).data;
+  const key = readIdempotencyKey(request);
   if (key === undefined) {
     throw new DomainError(
       'IDEMPOTENCY_KEY_INVALID',

@@ -7,7 +7,8 @@ async function createPolledBoard() {
   const { headers } = await fixture.ownerClient.sendRequest('listOrders');
   return {
     ...fixture,
-    pollBoard: () => fixture.ownerClient.sendRequest('listOrders', { headers: { 'If-None-Match': headers.etag } }),
+    pollBoard: (extraHeaders?) =>
+      fixture.ownerClient.sendRequest('listOrders', { headers: { 'If-None-Match': headers.etag, ...extraHeaders } }),
   };
 }
 
@@ -16,6 +17,12 @@ it('sends no body for a poll that finds no change', async () => {
   clock.advanceBy(10_000);
 
   expect(await pollBoard()).toMatchObject({ status: 304, text: '' });
+});
+
+it('responds 304 although the browser has added Cache-Control: no-cache', async () => {
+  const { pollBoard } = await createPolledBoard();
+
+  expect((await pollBoard({ 'Cache-Control': 'no-cache', Pragma: 'no-cache' })).status).toBe(304);
 });
 
 it('sends the board again after a status change', async () => {

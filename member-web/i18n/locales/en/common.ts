@@ -37,4 +37,5 @@ export const commonErrors = {
   PHONE_INVALID: 'Enter a complete phone number',
   RATE_LIMITED: 'Too many tries. Wait a while, then try again.',
   IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt went through. Check it before you try again.',
+  REQUEST_ALREADY_APPLIED: 'Your earlier attempt went through. Check it before you try again.',
 };

@@ -39,4 +39,5 @@ export const commonErrors: typeof en.commonErrors = {
   PHONE_INVALID: 'Escribe un número de teléfono completo',
   RATE_LIMITED: 'Demasiados intentos. Espera un poco y vuelve a intentarlo.',
   IDEMPOTENCY_KEY_REUSED: 'Tu intento anterior se completó. Revísalo antes de intentarlo de nuevo.',
+  REQUEST_ALREADY_APPLIED: 'Tu intento anterior se completó. Revísalo antes de intentarlo de nuevo.',
 };

@@ -38,4 +38,5 @@ export const commonErrors: typeof en.commonErrors = {
   PHONE_INVALID: '请输入完整的手机号',
   RATE_LIMITED: '尝试次数过多，请稍后再试。',
   IDEMPOTENCY_KEY_REUSED: '上一次提交已成功，请先核对再重试。',
+  REQUEST_ALREADY_APPLIED: '上一次提交已成功，请先核对再重试。',
 };

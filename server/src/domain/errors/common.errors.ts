@@ -12,6 +12,7 @@ export const commonErrors = {
   STORE_REQUIRED: { status: 403 },
   NOT_FOUND: { status: 404 },
   IDEMPOTENCY_KEY_REUSED: { status: 409 },
+  REQUEST_ALREADY_APPLIED: { status: 409 },
   PAYLOAD_TOO_LARGE: { status: 413 },
   AMOUNT_TOO_LARGE: { status: 422 },
   PHONE_INVALID: { status: 422 },

@@ -83,6 +83,7 @@ export const commonErrors = {
   NOT_FOUND: 'This no longer exists.',
   VALIDATION_FAILED: "Something you entered isn't valid. Check it and try again.",
   IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt was saved. Check it before you save again.',
+  REQUEST_ALREADY_APPLIED: 'Your earlier attempt was saved, but it has since been deleted or your role has changed.',
   PAYLOAD_TOO_LARGE: 'That is too large to send.',
   AMOUNT_TOO_LARGE: 'That amount is too large.',
   PHONE_INVALID: 'Enter a complete phone number',

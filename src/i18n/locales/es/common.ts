@@ -85,6 +85,7 @@ export const commonErrors: typeof en.commonErrors = {
   NOT_FOUND: 'Esto ya no existe.',
   VALIDATION_FAILED: 'Algún dato no es válido. Revísalo e inténtalo de nuevo.',
   IDEMPOTENCY_KEY_REUSED: 'Tu intento anterior se guardó. Revísalo antes de volver a guardar.',
+  REQUEST_ALREADY_APPLIED: 'Tu intento anterior se guardó, pero después se eliminó o tu rol cambió.',
   PAYLOAD_TOO_LARGE: 'Es demasiado grande para enviarlo.',
   AMOUNT_TOO_LARGE: 'El importe es demasiado alto.',
   PHONE_INVALID: 'Escribe un número de teléfono completo',

@@ -85,6 +85,7 @@ export const commonErrors: typeof en.commonErrors = {
   NOT_FOUND: '该内容已不存在。',
   VALIDATION_FAILED: '输入的内容有误，请检查后重试。',
   IDEMPOTENCY_KEY_REUSED: '上一次提交已保存，请先核对再重新保存。',
+  REQUEST_ALREADY_APPLIED: '上一次提交已保存，但之后已被删除，或您的角色已变更。',
   PAYLOAD_TOO_LARGE: '内容过大，无法发送。',
   AMOUNT_TOO_LARGE: '金额过大。',
   PHONE_INVALID: '请输入完整的电话号码',
