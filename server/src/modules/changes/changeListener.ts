@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { AppContext } from '../../context.js';
-import { CHANGE_CHANNEL, type ChangeEvent } from './publishChange.js';
+import { CHANGE_CHANNEL, changeEventSchema, type ChangeEvent } from './publishChange.js';
 
 export const LISTENER_APPLICATION_NAME = 'dishbell-change-listener';
 const RECONNECT_DELAY_MS = 500;
@@ -35,7 +35,7 @@ async function listenUntilFailure(
   client.on('error', (error) => failureController.abort(error));
   client.on('notification', ({ payload = '' }) => {
     try {
-      handlers.onChange(JSON.parse(payload) as ChangeEvent);
+      handlers.onChange(changeEventSchema.parse(JSON.parse(payload)));
     } catch (error) {
       context.logger.error({ err: error }, 'change event could not be delivered');
     }

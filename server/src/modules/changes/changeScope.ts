@@ -1,22 +1,13 @@
-import { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import type { ResourceTag } from '../../domain/resourceTags.js';
 import { hashSecret } from '../../domain/secrets.js';
-import { tokenSchema } from '../../http/schemas.js';
 import { findMemberCaller, findUserCaller } from '../auth/callers.repository.js';
 import { findStoreByDisplayToken } from '../display/display.repository.js';
+import { socketCredentialsSchema, type SocketCredentials } from './changes.schemas.js';
 import type { ChangeEvent } from './publishChange.js';
 
 const PUBLIC_TAGS: ResourceTag[] = ['Menu', 'Store'];
 const DISPLAY_TAGS: ResourceTag[] = ['Orders', 'Store'];
-
-const credentialsSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('staff'), token: tokenSchema }),
-  z.object({ type: z.literal('member'), token: tokenSchema }),
-  z.object({ type: z.literal('display'), token: tokenSchema, storeSlug: tokenSchema }),
-]);
-
-export type SocketCredentials = z.infer<typeof credentialsSchema>;
 
 /** Which change events a socket receives. */
 export interface ChangeScope {
@@ -27,7 +18,7 @@ export interface ChangeScope {
 
 export function parseCredentials(message: string): SocketCredentials | undefined {
   try {
-    return credentialsSchema.parse(JSON.parse(message));
+    return socketCredentialsSchema.parse(JSON.parse(message));
   } catch {
     return undefined;
   }
