@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, integer, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { DayTotals } from '../../domain/dayTotals.js';
 import { PAYMENT_METHODS } from '../../domain/money.js';
 import { amount, WITH_TIME_ZONE } from './columns.js';
@@ -50,6 +50,28 @@ export const ledgerEntries = pgTable(
       .on(table.orderId)
       .where(sql`${table.source} = 'order'`),
   ],
+);
+
+/**
+ * Append-only: one row for each line of an order that was settled or written off. Unlike order_lines, it can be read
+ * by store and date, so a report's time depends on its period and not on the whole history.
+ */
+export const itemSales = pgTable(
+  'item_sales',
+  {
+    storeId: uuid().notNull(),
+    /** The order's settledBusinessDate. */
+    businessDate: date().notNull(),
+    itemId: uuid().notNull(),
+    name: text().notNull(),
+    /** 0 for a written-off order. */
+    soldQuantity: integer().notNull(),
+    unitPrice: amount().notNull(),
+    /** Of the whole line. Null if the item had no cost. */
+    cost: amount(),
+    orderedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index('item_sales_date_index').on(table.storeId, table.businessDate)],
 );
 
 /** Append-only record of money taken from or returned to customers; the source of a day's paymentTotals. */

@@ -1,5 +1,17 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { bigint, boolean, check, date, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { BALANCE_TRANSACTION_KINDS } from '../../domain/memberBalance.js';
 import { LANGUAGES } from '../../domain/languages.js';
 import { EXTERNAL_PAYMENT_METHODS } from '../../domain/money.js';
@@ -117,6 +129,16 @@ export const balanceTransactions = pgTable(
     index('balance_transactions_member_index').on(table.memberId, table.sequenceNumber),
     index('balance_transactions_store_index').on(table.storeId),
   ],
+);
+
+/** Hashes of who was once imported or a member, so that an old file adds nobody back. No column refers to a member. */
+export const memberFingerprints = pgTable(
+  'member_fingerprints',
+  {
+    storeId: uuid().notNull(),
+    fingerprint: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.storeId, table.fingerprint] })],
 );
 
 export type MemberRow = typeof members.$inferSelect;

@@ -2,9 +2,10 @@ import type { OrderRow } from '../../database/schema/index.js';
 import { calculatePoints } from '../../domain/money.js';
 import { insertLedgerEntry } from '../ledger/ledger.repository.js';
 import { appendPointTransaction } from '../members/memberTransactions.repository.js';
+import { markOrderSettled } from './markOrderSettled.js';
 import { getActionColumns, getMemberTransactionColumns, type OrderAction } from './orderAction.js';
 import { lockOrderMember } from './orderMembers.repository.js';
-import { getSettlementTime, updateOrder } from './orders.repository.js';
+import { getSettlementTime } from './orders.repository.js';
 
 /** Writes income and points once, when the locked order has become both paid and completed. */
 export async function settleOrderIfDue(action: OrderAction, order: OrderRow): Promise<void> {
@@ -14,7 +15,7 @@ export async function settleOrderIfDue(action: OrderAction, order: OrderRow): Pr
   const { transaction, store } = action;
   // A queued action can arrive after its counterpart although it occurred before it.
   const settlement = { ...action, ...(await getSettlementTime(transaction, order.id)) };
-  await updateOrder(transaction, order.id, { settledBusinessDate: settlement.businessDate });
+  await markOrderSettled(settlement, order.id);
   await insertLedgerEntry(transaction, {
     ...getActionColumns(settlement, order.id),
     kind: 'income',

@@ -3,8 +3,8 @@ import { DomainError } from '../../domain/errors/DomainError.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { markOrderSettled } from './markOrderSettled.js';
 import { createOrderAction } from './orderAction.js';
-import { updateOrder } from './orders.repository.js';
 import type { OrderDetail, WriteOffInput } from './orders.schemas.js';
 import { getOrderDetail } from './orders.service.js';
 import { lockOrderWithStatus, transitionOrder } from './updateOrderStatus.js';
@@ -24,7 +24,7 @@ export async function writeOffOrder(
     }
     const action = createOrderAction(context, transaction, caller.store, caller.staff.id);
     await transitionOrder(action, order, 'written_off', reason);
-    await updateOrder(transaction, orderId, { settledBusinessDate: action.businessDate });
+    await markOrderSettled(action, orderId);
     await recordAudit(context, transaction, caller, {
       action: 'order.writtenOff',
       targetId: orderId,

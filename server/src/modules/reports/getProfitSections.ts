@@ -3,7 +3,8 @@ import { LEDGER_CATEGORIES } from '../../database/schema/index.js';
 import { PAYMENT_METHODS } from '../../domain/money.js';
 import { countRangeDays, isInRange, splitRange, type DateRange } from '../../domain/period.js';
 import { sumBy } from '../../domain/sumBy.js';
-import { listItemGroups, listLedgerGroups, type ItemGroup, type LedgerGroup } from './reports.repository.js';
+import { listItemGroups, type ItemGroup } from './itemSales.repository.js';
+import { listLedgerGroups, type LedgerGroup } from './reports.repository.js';
 import type { Report, ReportTotals } from './reports.schemas.js';
 
 const TOP_ITEM_COUNT = 20;

@@ -1,29 +1,12 @@
 import { tzOffset, tzScan } from '@date-fns/tz';
-import {
-  and,
-  between,
-  count,
-  countDistinct,
-  desc,
-  eq,
-  gte,
-  inArray,
-  isNotNull,
-  isNull,
-  lt,
-  ne,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
-import { countWhere, sumWhere } from '../../database/aggregates.js';
+import { and, between, count, countDistinct, desc, eq, gte, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { sumWhere } from '../../database/aggregates.js';
 import type { Executor } from '../../database/connection.js';
-import { getOnlyRow } from '../../database/queryHelpers.js';
 import {
   balanceTransactions,
   ledgerEntries,
   members,
   orderEvents,
-  orderLines,
   orders,
   staff,
   type BalanceTransactionRow,
@@ -45,15 +28,6 @@ export type LedgerGroup = Pick<
 
 export type OrderGroup = Pick<OrderRow, 'status' | 'mode' | 'staffId' | 'total'> & { hour: number; orderCount: number };
 
-export interface ItemGroup {
-  itemId: string;
-  name: string;
-  quantity: number;
-  sales: number;
-  cost: number;
-  missingCostLineCount: number;
-}
-
 export interface BalanceGroup {
   kind: BalanceTransactionRow['kind'];
   amountInRange: number;
@@ -61,7 +35,6 @@ export interface BalanceGroup {
 }
 
 const isCompleted = eq(orders.status, 'completed');
-const lineCost = sql`${orderLines.unitCost} * ${orderLines.quantity}`;
 
 /** Matches the orders that were settled or written off in the range. */
 function matchSettledOrders(storeId: string, { startDate, endDate }: DateRange): SQL | undefined {
@@ -86,37 +59,6 @@ export function listLedgerGroups(executor: Executor, storeId: string, range: Dat
     .from(ledgerEntries)
     .where(and(eq(ledgerEntries.storeId, storeId), between(businessDate, range.startDate, range.endDate)))
     .groupBy(businessDate, kind, source, category, paymentMethod);
-}
-
-/** One group for each name under which an item was sold, the most recently used name last. */
-export function listItemGroups(executor: Executor, storeId: string, range: DateRange): Promise<ItemGroup[]> {
-  return executor
-    .select({
-      itemId: orderLines.itemId,
-      name: orderLines.name,
-      quantity: sumWhere(orderLines.quantity, isCompleted),
-      sales: sumWhere(sql`${orderLines.unitPrice} * ${orderLines.quantity}`, isCompleted),
-      cost: sumWhere(lineCost),
-      missingCostLineCount: countWhere(isNull(orderLines.unitCost)),
-    })
-    .from(orders)
-    .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
-    .where(matchSettledOrders(storeId, range))
-    .groupBy(orderLines.itemId, orderLines.name)
-    .orderBy(sql`max(${orders.createdAt})`, orderLines.name);
-}
-
-export async function sumItemCosts(executor: Executor, storeId: string, range: DateRange): Promise<number> {
-  const rows = await executor
-    .select({ cost: sumWhere(lineCost) })
-    .from(orderLines)
-    .where(
-      inArray(
-        orderLines.orderId,
-        executor.select({ id: orders.id }).from(orders).where(matchSettledOrders(storeId, range)),
-      ),
-    );
-  return getOnlyRow(rows).cost;
 }
 
 export function listOrderGroups(executor: Executor, store: StoreRow, range: DateRange): Promise<OrderGroup[]> {

@@ -9,7 +9,8 @@ import { sumLedgerEntries } from '../ledger/ledger.repository.js';
 import { getMemberSections } from './getMemberSections.js';
 import { getOrderSections } from './getOrderSections.js';
 import { getProfitSections } from './getProfitSections.js';
-import { countCompletedOrders, countNewMembers, sumItemCosts } from './reports.repository.js';
+import { sumItemCosts } from './itemSales.repository.js';
+import { countCompletedOrders, countNewMembers } from './reports.repository.js';
 import type { Report, ReportTotals } from './reports.schemas.js';
 
 /** Runs `read` on one snapshot, so that an order settled meanwhile cannot add its costs without its income. */
