@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, desc, eq, gt, inArray, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { getOnlyRow } from '../../database/queryHelpers.js';
@@ -7,6 +8,7 @@ import { isStoreMember } from '../members/members.repository.js';
 
 const MAX_LISTED_COUPON_COUNT = 100;
 const REMINDER_LEAD_HOURS = 48;
+const ID_COUNTER_DIGIT_COUNT = 8;
 
 /** The columns that all coupons of one batch share. */
 export type CouponValues = Pick<
@@ -18,6 +20,12 @@ export type CouponValues = Pick<
 export async function insertCouponIfAbsent(executor: Executor, values: typeof coupons.$inferInsert): Promise<boolean> {
   const { rowCount } = await executor.insert(coupons).values(values).onConflictDoNothing();
   return rowCount === 1;
+}
+
+/** Ids that share a random prefix and end in the row number are adjacent in the primary key's index. */
+function buildSequentialId(): SQL {
+  const prefix = randomUUID().slice(0, -ID_COUNTER_DIGIT_COUNT);
+  return sql`(${prefix} || lpad(to_hex(row_number() over ()), ${ID_COUNTER_DIGIT_COUNT}, '0'))::uuid`;
 }
 
 /**
@@ -37,9 +45,10 @@ export async function insertCouponsForMembers(
       from ${members} where ${and(isStoreMember(values.storeId), memberCondition)} order by id
     ), inserted as (
       insert into ${coupons}
-        (member_id, occasion_key, store_id, coupon_template_id, title, type, value, min_spend, issued_at, expires_at)
-      select id, occasion_key, ${values.storeId}, ${values.couponTemplateId}, ${values.title}, ${values.type},
-        ${values.value}, ${values.minSpend}, ${values.issuedAt}, ${values.expiresAt}
+        (id, member_id, occasion_key, store_id, coupon_template_id,
+          title, type, value, min_spend, issued_at, expires_at)
+      select ${buildSequentialId()}, id, occasion_key, ${values.storeId}, ${values.couponTemplateId},
+        ${values.title}, ${values.type}, ${values.value}, ${values.minSpend}, ${values.issuedAt}, ${values.expiresAt}
       from recipients
       ${sql`on conflict do nothing`.if(occasionKey)}
       returning member_id

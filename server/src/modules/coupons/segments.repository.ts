@@ -15,7 +15,7 @@ export const lastActivityAt = sql`coalesce(${members.lastVisitAt}, ${members.reg
 
 /** Sends the ids as one array parameter, because a statement takes at most 65,535 parameters. */
 export function hasMemberId(memberIds: string[]): SQL {
-  return sql`${members.id} in (select unnest(${sql.param(memberIds)}::uuid[]))`;
+  return sql`${members.id} = any(${sql.param(memberIds)}::uuid[])`;
 }
 
 /** A condition on the members table. It does not restrict the store. */
