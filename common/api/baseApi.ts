@@ -8,8 +8,9 @@ export interface ApiDependencies {
   sendRequest(request: ApiRequest, queryCacheKey?: string): Promise<ApiResult>;
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = (request, { extra, queryCacheKey }) =>
-  (extra as ApiDependencies).sendRequest(request, queryCacheKey);
+// RTK Query types its own `extra` as unknown, so the dependencies are read through a thunk.
+const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = (request, { dispatch, queryCacheKey }) =>
+  dispatch((_dispatch, _getState, { sendRequest }: ApiDependencies) => sendRequest(request, queryCacheKey));
 
 /** The generated files inject their endpoints into this API. */
 export const baseApi = createApi({

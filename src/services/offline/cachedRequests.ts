@@ -1,5 +1,5 @@
 import type { ApiDependencies } from '@/common/api/baseApi';
-import type { ApiRequest, ApiResult, SendRequest } from '@/common/api/httpClient';
+import { isCacheable, type ApiRequest, type ApiResult, type SendRequest } from '@/common/api/httpClient';
 import { isFinalRefusal } from '@/common/api/requestError';
 import type { Connectivity } from './connectivity';
 import type { ResponseCache } from './responseCache';
@@ -10,10 +10,6 @@ interface CachingOptions {
   connectivity: Connectivity;
   getToken(): string | null;
   hasLoadedData(queryCacheKey: string): boolean;
-}
-
-function isCacheable({ method = 'GET', responseType = 'json' }: ApiRequest): boolean {
-  return method === 'GET' && responseType === 'json';
 }
 
 /** Stores the responses of queries, and answers a query's first load from them only while the server is unreachable. */
