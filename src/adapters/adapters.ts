@@ -56,6 +56,8 @@ export interface Adapters {
   shareText(text: string): Promise<'shareSheet' | 'clipboard'>;
   /** Returns a multipart body with `file` as its part named "file". */
   createUploadBody(file: PickedFile): Promise<FormData>;
+  /** Deletes the app's copies of shared and picked files, which can list members. Phones only. */
+  deleteTemporaryFiles?(): Promise<void>;
   printHtml(html: string): Promise<void>;
   getNotificationPermission(): Promise<NotificationPermission>;
   requestNotificationPermission(): Promise<NotificationPermission>;

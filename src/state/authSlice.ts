@@ -53,14 +53,19 @@ function loadSession(token: string): AppThunk {
   };
 }
 
+function deleteStoredData(): AppThunk {
+  return async (_dispatch, _getState, { responseCache, deleteTemporaryFiles }) => {
+    await Promise.all([responseCache.clear(), deleteTemporaryFiles?.()]);
+  };
+}
+
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { tokenStorage, responseCache }) => {
     try {
       const [token] = await Promise.all([tokenStorage.readToken(), restoreLanguage(), responseCache.load()]);
       dispatch(setLastOnlineTime(responseCache.getWriteTime()));
-      if (token !== null) {
-        await dispatch(loadSession(token));
-      }
+      // Without a token, stored data can only remain from a sign-out that was interrupted.
+      await dispatch(token === null ? deleteStoredData() : loadSession(token));
     } finally {
       dispatch(markRestored());
     }
@@ -75,20 +80,23 @@ export function startSession(token: string): AppThunk {
   };
 }
 
-/** Removes the session and the cache from this device. Queued actions stay stored for their owner's next sign-in. */
+/** Removes the session and its data from this device. Queued actions stay stored for their owner's next sign-in. */
 export function endSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStorage, responseCache }) => {
+  return async (dispatch, _getState, { tokenStorage }) => {
     dispatch(setToken(null));
-    await Promise.all([tokenStorage.deleteToken(), responseCache.clear()]);
-    dispatch(staffApi.util.resetApiState());
+    try {
+      await Promise.all([tokenStorage.deleteToken(), dispatch(deleteStoredData())]);
+    } finally {
+      dispatch(staffApi.util.resetApiState());
+    }
   };
 }
 
 /** Discards the data of a store whose staff the signed-in user has left. */
 export function discardStoreData(): AppThunk {
-  return async (dispatch, _getState, { responseCache }) => {
+  return async (dispatch) => {
     dispatch(setPendingActions([]));
-    await responseCache.clear();
+    await dispatch(deleteStoredData());
     dispatch(staffApi.util.invalidateTags([...addTagTypes]));
     await dispatch(refreshSession());
   };

@@ -1,6 +1,6 @@
 import type { ApiDependencies } from '@/common/api/baseApi';
 import { createHttpClient } from '@/common/api/httpClient';
-import type { Adapters, TokenStorage } from '../adapters/adapters';
+import type { Adapters } from '../adapters/adapters';
 import { showErrorToast, showToast } from '../components/feedback/toast';
 import { i18n } from '../i18n';
 import { getRefusalMessage } from '../i18n/getRefusalMessage';
@@ -14,8 +14,7 @@ import type { ReduxStore } from './reduxStore';
 import { sendPendingAction } from './sendPendingAction';
 import { setLastOnlineTime, setOffline, setPendingActions, setQueueDelayed } from './syncSlice';
 
-export interface ThunkDependencies extends ApiDependencies {
-  tokenStorage: TokenStorage;
+export interface ThunkDependencies extends ApiDependencies, Pick<Adapters, 'tokenStorage' | 'deleteTemporaryFiles'> {
   connectivity: Connectivity;
   responseCache: ResponseCache;
   actionQueue: ActionQueue;
@@ -23,7 +22,7 @@ export interface ThunkDependencies extends ApiDependencies {
 
 /** Connects the HTTP client and the offline services to the Redux store, which is created after them. */
 export function createThunkDependencies(
-  { serverUrl, tokenStorage }: Adapters,
+  { serverUrl, tokenStorage, deleteTemporaryFiles }: Adapters,
   getReduxStore: () => ReduxStore,
 ): ThunkDependencies {
   const getToken = (): string | null => getReduxStore().getState().auth.token;
@@ -62,5 +61,5 @@ export function createThunkDependencies(
     onRefusal: (refusedActions) => showToast(getRefusalMessage(refusedActions), 'warning'),
   });
 
-  return { sendRequest, tokenStorage, connectivity, responseCache, actionQueue };
+  return { sendRequest, tokenStorage, deleteTemporaryFiles, connectivity, responseCache, actionQueue };
 }

@@ -6,18 +6,14 @@ import { subscribeToDismissKey } from './dismissKey';
 import { createUploadBody, printHtml, saveFile } from './files';
 import { trapFocus } from './focusTrap';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
+import { tokenStorage } from './tokenStorage';
 
-const TOKEN_KEY = 'dishbell.staff.token';
 const DEVELOPMENT_SERVER_PORT = 4000;
 
 export const browserAdapters: Adapters = {
   // The server serves the built app itself; during development Metro does.
   serverUrl: __DEV__ ? `http://${location.hostname}:${DEVELOPMENT_SERVER_PORT}` : location.origin,
-  tokenStorage: {
-    readToken: async () => localStorage.getItem(TOKEN_KEY),
-    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-  },
+  tokenStorage,
   SheetTextInput: TextInput,
   DateTimeInput,
   DeliveryMap: null,

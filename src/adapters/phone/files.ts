@@ -1,7 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { OutputFile, PickedFile } from '../adapters';
+import { waitForShareSheet } from './waitForShareSheet';
+
+const SHARED_DIRECTORY_NAME = 'SharedFiles';
+// expo-document-picker copies each picked file here.
+const PICKED_DIRECTORY_NAME = 'DocumentPicker';
 
 declare global {
   interface FormData {
@@ -11,10 +16,22 @@ declare global {
 }
 
 export async function saveFile({ name, mimeType, content, encoding }: OutputFile): Promise<void> {
-  const file = new File(Paths.cache, name.replace(/[^\p{Letter}\p{Number}._-]+/gu, '-'));
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  const file = new File(directory, name.replace(/[^\p{Letter}\p{Number}._-]+/gu, '-'));
   file.create({ overwrite: true });
   file.write(content, { encoding });
-  await shareAsync(file.uri, { mimeType });
+  // The receiving app may read the file later, so it stays until deleteTemporaryFiles.
+  await waitForShareSheet(shareAsync(file.uri, { mimeType }));
+}
+
+export async function deleteTemporaryFiles(): Promise<void> {
+  for (const name of [SHARED_DIRECTORY_NAME, PICKED_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) {
+      directory.delete();
+    }
+  }
 }
 
 export async function createUploadBody({ uri, name, mimeType }: PickedFile): Promise<FormData> {

@@ -6,9 +6,10 @@ import type { Adapters } from '../adapters';
 import { CodeScanner } from './CodeScanner';
 import { DateTimeInput } from './DateTimeInput';
 import { DeliveryMap } from './DeliveryMap';
-import { createUploadBody, printHtml, saveFile } from './files';
+import { createUploadBody, deleteTemporaryFiles, printHtml, saveFile } from './files';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 import { getServerUrl } from './serverUrl';
+import { waitForShareSheet } from './waitForShareSheet';
 
 const TOKEN_KEY = 'dishbell.token';
 
@@ -27,8 +28,9 @@ export const phoneAdapters: Adapters = {
   DeliveryMap: isMapAvailable ? DeliveryMap : null,
   CodeScanner,
   saveFile,
-  shareText: (message) => Share.share({ message }).then(() => 'shareSheet'),
+  shareText: (message) => waitForShareSheet(Share.share({ message })).then(() => 'shareSheet'),
   createUploadBody,
+  deleteTemporaryFiles,
   printHtml,
   getNotificationPermission,
   requestNotificationPermission,
