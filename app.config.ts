@@ -14,7 +14,16 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" requires this text.
+      NSPhotoLibraryAddUsageDescription: "Dishbell saves your store's QR codes to your photos when you ask it to.",
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -22,7 +31,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+    // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker needs it for the camera before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   locales: {
     es: {
@@ -30,6 +44,8 @@ const config: ExpoConfig = {
         NSCameraUsageDescription:
           'Dishbell usa la cámara para fotografiar platos y escanear códigos de socio y de invitación.',
         NSPhotoLibraryUsageDescription: 'Dishbell usa las fotos que elijas como imágenes de tus platos.',
+        NSPhotoLibraryAddUsageDescription:
+          'Dishbell guarda los códigos QR de tu local en tus fotos cuando se lo pides.',
         NSLocationWhenInUseUsageDescription:
           'Dishbell usa tu ubicación una vez, para fijar el centro de la zona de reparto de tu local.',
       },
@@ -38,6 +54,7 @@ const config: ExpoConfig = {
       ios: {
         NSCameraUsageDescription: 'Dishbell 使用相机拍摄菜品，并扫描会员码和邀请码。',
         NSPhotoLibraryUsageDescription: 'Dishbell 将你选择的照片用作菜品图片。',
+        NSPhotoLibraryAddUsageDescription: 'Dishbell 会按你的要求将门店二维码保存到照片。',
         NSLocationWhenInUseUsageDescription: 'Dishbell 仅使用一次你的位置，用于设定门店配送范围的中心。',
       },
     },
