@@ -10,6 +10,9 @@ function describeRefusal({ payload, refusal }: PendingAction): string {
   if (payload.type === 'ledgerEntry') {
     return i18n.t('sync.refusals.ledgerEntry', { reason });
   }
+  if (payload.type === 'tableBill') {
+    return reason;
+  }
   const number = formatOrderNumber(payload.orderNumber);
   if (refusal?.code === 'ORDER_STATUS_CONFLICT') {
     const status = i18n.t(`common.orderStatuses.${refusal.details.order.status}`);

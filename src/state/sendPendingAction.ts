@@ -1,20 +1,18 @@
 import { isRequestError, type RequestError } from '@/common/api/requestError';
-import { staffApi, type OrderDetail } from '@/common/api/staffApi.generated';
-import type { PendingAction } from '../services/offline/pendingAction';
+import { staffApi, type Order, type OrderDetail } from '@/common/api/staffApi.generated';
+import { applyPendingAction, type PendingAction } from '../services/offline/pendingAction';
 import type { AppThunk } from './reduxStore';
 
 const BOARD_REQUEST = { url: '/orders' };
 const UNTRACKED = { track: false };
 
-const { createLedgerEntry, listOrders, recordPayment, updateOrderStatus } = staffApi.endpoints;
+const { createLedgerEntry, listOrders, payTableBill, recordPayment, updateOrderStatus } = staffApi.endpoints;
 
-/** Replaces the loaded copies of `order`, so that they do not revert when its action leaves the queue. */
-function storeOrder(order: OrderDetail): AppThunk<void> {
+function updateBoardOrders(updateOrder: (order: Order) => Order): AppThunk<void> {
   return (dispatch, getState, { responseCache }) => {
-    dispatch(staffApi.util.updateQueryData('getOrder', { orderId: order.id }, () => order));
     dispatch(
       staffApi.util.updateQueryData('listOrders', undefined, (board) => {
-        board.orders = board.orders.map((boardOrder) => (boardOrder.id === order.id ? order : boardOrder));
+        board.orders = board.orders.map(updateOrder);
       }),
     );
     const board = listOrders.select()(getState()).data;
@@ -24,7 +22,26 @@ function storeOrder(order: OrderDetail): AppThunk<void> {
   };
 }
 
-function sendMutation({ id, createdAt: occurredAt, payload }: PendingAction): AppThunk {
+/** Replaces the loaded copies of `order`, so that they do not revert when its action leaves the queue. */
+function storeOrder(order: OrderDetail): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(staffApi.util.updateQueryData('getOrder', { orderId: order.id }, () => order));
+    dispatch(updateBoardOrders((boardOrder) => (boardOrder.id === order.id ? order : boardOrder)));
+  };
+}
+
+/** The equivalent of storeOrder for an action whose response holds no order. */
+function storeActionEffect(action: PendingAction, orderIds: string[]): AppThunk<void> {
+  return (dispatch) => {
+    for (const orderId of orderIds) {
+      dispatch(staffApi.util.updateQueryData('getOrder', { orderId }, (order) => applyPendingAction(order, action)));
+    }
+    dispatch(updateBoardOrders((order) => (orderIds.includes(order.id) ? applyPendingAction(order, action) : order)));
+  };
+}
+
+function sendMutation(action: PendingAction): AppThunk {
+  const { id, createdAt: occurredAt, payload } = action;
   return async (dispatch) => {
     const idempotencyHeader = { 'Idempotency-Key': id };
     switch (payload.type) {
@@ -36,6 +53,14 @@ function sendMutation({ id, createdAt: occurredAt, payload }: PendingAction): Ap
       case 'payment': {
         const argument = { ...idempotencyHeader, orderId: payload.orderId, body: { ...payload.body, occurredAt } };
         dispatch(storeOrder(await dispatch(recordPayment.initiate(argument, UNTRACKED)).unwrap()));
+        break;
+      }
+      case 'tableBill': {
+        const orderIds = payload.orders.map(({ orderId }) => orderId);
+        const body = { orderIds, paymentMethod: payload.paymentMethod, occurredAt };
+        const argument = { ...idempotencyHeader, diningTableId: payload.diningTableId, body };
+        await dispatch(payTableBill.initiate(argument, UNTRACKED)).unwrap();
+        dispatch(storeActionEffect(action, orderIds));
         break;
       }
       case 'ledgerEntry': {
@@ -60,7 +85,7 @@ export function sendPendingAction(action: PendingAction): AppThunk<Promise<Reque
       if (error.code === 'ORDER_STATUS_CONFLICT') {
         dispatch(storeOrder(error.details.order));
       }
-      return error;
+      return error.code === 'REQUEST_ALREADY_APPLIED' ? undefined : error;
     }
   };
 }

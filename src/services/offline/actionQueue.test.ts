@@ -47,7 +47,7 @@ it('stores an action before enqueueing resolves', async () => {
 
   const [key] = await listStorageKeys('dishbell.staff.queue.store-1.staff-1.');
   expect(JSON.parse(await AsyncStorage.getItem(key))).toEqual({
-    version: 1,
+    version: 2,
     action: {
       id: expect.any(String),
       sequenceNumber: 1,
@@ -180,6 +180,12 @@ it('keeps a refused ledger entry listed', async () => {
   expect(reduxStore.getState().sync.pendingActions).toMatchObject([{ refusal: { code: 'FORBIDDEN' } }]);
 });
 
+it('removes an expense that the server stored and someone has deleted since', async () => {
+  const reduxStore = await startWithFailedExpense(createRefusal(409, 'REQUEST_ALREADY_APPLIED'));
+
+  expect(reduxStore.getState().sync.pendingActions).toEqual([]);
+});
+
 it('sends the action after a refused one, and never the refused one again', async () => {
   const reduxStore = await startWithFailedExpense(createRefusal(422, 'AMOUNT_TOO_LARGE'));
   const acceptedAmounts = acceptExpenses();
@@ -203,9 +209,27 @@ it('keeps the actions of two browser tabs', async () => {
   expect(acceptedAmounts).toEqual([100, 200, 300]);
 });
 
+it('sends a payment that was stored in format version 1', async () => {
+  await AsyncStorage.setItem(
+    'dishbell.staff.queue.store-1.staff-1.action-1',
+    `{"version":1,"action":{"id":"action-1","sequenceNumber":1,"createdAt":"2027-01-31T17:00:00.000Z","refusal":null,
+      "payload":{"type":"payment","orderId":"order-1","orderNumber":20,"amount":850,"body":{"paymentMethod":"cash"}}}}`,
+  );
+
+  await startReduxStore();
+
+  expect(getRequests('recordPayment')).toMatchObject([
+    {
+      params: { orderId: 'order-1' },
+      headers: { 'Idempotency-Key': 'action-1' },
+      body: { paymentMethod: 'cash', occurredAt: '2027-01-31T17:00:00.000Z' },
+    },
+  ]);
+});
+
 it('leaves an action of an unknown format version in storage', async () => {
   const key = 'dishbell.staff.queue.store-1.staff-1.action-1';
-  await AsyncStorage.setItem(key, '{"version":2,"action":{}}');
+  await AsyncStorage.setItem(key, '{"version":3,"action":{}}');
   acceptExpenses();
 
   await queueExpense(await startReduxStore(), 100);

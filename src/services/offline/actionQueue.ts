@@ -1,6 +1,6 @@
 import { hasErrorCode, isFinalRefusal, type RequestError } from '@/common/api/requestError';
 import { generateId } from '../generateId';
-import type { ActionPayload, PendingAction } from './pendingAction';
+import { splitTableBill, type ActionPayload, type PendingAction } from './pendingAction';
 import { readActions, removeAction, writeAction } from './queueStorage';
 
 const SLOW_REQUEST_THRESHOLD_MS = 1500;
@@ -38,6 +38,14 @@ function getRetryDelayMs(error: unknown, failureCount: number): number {
     : Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
 }
 
+/** The server pays a bill's orders all or none. Staff have the money already, so each order is then paid on its own. */
+async function replaceWithPayments(queueId: string, billId: string, payments: PendingAction[]): Promise<void> {
+  for (const payment of payments) {
+    await writeAction(queueId, payment);
+  }
+  await removeAction(queueId, billId);
+}
+
 export function createActionQueue(options: ActionQueueOptions): ActionQueue {
   let lastStorageOperation: Promise<unknown> = Promise.resolve();
   let snapshot: { queueId: string; actions: PendingAction[] } | undefined;
@@ -67,14 +75,19 @@ export function createActionQueue(options: ActionQueueOptions): ActionQueue {
     return action && { queueId: snapshot.queueId, action };
   }
 
-  /** Returns the server's refusal, or null. Throws a failure that pauses the queue. */
+  /** Returns the refusal to report, or null. Throws a failure that pauses the queue. */
   async function processAction(queueId: string, action: PendingAction): Promise<RequestError | null> {
     const slowRequestTimer = setTimeout(() => options.onDelayedChange(true), SLOW_REQUEST_THRESHOLD_MS);
     const refusal = (await options.sendAction(action).finally(() => clearTimeout(slowRequestTimer))) ?? null;
     if (refusal && !isFinalRefusal(refusal)) {
       throw refusal;
     }
-    const staysListed = refusal !== null && action.payload.type !== 'statusChange';
+    const { payload } = action;
+    if (refusal && payload.type === 'tableBill') {
+      await updateStorage(queueId, () => replaceWithPayments(queueId, action.id, splitTableBill(action, payload)));
+      return null;
+    }
+    const staysListed = refusal !== null && payload.type !== 'statusChange';
     await updateStorage(queueId, () =>
       staysListed ? writeAction(queueId, { ...action, refusal }) : removeAction(queueId, action.id),
     );

@@ -1,5 +1,6 @@
 import type { RequestError } from '@/common/api/requestError';
 import type {
+  ExternalPaymentMethod,
   LedgerEntryInput,
   Order,
   RecordPaymentApiArg,
@@ -11,10 +12,23 @@ interface OrderReference {
   orderNumber: number;
 }
 
-/** `body` is sent unchanged on every attempt, because the server refuses an Idempotency-Key with another body. */
+interface OrderAmount extends OrderReference {
+  amount: number;
+}
+
+interface TableBillPayload {
+  type: 'tableBill';
+  diningTableId: string;
+  diningTableLabel: string;
+  orders: OrderAmount[];
+  paymentMethod: ExternalPaymentMethod;
+}
+
+/** A payload is sent unchanged on every attempt, because the server refuses an Idempotency-Key with another body. */
 export type ActionPayload =
   | (OrderReference & { type: 'statusChange'; body: UpdateOrderStatusApiArg['body'] })
-  | (OrderReference & { type: 'payment'; amount: number; body: RecordPaymentApiArg['body'] })
+  | (OrderAmount & { type: 'payment'; body: RecordPaymentApiArg['body'] })
+  | TableBillPayload
   | { type: 'ledgerEntry'; body: LedgerEntryInput };
 
 export interface PendingAction {
@@ -37,9 +51,27 @@ export function applyPendingAction<Base extends Order>(order: Base, { payload }:
   if (payload.type === 'payment' && !order.paid) {
     return { ...order, paid: true, paymentMethod: payload.body.paymentMethod };
   }
+  if (payload.type === 'tableBill' && !order.paid) {
+    return { ...order, paid: true, paymentMethod: payload.paymentMethod };
+  }
   return order;
 }
 
 export function isActionOfOrder({ payload }: PendingAction, orderId: string): boolean {
+  if (payload.type === 'tableBill') {
+    return payload.orders.some((order) => order.orderId === orderId);
+  }
   return 'orderId' in payload && payload.orderId === orderId;
+}
+
+/**
+ * Returns one payment per order, at the bill's position in the queue.
+ * Their ids derive from the bill's, so splitting it again after a crash or in another tab yields the same actions.
+ */
+export function splitTableBill(action: PendingAction, { orders, paymentMethod }: TableBillPayload): PendingAction[] {
+  return orders.map((order) => ({
+    ...action,
+    id: `${action.id}-${order.orderId}`,
+    payload: { type: 'payment', ...order, body: { paymentMethod } },
+  }));
 }

@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listStorageKeys } from './listStorageKeys';
 import type { PendingAction } from './pendingAction';
 
-// A release that changes PendingAction increases the version and converts the stored actions of earlier versions.
-const FORMAT_VERSION = 1;
+// A release that changes PendingAction increases the version and keeps reading the actions of earlier versions.
+const FORMAT_VERSION = 2;
+// Version 2 only added the payload type tableBill, so version 1 needs no conversion.
+const READABLE_VERSIONS = [1, FORMAT_VERSION];
 
 interface StoredAction {
   version: number;
@@ -19,7 +21,7 @@ function getKeyPrefix(queueId: string): string {
 function parseAction(json: string | null): PendingAction | undefined {
   try {
     const { version, action }: StoredAction = JSON.parse(json ?? '');
-    return version === FORMAT_VERSION ? action : undefined;
+    return READABLE_VERSIONS.includes(version) ? action : undefined;
   } catch {
     return undefined;
   }

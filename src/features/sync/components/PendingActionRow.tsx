@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PaymentMethod } from '@/common/api/staffApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
@@ -11,23 +12,39 @@ import { Row } from '@/src/components/layout/Row';
 import { PAYMENT_METHOD_ICONS, STATUS_APPEARANCE } from '@/src/components/orders/orderAppearance';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useSubmit } from '@/src/hooks/useSubmit';
+import { getDiningTableName } from '@/src/i18n/getDiningTableName';
 import { getErrorMessage } from '@/src/i18n/getErrorMessage';
 import type { ActionPayload, PendingAction } from '@/src/services/offline/pendingAction';
 import { useAppDispatch } from '@/src/state/reduxStore';
 import { dismissAction } from '@/src/state/syncThunks';
 
-function useActionSummary(payload: ActionPayload): { icon: IconName; title: string; note?: string } {
+interface ActionSummary {
+  icon: IconName;
+  title: string;
+  note?: string;
+}
+
+function useActionSummary(payload: ActionPayload): ActionSummary {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+
+  function describePayment(subject: string, paymentMethod: PaymentMethod, amount: number): ActionSummary {
+    const title = `${subject} · ${t(`common.paymentMethods.${paymentMethod}`)} ${formatMoney(amount)}`;
+    return { icon: PAYMENT_METHOD_ICONS[paymentMethod], title };
+  }
+
   if (payload.type === 'ledgerEntry') {
     const title = t('sync.expense', { amount: formatMoney(payload.body.amount) });
     return { icon: 'receipt-text-outline', title, note: payload.body.note };
   }
+  if (payload.type === 'tableBill') {
+    const { diningTableLabel, orders, paymentMethod } = payload;
+    const total = orders.reduce((sum, { amount }) => sum + amount, 0);
+    return describePayment(getDiningTableName(t, diningTableLabel), paymentMethod, total);
+  }
   const orderTitle = t('common.orderTitle', { number: formatOrderNumber(payload.orderNumber) });
   if (payload.type === 'payment') {
-    const { paymentMethod } = payload.body;
-    const title = `${orderTitle} · ${t(`common.paymentMethods.${paymentMethod}`)} ${formatMoney(payload.amount)}`;
-    return { icon: PAYMENT_METHOD_ICONS[paymentMethod], title };
+    return describePayment(orderTitle, payload.body.paymentMethod, payload.amount);
   }
   const { status, reason } = payload.body;
   const title = `${orderTitle} · ${t(`common.orderStatuses.${status}`)}`;
@@ -71,7 +88,7 @@ export function PendingActionRow({ action }: { action: PendingAction }): ReactNo
           icon="alert-circle-outline"
           tone="error"
           message={getErrorMessage(action.refusal)}
-          action={{ label: t('common.dismiss'), onPress: dismissal.submit }}
+          action={{ label: t('common.remove'), onPress: dismissal.submit }}
         />
       )}
     </Column>

@@ -5,17 +5,37 @@ import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { Column } from '@/src/components/layout/Column';
 import { Sheet } from '@/src/components/layout/Sheet';
+import type { PendingAction } from '@/src/services/offline/pendingAction';
 import { useAppDispatch, useAppSelector } from '@/src/state/reduxStore';
-import { selectUnsentActions, setQueueSheetOpen } from '@/src/state/syncSlice';
+import { selectRefusedActions, selectUnsentActions, setQueueSheetOpen } from '@/src/state/syncSlice';
 import { retryActions } from '@/src/state/syncThunks';
 import { PendingActionRow } from './PendingActionRow';
+
+function ActionList({ message, actions }: { message: string; actions: PendingAction[] }): ReactNode {
+  if (actions.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <AppText variant="detail" color="textSecondary">
+        {message}
+      </AppText>
+      <Column role="list" gap="md">
+        {actions.map((action) => (
+          <PendingActionRow key={action.id} action={action} />
+        ))}
+      </Column>
+    </>
+  );
+}
 
 /** Lists the queue. The banner of any screen opens it. */
 export function QueueSheet(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isQueueSheetOpen, pendingActions } = useAppSelector((state) => state.sync);
-  const hasUnsentActions = useAppSelector((state) => selectUnsentActions(state).length > 0);
+  const unsentActions = useAppSelector(selectUnsentActions);
+  const refusedActions = useAppSelector(selectRefusedActions);
   if (!isQueueSheetOpen) {
     return null;
   }
@@ -31,7 +51,7 @@ export function QueueSheet(): ReactNode {
       footer={
         <>
           <Button grow={1} variant="neutral" label={t('common.done')} onPress={closeSheet} />
-          {hasUnsentActions && (
+          {unsentActions.length > 0 && (
             <Button grow={2} icon="sync" label={t('sync.syncNow')} onPress={() => dispatch(retryActions())} />
           )}
         </>
@@ -46,14 +66,8 @@ export function QueueSheet(): ReactNode {
         />
       ) : (
         <>
-          <AppText variant="detail" color="textSecondary">
-            {t(hasUnsentActions ? 'sync.waitingMessage' : 'sync.refusedMessage')}
-          </AppText>
-          <Column role="list" gap="md">
-            {pendingActions.map((action) => (
-              <PendingActionRow key={action.id} action={action} />
-            ))}
-          </Column>
+          <ActionList message={t('sync.refusedMessage')} actions={refusedActions} />
+          <ActionList message={t('sync.waitingMessage')} actions={unsentActions} />
         </>
       )}
     </Sheet>

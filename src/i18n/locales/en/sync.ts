@@ -9,7 +9,7 @@ export const sync = {
   view: 'View',
   sheetTitle: 'Changes to sync',
   waitingMessage: 'These are safe on this device. They sync by themselves, in this order.',
-  refusedMessage: "These aren't in your accounts. Check each one, then dismiss it.",
+  refusedMessage: "These aren't in your accounts. Give back or record again any money involved, then remove each one.",
   waiting: 'Waiting',
   refused: 'Not saved',
   expense: 'Expense {{amount}}',

@@ -11,7 +11,7 @@ export const sync: typeof en.sync = {
   view: 'Ver',
   sheetTitle: 'Cambios por sincronizar',
   waitingMessage: 'Están a salvo en este dispositivo. Se sincronizan solos, en este orden.',
-  refusedMessage: 'No constan en tus cuentas. Revisa cada uno y luego descártalo.',
+  refusedMessage: 'No constan en tus cuentas. Devuelve o vuelve a registrar el dinero y luego quita cada uno.',
   waiting: 'En espera',
   refused: 'No guardado',
   expense: 'Gasto de {{amount}}',

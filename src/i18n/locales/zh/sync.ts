@@ -11,7 +11,7 @@ export const sync: typeof en.sync = {
   view: '查看',
   sheetTitle: '待同步的更改',
   waitingMessage: '这些更改已保存在本设备上，会按此顺序自动同步。',
-  refusedMessage: '这些更改未计入账目。请逐项核对后移除。',
+  refusedMessage: '这些更改未计入账目。请退还或重新登记相关款项，然后逐项移除。',
   waiting: '等待中',
   refused: '未保存',
   expense: '支出 {{amount}}',
