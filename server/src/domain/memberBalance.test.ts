@@ -34,3 +34,22 @@ it('restores a spent bonus once when its order is refunded in parts', () => {
 
   expect(calculateBonusBalance(changes)).toBe(1000);
 });
+
+it('does not restore a spent bonus that was voided before its order was refunded', () => {
+  const changes = [
+    ...TOP_UP_WITH_BONUS,
+    { kind: 'payment', amount: -11_000, orderId: 'a' },
+    { kind: 'top_up', amount: 20_000 },
+    { kind: 'bonus_void', amount: -1000 },
+    { kind: 'top_up_void', amount: -10_000 },
+    { kind: 'refund', amount: 11_000, orderId: 'a' },
+  ];
+
+  expect(calculateBonusBalance(changes)).toBe(0);
+});
+
+it('does not count a bonus that an adjustment removed against a later top-up', () => {
+  const changes = [...TOP_UP_WITH_BONUS, { kind: 'adjustment', amount: -11_000 }, { kind: 'top_up', amount: 5000 }];
+
+  expect(calculateBonusBalance(changes)).toBe(0);
+});

@@ -21,20 +21,31 @@ export interface BalanceChange {
 }
 
 const BONUS_KINDS: BalanceChange['kind'][] = ['bonus', 'bonus_void', 'bonus_forfeit'];
-const DEPOSIT_KINDS: BalanceChange['kind'][] = ['top_up', 'top_up_void', 'payout', 'adjustment', 'opening'];
+const DEPOSIT_KINDS: BalanceChange['kind'][] = ['top_up', 'top_up_void', 'payout', 'opening'];
+
+/** A negative adjustment counts as spending, because it can also remove a bonus. */
+function isDepositChange({ kind, amount }: BalanceChange): boolean {
+  return DEPOSIT_KINDS.includes(kind) || (kind === 'adjustment' && amount > 0);
+}
 
 /**
  * Returns the part of a balance that is unspent bonus, given all of its `changes`, oldest first.
  * Paid-in money is spent before any bonus, and a refund first restores the bonus that its order spent,
- * so no sequence of payments and refunds converts a bonus to money that can be paid out.
+ * so no sequence of payments, refunds and voids converts a bonus to money that can be paid out.
  */
 export function calculateBonusBalance(changes: BalanceChange[]): number {
   const spentBonusByOrderId = new Map<BalanceChange['orderId'], number>();
   let balance = 0;
   let bonusBalance = 0;
-  for (const { kind, amount, orderId } of changes) {
+  let netDeposit = 0;
+  let netBonus = 0;
+  for (const change of changes) {
+    const { kind, amount, orderId } = change;
     balance += amount;
-    if (BONUS_KINDS.includes(kind)) {
+    if (isDepositChange(change)) {
+      netDeposit += amount;
+    } else if (BONUS_KINDS.includes(kind)) {
+      netBonus += amount;
       bonusBalance = Math.max(0, bonusBalance + amount);
     } else if (kind === 'payment') {
       spentBonusByOrderId.set(orderId, Math.max(0, bonusBalance - balance));
@@ -44,15 +55,17 @@ export function calculateBonusBalance(changes: BalanceChange[]): number {
       spentBonusByOrderId.set(orderId, spentBonus - restoredBonus);
       bonusBalance += restoredBonus;
     }
-    bonusBalance = Math.min(bonusBalance, balance);
+    // A void can remove money or a bonus that an order spent. That order's refund must restore neither.
+    bonusBalance = Math.min(Math.max(bonusBalance, balance - netDeposit), netBonus, balance);
   }
   return bonusBalance;
 }
 
 /** The money that `changes` paid in, less what they returned. Bonuses and order payments do not count. */
 export function calculateNetDeposit(changes: BalanceChange[]): number {
-  return sumBy(
-    changes.filter(({ kind }) => DEPOSIT_KINDS.includes(kind)),
-    'amount',
-  );
+  return sumBy(changes.filter(isDepositChange), 'amount');
+}
+
+export function hasTopUp(changes: BalanceChange[]): boolean {
+  return changes.some(({ kind }) => kind === 'top_up');
 }

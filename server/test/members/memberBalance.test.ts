@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { ledgerEntries, payments } from '../../src/database/schema/index.js';
 import { registerMember } from '../support/factories.js';
+import { refundOrder } from '../support/ledgerFactories.js';
 import {
   createMemberCode,
   createMemberStore,
@@ -203,6 +204,17 @@ describe('voidTopUp', () => {
     expect((await voidTopUp(fixture)).body.balance).toBe(0);
   });
 
+  it('accepts a top-up after an adjustment has removed an earlier top-up and its bonus', async () => {
+    const fixture = await createToppedUpMember();
+    await fixture.ownerClient.callOperation('adjustMemberBalance', {
+      params: fixture.params,
+      body: { amount: -11_000, reason: 'Entered twice' },
+    });
+    await topUpBalance(fixture, { amount: 5000, bonus: 0 });
+
+    expect((await voidTopUp({ ...fixture, topUp: await findTopUp(fixture) })).body.balance).toBe(0);
+  });
+
   it("responds 404 for another member's top-up", async () => {
     const fixture = await createToppedUpMember();
     const { member } = await registerMember(fixture.store);
@@ -241,13 +253,22 @@ describe('createPayout', () => {
     });
   });
 
+  it('does not pay out a bonus that replaced a voided top-up in an order that was then refunded', async () => {
+    const fixture = await createMemberStore();
+    await topUpBalance(fixture, { amount: 1000, bonus: 0 });
+    const topUp = await findTopUp(fixture);
+    const order = await spendBalance(fixture, 1000);
+    await topUpBalance(fixture, { amount: 900, bonus: 100 });
+    await voidTopUp({ ...fixture, topUp });
+    await refundOrder(fixture.ownerClient, order, 1000);
+
+    expect((await payOutBalance(fixture, 1000)).body.details).toEqual({ maxAmount: 900 });
+  });
+
   it('does not pay out a bonus that was spent and then refunded', async () => {
     const fixture = await createToppedUpMember();
     const order = await spendBalance(fixture, 11_000);
-    await fixture.ownerClient.callOperation('refundOrder', {
-      params: { orderId: order.id },
-      body: { amount: 11_000, reason: 'Cold' },
-    });
+    await refundOrder(fixture.ownerClient, order, 11_000);
 
     expect((await payOutBalance(fixture, 11_000)).body.details).toEqual({ maxAmount: 10_000 });
   });

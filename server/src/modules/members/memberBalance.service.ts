@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.js';
 import { getBusinessDate } from '../../domain/calendar.js';
 import { DomainError, requireFound } from '../../domain/errors/DomainError.js';
-import { calculateBonusBalance, calculateNetDeposit } from '../../domain/memberBalance.js';
+import { calculateBonusBalance, calculateNetDeposit, hasTopUp } from '../../domain/memberBalance.js';
 import type { ExternalPaymentMethod } from '../../domain/money.js';
 import type { StaffCaller } from '../../http/callers.js';
 import type { IdempotencyScope } from '../../http/idempotency.js';
@@ -72,7 +72,7 @@ export function createTopUp(
     const history = await listAllBalanceTransactions(action.transaction, memberId);
     if (memberCode !== undefined) {
       await applyDeviceVerification(action, memberCode);
-    } else if (!history.some(({ kind }) => kind === 'top_up')) {
+    } else if (!hasTopUp(history)) {
       // Someone else may have registered the phone first, and would otherwise be able to spend this money.
       await signOutAllDevices(action.transaction, [memberId]);
     }

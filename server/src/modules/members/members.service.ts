@@ -6,7 +6,7 @@ import type { AuditValues } from '../../domain/audit.js';
 import { getBusinessDate } from '../../domain/calendar.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import type { Language } from '../../domain/languages.js';
-import { calculateBonusBalance } from '../../domain/memberBalance.js';
+import { calculateBonusBalance, hasTopUp } from '../../domain/memberBalance.js';
 import { getVisiblePhone, normalizePhone } from '../../domain/phone.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
@@ -50,7 +50,7 @@ export async function getMemberDetail(
     source: member.source,
     registeredAt: member.registeredAt,
     bonusBalance: calculateBonusBalance(balanceTransactions),
-    hasToppedUp: balanceTransactions.some(({ kind }) => kind === 'top_up'),
+    hasToppedUp: hasTopUp(balanceTransactions),
     hasMemberPin: member.memberPinHash !== null,
     verifiedDeviceCount,
   };
