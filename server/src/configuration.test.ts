@@ -7,12 +7,18 @@ it('removes the trailing slash of PUBLIC_URL', () => {
   expect(readServerConfiguration(environment).publicUrl).toBe('https://dishbell.example');
 });
 
+it('uses the default of a variable that is empty', () => {
+  expect(readServerConfiguration({ ...environment, PORT: '' }).port).toBe(4000);
+});
+
 it.each([
   ['DATABASE_URL', undefined],
   ['PUBLIC_URL', 'dishbell.example'],
   ['PUBLIC_URL', 'https://dishbell.example/app'],
   ['PORT', 'http'],
   ['TRUST_PROXY', 'true'],
+  ['WEB_ROOT', 'missing-directory'],
+  ['MAP_ARCHIVE_PATH', 'missing.pmtiles'],
 ])('names %s when its value is %s', (name, value) => {
   expect(() => readServerConfiguration({ ...environment, [name]: value })).toThrow(name);
 });

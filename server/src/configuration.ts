@@ -1,9 +1,12 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './process.js';
 
+const existingPathSchema = z.string().refine(existsSync, 'must be an existing path');
+
 const databaseVariablesSchema = z.object({
-  DATABASE_URL: z.string({ error: 'is required' }).regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
 
 const serverVariablesSchema = databaseVariablesSchema.extend({
@@ -11,9 +14,9 @@ const serverVariablesSchema = databaseVariablesSchema.extend({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true })
     .refine((url) => new URL(url).pathname === '/', 'must not have a path'),
-  WEB_ROOT: z.string().default('../dist'),
+  WEB_ROOT: existingPathSchema.default('../dist'),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
-  MAP_ARCHIVE_PATH: z.string().optional(),
+  MAP_ARCHIVE_PATH: existingPathSchema.optional(),
   LISTEN_ADDRESS: z.string().optional(),
 });
 
@@ -41,7 +44,11 @@ export interface SmtpConfiguration {
 }
 
 function parseVariables<Variables>(schema: z.ZodType<Variables>, environment: NodeJS.ProcessEnv): Variables {
-  const result = schema.safeParse(environment);
+  // Environment files often list a variable without a value, which means that it is not set.
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new StartupError(['Invalid configuration:', ...lines].join('\n'));

@@ -1,8 +1,7 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import { closeContext, type AppContext } from './context.js';
-import { withConnection } from './database/connection.js';
+import { requireMigratedDatabase } from './database/migrations.js';
 import { startJobRunner } from './jobs/runner.js';
 import { startChangeSocketServer } from './modules/changes/changeSocketServer.js';
 
@@ -13,6 +12,14 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+function getListeningPort(httpServer: Server): number {
+  const address = httpServer.address();
+  if (address === null || typeof address === 'string') {
+    throw new Error(`expected a TCP address, received ${address}`);
+  }
+  return address.port;
+}
+
 /** Listens for requests and sockets. Stopping lets requests in flight finish, for at most SHUTDOWN_TIMEOUT_MS. */
 export async function startHttpServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
   const httpServer = createServer(app);
@@ -20,7 +27,7 @@ export async function startHttpServer(context: AppContext, app: RequestListener)
   httpServer.listen(context.configuration.port, context.configuration.listenAddress);
   await once(httpServer, 'listening');
   return {
-    port: (httpServer.address() as AddressInfo).port,
+    port: getListeningPort(httpServer),
     async stop() {
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([once(httpServer.close(), 'close'), changeSocketServer.stop()]);
@@ -31,7 +38,7 @@ export async function startHttpServer(context: AppContext, app: RequestListener)
 
 /** Starts the HTTP server and the scheduled jobs. */
 export async function startServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
-  await withConnection(context.configuration.databaseUrl, (client) => client.query('select 1'));
+  await requireMigratedDatabase(context.configuration.databaseUrl);
   const jobRunner = await startJobRunner(context);
   const httpServer = await startHttpServer(context, app);
   context.logger.info({ port: httpServer.port }, 'server started');
