@@ -12,3 +12,6 @@ for (const href of [storefrontUrl, `${storefrontUrl}/menu`]) {
 }
 
 loadTranslations().catch((error) => console.warn('translations did not preload', error));
+
+// The first date format of a page loads the browser's time zone data, which would otherwise delay the first render.
+new Intl.DateTimeFormat().format();

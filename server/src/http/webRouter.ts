@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import compression from 'compression';
 import express, { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import type { ServerConfiguration } from '../configuration.js';
 
 export const MAP_ARCHIVE_URL_PATH = '/map.pmtiles';
@@ -12,7 +13,13 @@ function createSinglePageRouter(root: string, hashedDirectories: string[]): Rout
   for (const directory of hashedDirectories) {
     router.use(
       `/${directory}`,
-      express.static(join(root, directory), { immutable: true, maxAge: '1y', fallthrough: false }),
+      // Sends `<file>.br` where the build wrote one. Any other file is compressed per request.
+      expressStaticGzip(join(root, directory), {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
+      }),
     );
   }
   router.use(express.static(root, { index: false, redirect: false }));
