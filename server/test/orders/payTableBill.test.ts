@@ -9,7 +9,7 @@ import {
   listOrderLedgerEntries,
   payOrder,
 } from '../support/orderFactories.js';
-import { database } from '../support/testServer.js';
+import { clock, database } from '../support/testServer.js';
 
 async function createTableOrder({ ownerClient, diningTable }, total) {
   const item = await createItem(ownerClient, { price: total });
@@ -27,16 +27,19 @@ async function createTableWithOrders() {
   };
 }
 
-function payTableBill({ ownerClient, diningTable }, selectedOrders) {
+function payTableBill({ ownerClient, diningTable }, selectedOrders, occurredAt?) {
   return ownerClient.sendRequest('payTableBill', {
     params: { diningTableId: diningTable.id },
-    body: { orderIds: selectedOrders.map((order) => order.id), paymentMethod: 'card' },
+    body: { orderIds: selectedOrders.map((order) => order.id), paymentMethod: 'card', occurredAt },
   });
 }
 
-async function sumPayments({ store }) {
-  const storedPayments = await database.select().from(payments).where(eq(payments.storeId, store.id));
-  return storedPayments.reduce((sum, payment) => sum + payment.amount, 0);
+function listPayments({ store }) {
+  return database.select().from(payments).where(eq(payments.storeId, store.id));
+}
+
+async function sumPayments(fixture) {
+  return (await listPayments(fixture)).reduce((sum, payment) => sum + payment.amount, 0);
 }
 
 it('pays 1850, 1250 and 990 as one action of 4090', async () => {
@@ -72,6 +75,15 @@ it('writes the income of an order that is already completed', async () => {
   await payTableBill(fixture, fixture.tableOrders);
 
   expect(await listOrderLedgerEntries(completedOrder)).toMatchObject([{ amount: 1850, paymentMethod: 'card' }]);
+});
+
+it('counts a bill taken on Monday and sent on Tuesday for Monday', async () => {
+  const fixture = await createTableWithOrders();
+  clock.setTime('2027-02-02T09:00:00-05:00');
+
+  await payTableBill(fixture, fixture.tableOrders, '2027-02-01T21:00:00-05:00');
+
+  expect(await listPayments(fixture)).toMatchObject(Array(3).fill({ businessDate: '2027-02-01' }));
 });
 
 it('accepts one of two concurrent bills that list the same orders in opposite sequences', async () => {

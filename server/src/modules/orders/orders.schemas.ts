@@ -50,10 +50,7 @@ export const writeOffInputSchema = z.object({ expectedStatus: orderStatusSchema,
 
 export const tableBillParamsSchema = z.object({ diningTableId: idSchema });
 
-export const tableBillInputSchema = z.object({
-  orderIds: z.array(idSchema).min(1).max(100),
-  paymentMethod: externalPaymentMethodSchema,
-});
+export const tableBillInputSchema = paymentInputSchema.extend({ orderIds: z.array(idSchema).min(1).max(100) });
 
 export const orderSearchQuerySchema = pageQuerySchema.extend({
   text: createTextSchema(80).optional().describe("An order number, or part of a member's name"),
@@ -113,7 +110,7 @@ export const orderSchema = baseOrderSchema
   .extend({
     isManual: z.boolean(),
     diningTableId: idSchema.nullable(),
-    memberName: z.string().nullable().describe('Null for a walk-in; empty for a deleted member'),
+    memberName: z.string().nullable().describe('Null without a member; empty for a deleted member'),
   })
   .meta({ id: 'Order' });
 

@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.js';
 import { orders, type OrderRow } from '../../database/schema/index.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
-import { createOrderAction } from './orderAction.js';
+import { clampActionTime, createOrderAction } from './orderAction.js';
 import { lockOrder } from './orders.repository.js';
 import type { TableBillInput } from './orders.schemas.js';
 import { applyPayment } from './payOrder.js';
@@ -17,7 +17,7 @@ export async function payTableBill(
   context: AppContext,
   { store, staff }: StaffCaller,
   diningTableId: string,
-  { orderIds, paymentMethod }: TableBillInput,
+  { orderIds, paymentMethod, occurredAt }: TableBillInput,
   idempotencyScope: IdempotencyScope,
 ): Promise<void> {
   await runIdempotent(context, idempotencyScope, async (transaction) => {
@@ -25,9 +25,9 @@ export async function payTableBill(
     for (const orderId of new Set(orderIds.toSorted())) {
       lockedOrders.push(await lockOrder(transaction, store.id, orderId, eq(orders.diningTableId, diningTableId)));
     }
-    const action = createOrderAction(context, transaction, store, staff.id);
+    const action = createOrderAction(context, transaction, store, staff.id, occurredAt);
     for (const order of lockedOrders.toSorted(compareByMemberId)) {
-      await applyPayment(action, order, paymentMethod);
+      await applyPayment(clampActionTime(action, order.createdAt), order, paymentMethod);
     }
   });
 }
