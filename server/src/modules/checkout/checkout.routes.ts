@@ -75,7 +75,7 @@ export const checkoutRoutes = [
       method: 'post',
       path: '/orders',
       operationId: 'createManualOrder',
-      summary: 'Enter an order for a walk-in or a member',
+      summary: 'Enter an order, with or without a member',
       accessRule: ['orders.manage'],
       tags: ['Orders', 'Members', 'Marketing'],
       idempotent: true,

@@ -28,7 +28,7 @@ export const memberAccountSchema = z
     phone: z.string(),
     notificationsEnabled: z.boolean(),
     hasMemberPin: z.boolean(),
-    points: z.int().nullable().describe('Null on an unverified device once the member has a PIN'),
+    points: z.int().nullable().describe('Null on an unverified device once the member has a memberPin'),
     balance: z.int().nullable().describe('Null on an unverified device'),
     birthday: birthdaySchema.nullable().describe('MM-DD. Null on an unverified device'),
     language: languageSchema.nullable().describe('Of push notifications. Null on an unverified device'),

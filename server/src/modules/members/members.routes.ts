@@ -115,7 +115,7 @@ export const membersRoutes = [
       method: 'post',
       path: '/members/:memberId/device-verifications',
       operationId: 'verifyMemberDevice',
-      summary: 'Verify the device that shows a member code, sign the others out and clear the PIN',
+      summary: 'Verify the device that shows a member code, sign the others out and clear the memberPin',
       accessRule: ['members.adjust'],
       tags: ['Members', 'Orders', 'Audit'],
       idempotent: true,

@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { memberDevices, members, type MemberRow, type OrderRow } from '../../database/schema/index.js';
 
-/** Returns undefined for a walk-in order and for a deleted member. */
+/** Returns undefined for an order without a memberId and for a deleted member. */
 export async function lockOrderMember(executor: Executor, { memberId }: OrderRow): Promise<MemberRow | undefined> {
   if (memberId === null) {
     return undefined;

@@ -49,7 +49,7 @@ function toBaseOrder(order: OrderRecord, delivery: OrderDelivery | null): BaseOr
 
 export function toOrder(order: OrderRecord, permissions: Permission[]): Order {
   const { deliveryPhone } = order;
-  // A rider needs the full number while the order is out for delivery, whatever their permissions.
+  // Whoever delivers the order needs the full deliveryPhone, whatever their permissions.
   const phone =
     deliveryPhone === null || order.status === 'out_for_delivery'
       ? deliveryPhone

@@ -21,7 +21,7 @@ export const memberReservationsRoutes = [
       method: 'get',
       path: '/public/stores/:storeSlug/reservation-availability',
       operationId: 'getReservationAvailability',
-      summary: 'List the dates and slots that a member can book',
+      summary: 'List the dates and slots that a member can reserve',
       accessRule: 'public',
       tags: ['Reservations', 'Store'],
       paramsSchema: storeSlugParamsSchema,

@@ -16,7 +16,7 @@ export const reservationAvailabilitySchema = z
   .object({
     dates: z
       .array(z.object({ businessDate: dateSchema, hasSlots: z.boolean() }))
-      .describe('From the current businessDate to the last bookable one'),
+      .describe('From the current businessDate to the last one that can be reserved'),
     businessDate: dateSchema.describe('The date of `slots`'),
     maxPartySize: z.int(),
     slots: z.array(
@@ -24,7 +24,7 @@ export const reservationAvailabilitySchema = z
         .object({
           startsAt: instantSchema,
           dayPeriod: z.enum(DAY_PERIODS).meta({ id: 'DayPeriod' }),
-          maxPartySize: z.int().describe('0 when fully booked'),
+          maxPartySize: z.int().describe('0 when no seat is available'),
         })
         .meta({ id: 'ReservationSlot' }),
     ),
