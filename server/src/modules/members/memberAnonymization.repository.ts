@@ -58,7 +58,7 @@ async function anonymizeOrders(transaction: Transaction, member: MemberRow): Pro
       statusReason: null,
     })
     .where(eq(orders.memberId, member.id));
-  // Another customer may have given the member's phone for the rider.
+  // Another customer may have given the member's phone as their deliveryPhone.
   await transaction
     .update(orders)
     .set({ deliveryPhone: null })
