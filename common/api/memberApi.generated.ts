@@ -636,7 +636,7 @@ export type OrderDetail = {
   createdAt: string;
   isManual: boolean;
   diningTableId: string | null;
-  /** Null for a walk-in; empty for a deleted member */
+  /** Null without a member; empty for a deleted member */
   memberName: string | null;
   member: MemberSummary | null;
   /** If true, a balance payment needs no proof of identity */
@@ -680,6 +680,10 @@ export type ApiError =
     }
   | {
       code: "IDEMPOTENCY_KEY_REUSED";
+      message: string;
+    }
+  | {
+      code: "REQUEST_ALREADY_APPLIED";
       message: string;
     }
   | {
@@ -1138,7 +1142,7 @@ export type MemberAccount = {
   phone: string;
   notificationsEnabled: boolean;
   hasMemberPin: boolean;
-  /** Null on an unverified device once the member has a PIN */
+  /** Null on an unverified device once the member has a memberPin */
   points: number | null;
   /** Null on an unverified device */
   balance: number | null;
@@ -1217,6 +1221,7 @@ export type Menu = {
 export type NotificationContent =
   | {
       type: "announcement";
+      announcementId?: string;
       text: string;
     }
   | {
@@ -1277,11 +1282,11 @@ export type DayPeriod = "night" | "morning" | "afternoon" | "evening";
 export type ReservationSlot = {
   startsAt: string;
   dayPeriod: DayPeriod;
-  /** 0 when fully booked */
+  /** 0 when no seat is available */
   maxPartySize: number;
 };
 export type ReservationAvailability = {
-  /** From the current businessDate to the last bookable one */
+  /** From the current businessDate to the last one that can be reserved */
   dates: {
     businessDate: string;
     hasSlots: boolean;

@@ -67,6 +67,27 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Marketing", "Store"],
       }),
+      updateAnnouncementText: build.mutation<
+        UpdateAnnouncementTextApiResponse,
+        UpdateAnnouncementTextApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${encodeURIComponent(String(queryArg.announcementId))}/text`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Marketing", "Store"],
+      }),
+      deleteAnnouncement: build.mutation<
+        DeleteAnnouncementApiResponse,
+        DeleteAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${encodeURIComponent(String(queryArg.announcementId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Marketing", "Store"],
+      }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
         ListAuditEntriesApiArg
@@ -1243,6 +1264,18 @@ export type SetAnnouncementPinnedApiArg = {
     pinned: boolean;
   };
 };
+export type UpdateAnnouncementTextApiResponse =
+  /** status 200 Success */ Announcement;
+export type UpdateAnnouncementTextApiArg = {
+  announcementId: string;
+  body: {
+    text: string;
+  };
+};
+export type DeleteAnnouncementApiResponse = unknown;
+export type DeleteAnnouncementApiArg = {
+  announcementId: string;
+};
 export type ListAuditEntriesApiResponse = /** status 200 Success */ {
   entries: AuditEntry[];
   nextOffset: number | null;
@@ -1925,8 +1958,10 @@ export type PayTableBillApiArg = {
   diningTableId: string;
   "Idempotency-Key": string;
   body: {
-    orderIds: string[];
     paymentMethod: ExternalPaymentMethod;
+    /** When a queued action happened; clamped between the order's creation and the server's time */
+    occurredAt?: string;
+    orderIds: string[];
   };
 };
 export type SearchOrdersApiResponse = /** status 200 Success */ {
@@ -2199,7 +2234,7 @@ export type OrderDetail = {
   createdAt: string;
   isManual: boolean;
   diningTableId: string | null;
-  /** Null for a walk-in; empty for a deleted member */
+  /** Null without a member; empty for a deleted member */
   memberName: string | null;
   member: MemberSummary | null;
   /** If true, a balance payment needs no proof of identity */
@@ -2243,6 +2278,10 @@ export type ApiError =
     }
   | {
       code: "IDEMPOTENCY_KEY_REUSED";
+      message: string;
+    }
+  | {
+      code: "REQUEST_ALREADY_APPLIED";
       message: string;
     }
   | {
@@ -2785,7 +2824,7 @@ export type Order = {
   createdAt: string;
   isManual: boolean;
   diningTableId: string | null;
-  /** Null for a walk-in; empty for a deleted member */
+  /** Null without a member; empty for a deleted member */
   memberName: string | null;
 };
 export type OrderBoard = {
@@ -3018,12 +3057,15 @@ export type ImportIssueReason =
   | "duplicate"
   | "archived"
   | "history_exists"
+  | "former_member"
   | "description_truncated"
   | "member_exists"
   | "item_exists";
 export type ImportIssueGroup = {
   reason: ImportIssueReason;
   field: ImportField | null;
+  rowCount: number;
+  /** The first 1000 rows */
   rows: {
     rowNumber: number;
     value: string;
@@ -3388,11 +3430,11 @@ export type DayPeriod = "night" | "morning" | "afternoon" | "evening";
 export type ReservationSlot = {
   startsAt: string;
   dayPeriod: DayPeriod;
-  /** 0 when fully booked */
+  /** 0 when no seat is available */
   maxPartySize: number;
 };
 export type ReservationAvailability = {
-  /** From the current businessDate to the last bookable one */
+  /** From the current businessDate to the last one that can be reserved */
   dates: {
     businessDate: string;
     hasSlots: boolean;
@@ -3427,6 +3469,8 @@ export const {
   useCreateAnnouncementMutation,
   useSendAnnouncementMutation,
   useSetAnnouncementPinnedMutation,
+  useUpdateAnnouncementTextMutation,
+  useDeleteAnnouncementMutation,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
   useSendSignInCodeMutation,

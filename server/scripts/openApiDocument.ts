@@ -4,6 +4,7 @@ import { errorDefinitions, type ErrorDefinition } from '../src/domain/errors/Dom
 import { API_BASE_PATH } from '../src/http/apiRouter.js';
 import type { Route } from '../src/http/defineRoute.js';
 import { tokenSchema } from '../src/http/schemas.js';
+import { changeSocketPaths } from '../src/modules/changes/changes.schemas.js';
 
 const binarySchema = z.string().meta({ format: 'binary' });
 
@@ -56,7 +57,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
 }
 
 export function createOpenApiDocument(routes: Route[]): ReturnType<typeof createDocument> {
-  const paths: ZodOpenApiPathsObject = {};
+  const paths: ZodOpenApiPathsObject = { ...changeSocketPaths };
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
     paths[path] = { ...paths[path], [route.method]: describeOperation(route) };

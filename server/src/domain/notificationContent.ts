@@ -8,7 +8,7 @@ const reservationFields = { reservationId: z.uuid(), startsAt: z.iso.datetime(),
 /** Stored as data, so that each client renders it in its own language. */
 export const notificationContentSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('announcement'), text: z.string() }),
+    z.object({ type: z.literal('announcement'), announcementId: z.uuid().optional(), text: z.string() }),
     z.object({ type: z.literal('coupon_issued'), ...couponFields }),
     z.object({ type: z.literal('coupon_expiring'), ...couponFields }),
     z.object({
