@@ -1,6 +1,12 @@
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
 
+const SOCKET_OPERATION = 'openChangeSocket';
 const STAFF_PUBLIC_OPERATIONS = ['getMenu'];
+const SOURCE_OPTIONS = {
+  schemaFile: './server/openapi.json',
+  apiFile: './common/api/baseApi.ts',
+  apiImport: 'baseApi',
+};
 
 function isMemberPath(path: string): boolean {
   return /^\/(member|public)(\/|$)/.test(path);
@@ -11,9 +17,7 @@ async function generateClient(
   includesOperation: (operationId: string, path: string) => boolean,
 ): Promise<void> {
   await generateEndpoints({
-    schemaFile: './server/openapi.json',
-    apiFile: './common/api/baseApi.ts',
-    apiImport: 'baseApi',
+    ...SOURCE_OPTIONS,
     outputFile: `./common/api/${name}.generated.ts`,
     exportName: name,
     hooks: { queries: true, lazyQueries: true, mutations: true },
@@ -29,5 +33,14 @@ async function generateClient(
 await generateClient('memberApi', (_operationId, path) => isMemberPath(path));
 await generateClient(
   'staffApi',
-  (operationId, path) => !isMemberPath(path) || STAFF_PUBLIC_OPERATIONS.includes(operationId),
+  (operationId, path) =>
+    operationId !== SOCKET_OPERATION && (!isMemberPath(path) || STAFF_PUBLIC_OPERATIONS.includes(operationId)),
 );
+
+// Only this file's types are imported.
+await generateEndpoints({
+  ...SOURCE_OPTIONS,
+  outputFile: './common/api/changeSocket.generated.ts',
+  filterEndpoints: SOCKET_OPERATION,
+  isDataResponse: (status) => status === '101',
+});

@@ -8,9 +8,16 @@ export interface ApiDependencies {
   sendRequest(request: ApiRequest, queryCacheKey?: string): Promise<ApiResult>;
 }
 
-// RTK Query types its own `extra` as unknown, so the dependencies are read through a thunk.
-const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = (request, { dispatch, queryCacheKey }) =>
-  dispatch((_dispatch, _getState, { sendRequest }: ApiDependencies) => sendRequest(request, queryCacheKey));
+function isApiDependencies(extra: unknown): extra is ApiDependencies {
+  return extra instanceof Object && 'sendRequest' in extra;
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = (request, { extra, queryCacheKey }) => {
+  if (!isApiDependencies(extra)) {
+    throw new Error('extraArgument has no sendRequest');
+  }
+  return extra.sendRequest(request, queryCacheKey);
+};
 
 /** The generated files inject their endpoints into this API. */
 export const baseApi = createApi({

@@ -1,3 +1,4 @@
+import type { SocketCredentials, SocketMessage } from './changeSocket.generated';
 import { API_BASE_PATH } from './httpClient';
 
 const MIN_RECONNECT_DELAY_MS = 500;
@@ -6,15 +7,11 @@ const CONNECT_TIMEOUT_MS = 15_000;
 // The server sends a heartbeat every 25 s.
 const IDLE_TIMEOUT_MS = 60_000;
 
-export type SocketCredentials =
-  { type: 'staff' | 'member'; token: string } | { type: 'display'; token: string; storeSlug: string };
+export type { SocketCredentials };
 
-interface ServerMessage {
-  type: 'ready' | 'change' | 'heartbeat';
-  tags: string[];
-}
+type ResourceTag = SocketMessage['tags'][number];
 
-interface ChangeSocketOptions<Tag extends string> {
+interface ChangeSocketOptions<Tag extends ResourceTag> {
   serverUrl: string;
   credentials: SocketCredentials;
   /** The cache tags that this client knows. */
@@ -24,7 +21,7 @@ interface ChangeSocketOptions<Tag extends string> {
 }
 
 /** Keeps a WebSocket to the server open, and reports which resources changed. Returns a function that closes it. */
-export function connectChangeSocket<Tag extends string>({
+export function connectChangeSocket<Tag extends ResourceTag>({
   serverUrl,
   credentials,
   tags,
@@ -53,7 +50,7 @@ export function connectChangeSocket<Tag extends string>({
     restartTimer(openSocket, delayMs * (1 + Math.random()));
   }
 
-  function handleMessage(message: ServerMessage): void {
+  function handleMessage(message: SocketMessage): void {
     failureCount = 0;
     restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
     const changedTags = tags.filter((tag) => message.type === 'ready' || message.tags.includes(tag));
