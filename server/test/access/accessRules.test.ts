@@ -58,6 +58,7 @@ const EXPECTED_OPERATIONS_BY_RULE = {
     'archiveCouponTemplate',
     'createAnnouncement',
     'createCouponTemplate',
+    'deleteAnnouncement',
     'getSegmentCounts',
     'issueCoupons',
     'listAnnouncements',
@@ -66,6 +67,7 @@ const EXPECTED_OPERATIONS_BY_RULE = {
     'sendAnnouncement',
     'setAnnouncementPinned',
     'setAutomation',
+    'updateAnnouncementText',
     'updateCouponTemplate',
   ],
   'members.adjust': [

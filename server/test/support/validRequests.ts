@@ -102,6 +102,7 @@ function buildMemberBodies({ ids: { memberId, couponTemplateId }, memberCode }) 
     setAutomation: { enabled: true, couponTemplateId },
     createAnnouncement: { text: note, pinned: true, send: true },
     setAnnouncementPinned: { pinned: true },
+    updateAnnouncementText: { text: note },
   };
 }
 

@@ -73,3 +73,16 @@ export async function updateAnnouncement(
 export async function clearPinnedAnnouncement(executor: Executor, storeId: string): Promise<void> {
   await executor.update(announcements).set({ pinned: false }).where(isPinnedInStore(storeId));
 }
+
+/** Does nothing if the announcement was deleted while its pushes were being sent. */
+export async function updatePushCount(executor: Executor, announcementId: string, pushCount: number): Promise<void> {
+  await executor.update(announcements).set({ pushCount }).where(eq(announcements.id, announcementId));
+}
+
+export async function deleteAnnouncementRow(
+  executor: Executor,
+  storeId: string,
+  announcementId: string,
+): Promise<void> {
+  await executor.delete(announcements).where(isStoreAnnouncement(storeId, announcementId));
+}

@@ -5,12 +5,15 @@ import {
   announcementParamsSchema,
   announcementPinSchema,
   announcementSchema,
+  announcementTextSchema,
 } from './announcements.schemas.js';
 import {
   createAnnouncement,
+  deleteAnnouncement,
   listAnnouncements,
   sendAnnouncement,
   setAnnouncementPinned,
+  updateAnnouncementText,
 } from './announcements.service.js';
 
 export const announcementsRoutes = [
@@ -69,5 +72,31 @@ export const announcementsRoutes = [
       responseSchema: announcementSchema,
     },
     ({ context, caller, params, body }) => setAnnouncementPinned(context, caller, params.announcementId, body.pinned),
+  ),
+  defineRoute(
+    {
+      method: 'put',
+      path: '/announcements/:announcementId/text',
+      operationId: 'updateAnnouncementText',
+      summary: "Correct an announcement and its copies in members' inboxes, without a new push",
+      accessRule: ['marketing.send'],
+      tags: ['Marketing', 'Store'],
+      paramsSchema: announcementParamsSchema,
+      bodySchema: announcementTextSchema,
+      responseSchema: announcementSchema,
+    },
+    ({ context, caller, params, body }) => updateAnnouncementText(context, caller, params.announcementId, body.text),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/announcements/:announcementId',
+      operationId: 'deleteAnnouncement',
+      summary: "Delete an announcement, its pin and its copies in members' inboxes",
+      accessRule: ['marketing.send'],
+      tags: ['Marketing', 'Store'],
+      paramsSchema: announcementParamsSchema,
+    },
+    ({ context, caller, params }) => deleteAnnouncement(context, caller, params.announcementId),
   ),
 ];

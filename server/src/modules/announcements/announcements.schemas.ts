@@ -8,8 +8,10 @@ export const announcementPinSchema = z.object({
   pinned: z.boolean().describe('A store has at most one pinned announcement; pinning replaces it'),
 });
 
+export const announcementTextSchema = z.object({ text: createTextSchema(300).min(1) });
+
 export const announcementInputSchema = announcementPinSchema.extend({
-  text: createTextSchema(300).min(1),
+  ...announcementTextSchema.shape,
   send: z.boolean().describe("Delivers the announcement to every member's inbox, and attempts a push"),
 });
 

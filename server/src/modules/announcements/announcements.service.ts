@@ -10,13 +10,16 @@ import { countRecipients, createBroadcast, pushAndSaveCount, type Broadcast } fr
 import { lockStore } from '../stores/stores.repository.js';
 import {
   clearPinnedAnnouncement,
+  deleteAnnouncementRow,
   getAnnouncement,
   insertAnnouncement,
   listAnnouncementPage,
   lockAnnouncement,
   updateAnnouncement,
+  updatePushCount,
 } from './announcements.repository.js';
 import type { Announcement, AnnouncementInput } from './announcements.schemas.js';
+import { deleteInboxCopies, toInboxContent, updateInboxCopies } from './inboxCopies.repository.js';
 
 function toAnnouncement(announcement: AnnouncementRow): Announcement {
   const { id, text, pinned, createdAt, sentAt, recipientCount, pushCount } = announcement;
@@ -40,17 +43,20 @@ async function deliverAnnouncement(
   store: StoreRow,
   announcementId: string,
 ): Promise<Broadcast> {
-  const { text, sentAt } = await lockAnnouncement(transaction, store.id, announcementId);
-  if (sentAt) {
+  const announcement = await lockAnnouncement(transaction, store.id, announcementId);
+  if (announcement.sentAt) {
     throw new DomainError(
       'ANNOUNCEMENT_ALREADY_SENT',
-      `announcement ${announcementId} was sent at ${sentAt.toISOString()}`,
+      `announcement ${announcementId} was sent at ${announcement.sentAt.toISOString()}`,
     );
   }
-  const broadcast = await createBroadcast(context, transaction, store, isStoreMember(store.id), {
-    type: 'announcement',
-    text,
-  });
+  const broadcast = await createBroadcast(
+    context,
+    transaction,
+    store,
+    isStoreMember(store.id),
+    toInboxContent(announcement),
+  );
   await updateAnnouncement(transaction, store.id, announcementId, {
     sentAt: context.clock.now(),
     recipientCount: countRecipients(broadcast),
@@ -67,7 +73,7 @@ async function pushAndGetAnnouncement(
 ): Promise<Announcement> {
   if (broadcast) {
     await pushAndSaveCount(context, broadcast, (pushCount) =>
-      updateAnnouncement(context.database, storeId, announcementId, { pushCount }),
+      updatePushCount(context.database, announcementId, pushCount),
     );
   }
   return toAnnouncement(await getAnnouncement(context.database, storeId, announcementId));
@@ -131,4 +137,29 @@ export async function setAnnouncementPinned(
     ? await runTransaction(context.database, (transaction) => pinAnnouncement(transaction, store.id, announcementId))
     : await updateAnnouncement(context.database, store.id, announcementId, { pinned });
   return toAnnouncement(announcement);
+}
+
+export function updateAnnouncementText(
+  context: AppContext,
+  { store }: StaffCaller,
+  announcementId: string,
+  text: string,
+): Promise<Announcement> {
+  return runTransaction(context.database, async (transaction) => {
+    const announcement = await lockAnnouncement(transaction, store.id, announcementId);
+    if (announcement.sentAt) {
+      await updateInboxCopies(transaction, announcement, text);
+    }
+    return toAnnouncement(await updateAnnouncement(transaction, store.id, announcementId, { text }));
+  });
+}
+
+export function deleteAnnouncement(context: AppContext, { store }: StaffCaller, announcementId: string): Promise<void> {
+  return runTransaction(context.database, async (transaction) => {
+    const announcement = await lockAnnouncement(transaction, store.id, announcementId);
+    if (announcement.sentAt) {
+      await deleteInboxCopies(transaction, announcement);
+    }
+    await deleteAnnouncementRow(transaction, store.id, announcementId);
+  });
 }
