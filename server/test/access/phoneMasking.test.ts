@@ -13,8 +13,10 @@ const reachableRoutes = routes
     ({ accessRule }) => accessRule === 'staff' || permissions.some((permission) => accessRule.includes(permission)),
   );
 
+const readOnlyStore = await createPopulatedStore();
+
 it.each(reachableRoutes)("$operationId returns no member's full phone without members.view", async (route) => {
-  const fixture = await createPopulatedStore();
+  const fixture = route.method === 'get' ? readOnlyStore : await createPopulatedStore();
   const { staffClient } = await createStaff(fixture.store, permissions);
 
   const { status, text } = await staffClient.sendRequest(route.operationId, buildValidRequest(route, fixture));

@@ -1,13 +1,19 @@
 import sharp from 'sharp';
+import { hashMemberPin } from '../../src/domain/memberPin.js';
+import { updateMember } from '../../src/modules/members/members.repository.js';
 import { createClient, createItem, createStaff, createStore, registerMember, signIn } from './factories.js';
 import { createAnnouncement, createCouponTemplate, issueCoupons } from './marketingFactories.js';
 import { MEMBER_PHONE, MEMBER_PIN } from './memberFactories.js';
 import { advanceOrder, buildOrderInput, payOrder } from './orderFactories.js';
 import { requestReservation } from './reservationFactories.js';
+import { database } from './testServer.js';
 
 export const PHOTO_FILE = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
   .jpeg()
   .toBuffer();
+
+// scrypt is slow by design, so every populated store shares one hash.
+const MEMBER_PIN_HASH = await hashMemberPin(MEMBER_PIN);
 
 async function createOrders({ ownerClient, memberClient, item, diningTableToken }) {
   const createOrder = () =>
@@ -43,7 +49,7 @@ async function createMemberWithBalance(ownerClient, store) {
     params: { memberId: member.id },
     body: { memberCode: code },
   });
-  await memberClient.callOperation('setMemberPin', { body: { memberPin: MEMBER_PIN } });
+  await updateMember(database, store.id, member.id, { memberPinHash: MEMBER_PIN_HASH });
   return { memberClient, memberId: member.id, topUpId };
 }
 
