@@ -2,13 +2,11 @@ import { readServerConfiguration } from '../src/configuration.js';
 import { runEntryPoint, stopOnSignal } from '../src/process.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevServer } from './devServer.js';
-import { DEVELOPMENT_PHONE_HASH_KEY } from './phoneHashKey.js';
 
 // Entry point for Playwright: the development server on loopback, with a database that is dropped at exit.
 runEntryPoint(async () => {
   const databaseUrl = await createTemporaryDatabase('e2e');
   const configuration = readServerConfiguration({
-    PHONE_HASH_KEY: DEVELOPMENT_PHONE_HASH_KEY,
     ...process.env,
     DATABASE_URL: databaseUrl,
     LISTEN_ADDRESS: '127.0.0.1',

@@ -4,7 +4,6 @@ import { runEntryPoint, stopOnSignal } from '../src/process.js';
 import { createDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './databases.js';
 import { DEMO_STORE_SLUG, TEST_LOGINS } from './demo/testLogins.js';
 import { startDevServer } from './devServer.js';
-import { DEVELOPMENT_PHONE_HASH_KEY } from './phoneHashKey.js';
 
 // Vite serves the member page during development and forwards /api to this server.
 const MEMBER_PAGE_PORT = 5173;
@@ -25,7 +24,6 @@ runEntryPoint(async () => {
   const configuration = readServerConfiguration({
     DATABASE_URL: getDevelopmentDatabaseUrl(),
     PUBLIC_URL: `http://${getLanAddress()}:${MEMBER_PAGE_PORT}`,
-    PHONE_HASH_KEY: DEVELOPMENT_PHONE_HASH_KEY,
     ...process.env,
   });
   const links = {

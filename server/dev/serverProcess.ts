@@ -1,7 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { DEVELOPMENT_PHONE_HASH_KEY } from './phoneHashKey.js';
 
 export interface ServerProcess {
   url: string;
@@ -26,7 +25,6 @@ export async function startServerProcess(command: string, environment: NodeJS.Pr
       LISTEN_ADDRESS: '127.0.0.1',
       PUBLIC_URL: 'https://dishbell.example',
       EMAIL_FROM: 'hello@dishbell.test',
-      PHONE_HASH_KEY: DEVELOPMENT_PHONE_HASH_KEY,
       ...environment,
     },
   });

@@ -1,7 +1,6 @@
 import { afterAll, afterEach, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { FakeClock, FakeEmailSender, FakePushSender } from '../../dev/fakes.js';
-import { DEVELOPMENT_PHONE_HASH_KEY } from '../../dev/phoneHashKey.js';
 import { createApp } from '../../src/app.js';
 import { readServerConfiguration } from '../../src/configuration.js';
 import { closeContext, createContext } from '../../src/context.js';
@@ -24,7 +23,6 @@ export const context = createContext({
   configuration: readServerConfiguration({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'https://dishbell.example',
-    PHONE_HASH_KEY: DEVELOPMENT_PHONE_HASH_KEY,
     PORT: '0',
     LISTEN_ADDRESS: '127.0.0.1',
     TRUST_PROXY: '1',

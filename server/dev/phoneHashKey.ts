@@ -1,1 +1,0 @@
-export const DEVELOPMENT_PHONE_HASH_KEY = 'development-only-phone-hash-key-0000';
