@@ -31,6 +31,7 @@ export function buildWorkbook(rowsBySheetName, partOverrides = {}) {
         `<Relationship Id="rId${id}" Type="${RELATIONSHIP_TYPE}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
     ),
     `<Relationship Id="rId0" Type="${RELATIONSHIP_TYPE}/styles" Target="styles.xml"/>`,
+    `<Relationship Id="rIdStrings" Type="${RELATIONSHIP_TYPE}/sharedStrings" Target="/xl/sharedStrings.xml"/>`,
   ];
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIP_TYPE}"><sheets>${sheetElements.join('')}</sheets></workbook>`,

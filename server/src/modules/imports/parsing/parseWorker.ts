@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { DomainError } from '../../../domain/errors/DomainError.js';
-import { parseMemberFile, type ParsedMemberFile } from './parseMemberFile.js';
-import { parseMenuFile, type ParsedMenuFile } from './parseMenuFile.js';
+import type { ParsedMemberFile } from './parseMemberFile.js';
+import type { ParsedMenuFile } from './parseMenuFile.js';
 import type { ImportUpload, StoreRegion } from './table.js';
 
 export interface ParsedFiles {
@@ -21,11 +21,19 @@ export interface ParseRequest<Kind extends ImportKind = ImportKind> {
 export type ParseResponse<Kind extends ImportKind = ImportKind> =
   { parsedFile: ParsedFiles[Kind] } | { refusal: Pick<DomainError, 'code' | 'message' | 'details'> };
 
-async function handleRequest({ kind, upload, region }: ParseRequest): Promise<ParseResponse> {
+/** Loading modules takes longer than parsing a small file, so only the parser for `kind` is loaded. */
+async function parseFile({ kind, upload, region }: ParseRequest): Promise<ParsedFiles[ImportKind]> {
+  if (kind === 'members') {
+    const { parseMemberFile } = await import('./parseMemberFile.js');
+    return parseMemberFile(upload, region);
+  }
+  const { parseMenuFile } = await import('./parseMenuFile.js');
+  return parseMenuFile(upload, region);
+}
+
+async function handleRequest(request: ParseRequest): Promise<ParseResponse> {
   try {
-    return {
-      parsedFile: kind === 'members' ? await parseMemberFile(upload, region) : await parseMenuFile(upload, region),
-    };
+    return { parsedFile: await parseFile(request) };
   } catch (error) {
     if (error instanceof DomainError) {
       return { refusal: { code: error.code, message: error.message, details: error.details } };

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { DomainError } from '../../../domain/errors/DomainError.js';
 import { cleanText, countFilledCells, findMaxBy, type Sheet, type SheetRow } from './cells.js';
 import { countKnownHeaders, type FieldDefinition } from './columnMapping.js';
-import { HEADER_SEARCH_ROW_COUNT, MAX_CELL_COUNT, requireRowCountWithinLimit } from './limits.js';
+import { HEADER_SEARCH_ROW_COUNT, requireCellCountWithinLimit, requireRowCountWithinLimit } from './limits.js';
 
 // The comma is last, so that it loses a tie: it also occurs as a decimal mark.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -28,14 +28,12 @@ function detectDelimiter(text: string, definitions: FieldDefinition[]): string {
   return bestDelimiter ?? ',';
 }
 
-function requireCellCountWithinLimit(text: string, delimiter: string): void {
-  let cellCount = 0;
+function countDelimiters(text: string, delimiter: string): number {
+  let delimiterCount = 0;
   for (let index = text.indexOf(delimiter); index >= 0; index = text.indexOf(delimiter, index + 1)) {
-    cellCount += 1;
+    delimiterCount += 1;
   }
-  if (cellCount > MAX_CELL_COUNT) {
-    throw new DomainError('IMPORT_CONTENT_TOO_LARGE', `file has more than ${MAX_CELL_COUNT} cells`);
-  }
+  return delimiterCount;
 }
 
 /** Some programs write ="0123" to keep Excel from converting text to a number. */
@@ -46,7 +44,7 @@ function toCell(text: string): string {
 export function readCsv(file: Uint8Array, definitions: FieldDefinition[]): Sheet {
   const text = decodeUtf8(file).replace(/\r\n?/g, '\n');
   const delimiter = detectDelimiter(text, definitions);
-  requireCellCountWithinLimit(text, delimiter);
+  requireCellCountWithinLimit(countDelimiters(text, delimiter));
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {

@@ -5,8 +5,23 @@ import { countKnownHeaders, detectMapping, findHeaderRow, type FieldDefinition }
 import { addIssue, toDisplayValue } from './issues.js';
 import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, requireRowCountWithinLimit, SAMPLE_COUNT } from './limits.js';
 import { readCsv } from './readCsv.js';
-import { isZipArchive, readWorkbook } from './readWorkbook.js';
 import type { Table } from './table.js';
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+function isZipArchive(file: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => file[index] === byte);
+}
+
+/** Every file starts a new worker, so the workbook libraries load only for a workbook. */
+async function readWorkbookSheets(file: Uint8Array): Promise<Sheet[]> {
+  const { readWorkbook } = await import('./workbook/readWorkbook.js');
+  return readWorkbook(file);
+}
+
+function countColumns(rows: SheetRow[]): number {
+  return rows.reduce((columnCount, { cells }) => Math.max(columnCount, cells.length), 0);
+}
 
 function findBestSheet(sheets: Sheet[], definitions: FieldDefinition[]): Sheet | undefined {
   return findMaxBy(
@@ -15,9 +30,8 @@ function findBestSheet(sheets: Sheet[], definitions: FieldDefinition[]): Sheet |
   );
 }
 
-function describeColumns(headerCells: Cell[], rows: SheetRow[]): ImportLayout['columns'] {
+function describeColumns(headerCells: Cell[], rows: SheetRow[], columnCount: number): ImportLayout['columns'] {
   const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const columnCount = headerCells.length || Math.max(...firstRows.map(({ cells }) => cells.length));
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => ({
     header: toDisplayValue(headerCells[index] ?? ''),
     sampleValues: firstRows
@@ -49,7 +63,7 @@ export async function readTable(
 ): Promise<Table> {
   const { sheetIndex, dateOrder, decimalMark, ...requestedMapping } = options;
   const isWorkbook = isZipArchive(file);
-  const sheets = isWorkbook ? await readWorkbook(file) : [readCsv(file, definitions)];
+  const sheets = isWorkbook ? await readWorkbookSheets(file) : [readCsv(file, definitions)];
   const sheet = sheetIndex === undefined ? findBestSheet(sheets, definitions) : sheets[sheetIndex];
   const headerRow = findHeaderRow(sheet?.rows ?? [], definitions);
   const rows = sheet?.rows.filter(({ rowNumber }) => rowNumber > (headerRow?.rowNumber ?? 0)) ?? [];
@@ -59,6 +73,10 @@ export async function readTable(
   requireRowCountWithinLimit(rows.length);
 
   const headerCells = headerRow?.cells ?? [];
+  // A workbook omits empty cells, so its header can be shorter than its rows.
+  const columnCount = isWorkbook
+    ? countColumns(sheet.rows)
+    : headerCells.length || countColumns(rows.slice(0, HEADER_SEARCH_ROW_COUNT));
   const mapping = Object.keys(requestedMapping).length > 0 ? requestedMapping : detectMapping(headerCells, definitions);
   const fields = definitions.map(({ field, isRequired = false }) => ({ field, isRequired }));
   const table: Table = {
@@ -66,7 +84,7 @@ export async function readTable(
       sheetNames: sheets.map(({ name }) => name),
       sheetIndex: sheets.indexOf(sheet),
       rowCount: rows.length,
-      columns: describeColumns(headerCells, rows),
+      columns: describeColumns(headerCells, rows, columnCount),
       fields,
       mapping,
     },
