@@ -55,6 +55,25 @@ it.each([
   expect(issueGroups).toMatchObject([{ reason, rows: [{ rowNumber: 4, value }] }]);
 });
 
+it('lists the first 1,000 rows of a reason and counts the rest', async () => {
+  const { issueGroups } = await parseFile(`Name,Phone\n${'Teo,555\n'.repeat(1200)}`);
+
+  expect(issueGroups).toMatchObject([{ rowCount: 1200, rows: { length: 1000 } }]);
+});
+
+it('offers a workbook column that has no header', async () => {
+  const { layout } = await parseFile(
+    buildWorkbook({
+      Members: [
+        ['Name', 'Phone'],
+        ['Zoë', 2_025_550_143, 58],
+      ],
+    }),
+  );
+
+  expect(layout.columns[2]).toEqual({ header: '', sampleValues: ['58'] });
+});
+
 it('reports a formula error in a workbook instead of reading it as 0', async () => {
   const { issueGroups } = await parseFile(
     buildWorkbook({ Members: [HEADER, ['Zoë', 2_025_550_143, 1, { error: '#N/A' }]] }),

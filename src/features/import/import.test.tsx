@@ -21,8 +21,9 @@ function buildPreview(overrides = {}) {
   return { ...TOTALS, layout: LAYOUT, skippedRowCount: 1, issueGroups: [], sampleMembers: [], ...overrides };
 }
 
-function mockIssue(reason, field, value) {
-  mockApi({ previewMemberImport: buildPreview({ issueGroups: [{ reason, field, rows: [{ rowNumber: 4, value }] }] }) });
+function mockIssue(reason, field, value, rowCount = 1) {
+  const issueGroups = [{ reason, field, rowCount, rows: [{ rowNumber: 4, value }] }];
+  mockApi({ previewMemberImport: buildPreview({ issueGroups }) });
 }
 
 async function openPreview() {
@@ -59,6 +60,15 @@ it('lists a skipped row with its number, value and remedy', async () => {
   expect(screen.getByText('Row 4')).toBeOnTheScreen();
   expect(screen.getByText('1.38E+10')).toBeOnTheScreen();
   expect(screen.getByText(/Format the column as Text/)).toBeOnTheScreen();
+});
+
+it('counts the skipped rows that the server does not list', async () => {
+  mockIssue('phone_invalid', 'phone', '555', 1201);
+
+  await openPreview();
+
+  expect(screen.getByText('1,201 rows')).toBeOnTheScreen();
+  expect(screen.getByText('And 1,200 more rows')).toBeOnTheScreen();
 });
 
 it('imports with the dateOrder chosen for ambiguous dates', async () => {

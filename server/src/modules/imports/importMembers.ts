@@ -1,4 +1,5 @@
 import type { AppContext } from '../../context.js';
+import type { Executor } from '../../database/connection.js';
 import type { Transaction } from '../../database/transaction.js';
 import { getBusinessDate } from '../../domain/calendar.js';
 import type { StaffCaller } from '../../http/callers.js';
@@ -12,11 +13,11 @@ import {
   listMembersByPhone,
   insertNewMembers,
   lockMembers,
-  type ExistingMember,
   type ImportMetadata,
   type OpeningAmounts,
 } from './imports.repository.js';
 import type { ImportResult, MemberImportPreview } from './imports.schemas.js';
+import { createFingerprints, findFingerprints, insertFingerprints, type Fingerprints } from './memberFingerprints.js';
 import { addIssue, sortIssueGroups, type Issue } from './parsing/issues.js';
 import { SAMPLE_COUNT } from './parsing/limits.js';
 import type { ImportedMember } from './parsing/parseMemberFile.js';
@@ -26,38 +27,72 @@ import { withParsedFile } from './withParsedFile.js';
 const MIN_ADDED_COUNT_TO_ANALYZE = 1000;
 const AMOUNT_FIELDS = ['balance', 'points'] as const;
 
+interface ImportRow extends ImportedMember {
+  fingerprints: Fingerprints;
+}
+
 interface BatchChanges {
   newMembers: ImportedMember[];
   /** For existing members. */
   openingAmounts: OpeningAmounts[];
 }
 
-function listPhones(rows: ImportedMember[]): string[] {
-  return rows.map(({ phone }) => phone);
+function deserializeBatch(storeId: string, serializedBatch: string): ImportRow[] {
+  const members: ImportedMember[] = JSON.parse(serializedBatch);
+  return members.map((member) => ({ ...member, fingerprints: createFingerprints(storeId, member) }));
+}
+
+function listFingerprints(rows: ImportRow[]): string[] {
+  return rows.flatMap((row) => [
+    row.fingerprints.member,
+    ...AMOUNT_FIELDS.filter((field) => row[field] > 0).map((field) => row.fingerprints[field]),
+  ]);
 }
 
 function hasAmounts({ points, balance }: ImportedMember | OpeningAmounts): boolean {
   return points > 0 || balance > 0;
 }
 
-/** An existing member keeps their profile, and receives a balance or points only if they have no history of that kind. */
-function planBatch(rows: ImportedMember[], existingMembers: ExistingMember[]): BatchChanges & { issues: Issue[] } {
+/**
+ * An existing member keeps their profile, and receives a balance or points only if they have no history of that kind.
+ * Nothing that has a known fingerprint is imported again.
+ */
+async function planBatch(
+  executor: Executor,
+  storeId: string,
+  rows: ImportRow[],
+): Promise<BatchChanges & { issues: Issue[] }> {
+  // Members are read first, so that a concurrent deletion shows as either the member or their fingerprints.
+  const existingMembers = await listMembersByPhone(
+    executor,
+    storeId,
+    rows.map(({ phone }) => phone),
+  );
+  const knownFingerprints = await findFingerprints(executor, storeId, listFingerprints(rows));
   const membersByPhone = new Map(existingMembers.map((member) => [member.phone, member]));
   const newMembers: ImportedMember[] = [];
   const openingAmounts: OpeningAmounts[] = [];
   const issues: Issue[] = [];
-  for (const row of rows) {
+  for (const { fingerprints, ...row } of rows) {
     const member = membersByPhone.get(row.phone);
+    const issueRow = { rowNumber: row.rowNumber, value: row.name };
     if (!member) {
-      newMembers.push(row);
+      if (knownFingerprints.has(fingerprints.member)) {
+        issues.push({ ...issueRow, reason: 'former_member', field: null });
+      } else {
+        newMembers.push(row);
+      }
       continue;
     }
-    const { id, hasHistory } = member;
-    const amounts = { id, points: hasHistory.points ? 0 : row.points, balance: hasHistory.balance ? 0 : row.balance };
-    const skippedFields = AMOUNT_FIELDS.filter(
-      (field) => hasHistory[field] && row[field] > 0 && row[field] !== member[field],
+    const excludedFields = AMOUNT_FIELDS.filter(
+      (field) => member.hasHistory[field] || knownFingerprints.has(fingerprints[field]),
     );
-    const issueRow = { rowNumber: row.rowNumber, value: row.name };
+    const amounts = {
+      id: member.id,
+      points: excludedFields.includes('points') ? 0 : row.points,
+      balance: excludedFields.includes('balance') ? 0 : row.balance,
+    };
+    const skippedFields = excludedFields.filter((field) => row[field] > 0 && row[field] !== member[field]);
     skippedFields.forEach((field) => issues.push({ ...issueRow, reason: 'history_exists', field }));
     if (hasAmounts(amounts)) {
       openingAmounts.push(amounts);
@@ -77,21 +112,17 @@ function addToTotals(totals: ImportResult, { newMembers, openingAmounts }: Batch
   }
 }
 
-async function writeBatch(
+async function creditExistingMembers(
   transaction: Transaction,
   metadata: ImportMetadata,
-  rows: ImportedMember[],
-): Promise<BatchChanges> {
-  const newPhones = await insertNewMembers(transaction, metadata, rows);
-  const newMembers = rows.filter(({ phone }) => newPhones.has(phone));
-  const existingRows = rows.filter((row) => !newPhones.has(row.phone) && hasAmounts(row));
+  rows: ImportRow[],
+): Promise<OpeningAmounts[]> {
   const planOpeningAmounts = async (): Promise<OpeningAmounts[]> =>
-    planBatch(existingRows, await listMembersByPhone(transaction, metadata.storeId, listPhones(existingRows)))
-      .openingAmounts;
+    (await planBatch(transaction, metadata.storeId, rows)).openingAmounts;
   // Only members who would be credited are locked, so the others can order during the import.
-  const memberIds = existingRows.length === 0 ? [] : (await planOpeningAmounts()).map(({ id }) => id);
+  const memberIds = rows.length === 0 ? [] : (await planOpeningAmounts()).map(({ id }) => id);
   if (memberIds.length === 0) {
-    return { newMembers, openingAmounts: [] };
+    return [];
   }
   await lockMembers(transaction, memberIds);
   // The second plan sees any top-up that the lock waited for. History is append-only, so it adds no member.
@@ -102,7 +133,24 @@ async function writeBatch(
     transaction,
     openingAmounts.filter(({ balance }) => balance > 0).map(({ id }) => id),
   );
-  return { newMembers, openingAmounts };
+  return openingAmounts;
+}
+
+async function writeBatch(
+  transaction: Transaction,
+  metadata: ImportMetadata,
+  rows: ImportRow[],
+): Promise<BatchChanges> {
+  const { newMembers } = await planBatch(transaction, metadata.storeId, rows);
+  // A phone that has registered since the plan is not inserted, and is credited like any existing member.
+  const insertedPhones = await insertNewMembers(transaction, metadata, newMembers);
+  const openingAmounts = await creditExistingMembers(
+    transaction,
+    metadata,
+    rows.filter((row) => !insertedPhones.has(row.phone) && hasAmounts(row)),
+  );
+  await insertFingerprints(transaction, metadata.storeId, listFingerprints(rows));
+  return { newMembers: newMembers.filter(({ phone }) => insertedPhones.has(phone)), openingAmounts };
 }
 
 export function previewMemberImport(
@@ -114,8 +162,7 @@ export function previewMemberImport(
     const totals = { ...EMPTY_RESULT };
     const sampleMembers: ImportedMember[] = [];
     for (const serializedBatch of serializedBatches) {
-      const rows: ImportedMember[] = JSON.parse(serializedBatch);
-      const plan = planBatch(rows, await listMembersByPhone(context.database, store.id, listPhones(rows)));
+      const plan = await planBatch(context.database, store.id, deserializeBatch(store.id, serializedBatch));
       addToTotals(totals, plan);
       plan.issues.forEach((issue) => addIssue(issueGroups, issue));
       sampleMembers.push(...plan.newMembers.slice(0, SAMPLE_COUNT - sampleMembers.length));
@@ -145,7 +192,7 @@ export function importMembers(
       };
       const totals = { ...EMPTY_RESULT };
       for (const serializedBatch of serializedBatches) {
-        addToTotals(totals, await writeBatch(transaction, metadata, JSON.parse(serializedBatch)));
+        addToTotals(totals, await writeBatch(transaction, metadata, deserializeBatch(store.id, serializedBatch)));
       }
       if (totals.addedCount >= MIN_ADDED_COUNT_TO_ANALYZE) {
         await analyzeMemberTables(transaction);

@@ -24,7 +24,7 @@ export interface OpeningAmounts {
   balance: number;
 }
 
-export interface ExistingMember extends OpeningAmounts {
+interface ExistingMember extends OpeningAmounts {
   phone: string;
   hasHistory: { points: boolean; balance: boolean };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DECIMAL_MARKS } from '../../domain/csvConventions.js';
-import { MAX_COLUMN_COUNT } from './parsing/limits.js';
+import { MAX_COLUMN_COUNT, MAX_LISTED_ROW_COUNT } from './parsing/limits.js';
 
 const columnIndexSchema = z.coerce
   .number()
@@ -70,6 +70,7 @@ const issueReasonSchema = z
     'duplicate',
     'archived',
     'history_exists',
+    'former_member',
     'description_truncated',
     'member_exists',
     'item_exists',
@@ -83,7 +84,10 @@ const issueGroupSchema = z
   .object({
     reason: issueReasonSchema,
     field: importFieldSchema.nullable(),
-    rows: z.array(z.object({ rowNumber: z.int(), value: z.string() })),
+    rowCount: z.int(),
+    rows: z
+      .array(z.object({ rowNumber: z.int(), value: z.string() }))
+      .describe(`The first ${MAX_LISTED_ROW_COUNT} rows`),
   })
   .meta({ id: 'ImportIssueGroup' });
 

@@ -5,6 +5,7 @@ import { DomainError } from '../../domain/errors/DomainError.js';
 import type { ResourceTag } from '../../domain/resourceTags.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { excludeFromImports } from '../imports/memberFingerprints.js';
 import { anonymizeMember, countOpenOrders, lockMemberRecords } from './memberAnonymization.repository.js';
 import { lockMember } from './members.repository.js';
 import { publishMemberChange } from './publishMemberChange.js';
@@ -31,6 +32,7 @@ export async function deleteLockedMember(
   if (openOrderCount > 0) {
     throw new DomainError('MEMBER_HAS_OPEN_ORDERS', `member ${member.id} has ${openOrderCount} open or unpaid orders`);
   }
+  await excludeFromImports(transaction, member);
   await anonymizeMember(transaction, member, context.clock.now());
   publishMemberChange(context, transaction, member);
 }

@@ -12,6 +12,7 @@ import type { StaffCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { issueJoinCoupon } from '../automations/issueJoinCoupon.js';
+import { excludeFromImports } from '../imports/memberFingerprints.js';
 import { countVerifiedDevices, deleteMemberDevices } from '../memberAccount/memberDevices.repository.js';
 import { listAllBalanceTransactions } from './memberHistory.repository.js';
 import { toMemberSummary } from './members.mappers.js';
@@ -113,6 +114,7 @@ export async function updateMember(
       return;
     }
     if (changedFields.includes('phone')) {
+      await excludeFromImports(transaction, member);
       await deleteMemberDevices(transaction, memberId);
     }
     await recordAudit(context, transaction, caller, {

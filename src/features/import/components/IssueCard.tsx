@@ -12,9 +12,9 @@ import { Pill } from '@/src/components/Pill';
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 100;
 /** These need no correction. */
-const INFORMATIONAL_REASONS: ImportIssueReason[] = ['archived', 'member_exists', 'item_exists'];
+const INFORMATIONAL_REASONS: ImportIssueReason[] = ['archived', 'former_member', 'member_exists', 'item_exists'];
 
-export function IssueCard({ group: { reason, field, rows } }: { group: ImportIssueGroup }): ReactNode {
+export function IssueCard({ group: { reason, field, rowCount, rows } }: { group: ImportIssueGroup }): ReactNode {
   const { t } = useTranslation();
   const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
   const tone = INFORMATIONAL_REASONS.includes(reason) ? 'neutral' : 'warning';
@@ -24,7 +24,7 @@ export function IssueCard({ group: { reason, field, rows } }: { group: ImportIss
         <AppText grow role="heading" variant="bodyStrong">
           {t(`imports.issues.${reason}.title`, { field: field && t(`imports.fields.${field}`) })}
         </AppText>
-        <Pill tone={tone} label={t('imports.rowCount', { count: rows.length })} />
+        <Pill tone={tone} label={t('imports.rowCount', { count: rowCount })} />
       </Row>
       <AppText variant="detail" color="textSecondary">
         {t(`imports.issues.${reason}.remedy`)}
@@ -46,6 +46,11 @@ export function IssueCard({ group: { reason, field, rows } }: { group: ImportIss
           label={t('common.showMore')}
           onPress={() => setVisibleRowCount(visibleRowCount + PAGE_ROW_COUNT)}
         />
+      )}
+      {visibleRowCount >= rows.length && rowCount > rows.length && (
+        <AppText variant="detail" color="textSecondary">
+          {t('imports.unlistedRows', { count: rowCount - rows.length })}
+        </AppText>
       )}
     </Card>
   );

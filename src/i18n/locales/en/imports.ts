@@ -47,6 +47,8 @@ export const imports = {
   moreFields: 'Show more fields',
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
+  unlistedRows_one: 'And {{count, number}} more row',
+  unlistedRows_other: 'And {{count, number}} more rows',
   rowNumber: 'Row {{number}}',
   emptyCell: '(empty)',
   previewMessage: 'Nothing is saved until you confirm.',
@@ -163,8 +165,12 @@ export const imports = {
     },
     archived: { title: 'Archived', remedy: 'To import one of these, empty its Archived cell.' },
     history_exists: {
-      title: '{{field}}: already in use here',
+      title: '{{field}}: not added again',
       remedy: "These members keep the amount they have in Dishbell. You can adjust it on the member's page.",
+    },
+    former_member: {
+      title: 'Deleted, or has a new number',
+      remedy: 'An import never brings these members back. If one has returned, add them under Members.',
     },
     description_truncated: {
       title: 'End of a long description',

@@ -50,6 +50,8 @@ export const imports: typeof en.imports = {
   moreFields: 'Mostrar más campos',
   rowCount_one: '{{count, number}} fila',
   rowCount_other: '{{count, number}} filas',
+  unlistedRows_one: 'Y {{count, number}} fila más',
+  unlistedRows_other: 'Y {{count, number}} filas más',
   rowNumber: 'Fila {{number}}',
   emptyCell: '(vacía)',
   previewMessage: 'No se guarda nada hasta que confirmes.',
@@ -168,8 +170,12 @@ export const imports: typeof en.imports = {
     },
     archived: { title: 'Archivado', remedy: 'Para importar alguno, vacía su celda Archivado.' },
     history_exists: {
-      title: '{{field}}: ya hay movimientos',
+      title: '{{field}}: no se suma otra vez',
       remedy: 'Estos socios conservan lo que tienen en Dishbell. Puedes ajustarlo en su ficha.',
+    },
+    former_member: {
+      title: 'Eliminado o con otro número',
+      remedy: 'Una importación nunca recupera a estos socios. Si alguno ha vuelto, añádelo en Socios.',
     },
     description_truncated: {
       title: 'Final de una descripción larga',

@@ -45,6 +45,8 @@ export const imports: typeof en.imports = {
   moreFields: '显示更多字段',
   rowCount_one: '{{count, number}} 行',
   rowCount_other: '{{count, number}} 行',
+  unlistedRows_one: '另有 {{count, number}} 行',
+  unlistedRows_other: '另有 {{count, number}} 行',
   rowNumber: '第 {{number}} 行',
   emptyCell: '（空）',
   previewMessage: '确认之前不会保存任何内容。',
@@ -113,8 +115,12 @@ export const imports: typeof en.imports = {
     duplicate: { title: '{{field}}：在文件中重复', remedy: '只采用第一行。如果各行内容不同，请先合并再导入。' },
     archived: { title: '已归档', remedy: '如需导入，请清空其“已归档”单元格。' },
     history_exists: {
-      title: '{{field}}：已有变动记录',
+      title: '{{field}}：不再重复计入',
       remedy: '这些会员保留 Dishbell 中的现有数额，可在会员详情中调整。',
+    },
+    former_member: {
+      title: '已删除或已更换手机号',
+      remedy: '导入不会恢复这些会员。如有人重新入会，请在“会员”中添加。',
     },
     description_truncated: { title: '过长描述的结尾', remedy: '菜品照常导入，描述保留前 500 个字符。' },
     member_exists: { title: '已是会员', remedy: '其资料保持不变。' },

@@ -1,5 +1,6 @@
 import { ISSUE_REASONS, type IssueGroup } from '../imports.schemas.js';
 import type { Cell } from './cells.js';
+import { MAX_LISTED_ROW_COUNT } from './limits.js';
 
 const MAX_DISPLAY_LENGTH = 60;
 
@@ -17,12 +18,14 @@ export function toDisplayValue(cell: Cell): string {
 }
 
 export function addIssue(groups: IssueGroup[], { reason, field, rowNumber, value }: Issue): void {
-  const row = { rowNumber, value: toDisplayValue(value) };
-  const group = groups.find((candidate) => candidate.reason === reason && candidate.field === field);
-  if (group) {
-    group.rows.push(row);
-  } else {
-    groups.push({ reason, field, rows: [row] });
+  let group = groups.find((candidate) => candidate.reason === reason && candidate.field === field);
+  if (!group) {
+    group = { reason, field, rowCount: 0, rows: [] };
+    groups.push(group);
+  }
+  group.rowCount += 1;
+  if (group.rows.length < MAX_LISTED_ROW_COUNT) {
+    group.rows.push({ rowNumber, value: toDisplayValue(value) });
   }
 }
 
