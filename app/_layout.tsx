@@ -16,14 +16,14 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
-      <ActionSheetProvider>
-        <ThemeProvider>
+      <ThemeProvider>
+        <ActionSheetProvider>
           <ConfirmProvider>
             <RootNavigator />
           </ConfirmProvider>
-        </ThemeProvider>
-      </ActionSheetProvider>
-      <ToastHost />
+        </ActionSheetProvider>
+        <ToastHost />
+      </ThemeProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { resolveColor, typography, useTheme, type ColorName, type TextVariant } from '../theme';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

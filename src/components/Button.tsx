@@ -57,7 +57,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, { backgroundColor, flexGrow: grow }, style]}
+      style={[styles.button, grow !== undefined && styles.growingButton, { backgroundColor, flexGrow: grow }, style]}
       onPress={onPress}
     >
       {/* The label stays in the layout while loading, so that the button keeps its width. */}
@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
+  // Less padding lets a row of buttons fit a narrow screen without wrapping.
+  growingButton: { paddingHorizontal: spacing.sm },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },

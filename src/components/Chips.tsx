@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Keeps the previous chip partly visible in a ChipBar. */
+const SELECTED_CHIP_INSET = 96;
 
 export interface Option<Value> {
   value: Value;
@@ -15,53 +18,95 @@ interface ChipsProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
+  label: string;
+  isSelected: boolean;
+  numberOfLines?: number;
+  onPress(): void;
+}
+
+function Chip({ label, isSelected, numberOfLines, ...touchableProps }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable role="radio" aria-checked={isSelected} style={styles.touchTarget} {...touchableProps}>
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onFilled' : 'neutral'}
+          align="center"
+          numberOfLines={numberOfLines}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 /** A single choice, as chips that wrap. */
 export function Chips<Value extends string | number>({ options, value, onChange }: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" style={styles.group}>
+    <View role="radiogroup" style={[styles.group, styles.wrappingGroup]}>
       {options.map((option) => (
-        <Touchable
+        <Chip
           key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          style={styles.touchTarget}
+          label={option.label}
+          isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-        >
-          <View style={[styles.chip, option.value === value && styles.selectedChip]}>
-            <AppText variant="label" color={option.value === value ? 'onFilled' : 'neutral'}>
-              {option.label}
-            </AppText>
-          </View>
-        </Touchable>
+        />
       ))}
     </View>
   );
 }
 
-/** Chips in a scrolling bar, for a Screen's `toolbar`. */
-export function ChipBar<Value extends string | number>(props: ChipsProps<Value>): ReactNode {
+/** Chips in a scrolling bar, for a Screen's `toolbar`. The bar scrolls to the selected chip. */
+export function ChipBar<Value extends string | number>({ options, value, onChange }: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<string | number, number>>({});
+  const selectedOffset = value === undefined ? undefined : chipOffsets[value];
+
+  useEffect(() => {
+    if (selectedOffset !== undefined) {
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+    }
+  }, [selectedOffset]);
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.barContent}
       >
-        <Chips {...props} />
+        <View role="radiogroup" style={styles.group}>
+          {options.map((option) => (
+            <Chip
+              key={option.value}
+              label={option.label}
+              isSelected={option.value === value}
+              numberOfLines={1}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </View>
       </ScrollView>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  group: { flexDirection: 'row', columnGap: spacing.sm },
+  wrappingGroup: { flexWrap: 'wrap' },
   touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'center',
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: radius.pill,

@@ -2,7 +2,8 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, radius, spacing, typography, useTheme } from '../theme';
+import { MAX_SHEET_WIDTH } from '../components/layout/Sheet';
+import { radius, spacing, typography, useTheme } from '../theme';
 
 export interface MenuAction {
   label: string;
@@ -26,11 +27,13 @@ export function useActionMenu(): (entries: (MenuAction | false)[], title?: strin
         cancelButtonIndex: actions.length,
         destructiveButtonIndex: actions.flatMap((action, index) => (action.isDestructive ? [index] : [])),
         destructiveColor: tones.error.color,
-        textStyle: { ...typography.body, color: colors.text },
+        showSeparators: true,
+        separatorStyle: { backgroundColor: colors.divider },
+        textStyle: { ...typography.bodyStrong, color: colors.text },
         titleTextStyle: { ...typography.label, color: colors.textSecondary },
         containerStyle: {
           width: '100%',
-          maxWidth: MAX_CONTENT_WIDTH,
+          maxWidth: MAX_SHEET_WIDTH,
           maxHeight: Dimensions.get('window').height - insets.top - spacing.lg,
           marginHorizontal: 'auto',
           paddingTop: spacing.sm,

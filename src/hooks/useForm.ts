@@ -4,6 +4,8 @@ import type { Schema } from 'yup';
 import { isRequestError, type RequestErrorCode } from '@/common/api/requestError';
 import { playHaptic, showErrorToast } from '../components/feedback/toast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
+import { useChangeEffect } from './useChangeEffect';
+import { revealFirstError } from './useScrollToFirstError';
 import { useSubmit, type IdempotencyHeader } from './useSubmit';
 
 export type Form<Values extends FormikValues> = ReturnType<typeof useFormik<Values>>;
@@ -39,7 +41,6 @@ export function useForm<Values extends FormikValues>({
     (error) => {
       const fieldName = isRequestError(error) ? errorFields?.[error.code] : undefined;
       if (fieldName) {
-        playHaptic('error');
         setRefusal({ fieldName, message: getErrorMessage(error) });
       } else {
         showErrorToast(error);
@@ -49,7 +50,17 @@ export function useForm<Values extends FormikValues>({
   const form = useFormik<Values>({ ...config, onSubmit: (values) => submit(values) });
   // A refusal stays under its field until that field is edited.
   const isRefusalCurrent = refusal && submittedValues?.[refusal.fieldName] === form.values[refusal.fieldName];
-  return isRefusalCurrent ? { ...form, errors: { ...form.errors, [refusal.fieldName]: refusal.message } } : form;
+  const errors = isRefusalCurrent ? { ...form.errors, [refusal.fieldName]: refusal.message } : form.errors;
+
+  const finishedSubmitCount = form.isSubmitting ? form.submitCount - 1 : form.submitCount;
+  useChangeEffect(finishedSubmitCount, (previousCount) => {
+    if (finishedSubmitCount > previousCount && Object.keys(errors).length > 0) {
+      playHaptic('error');
+      revealFirstError();
+    }
+  });
+
+  return { ...form, errors };
 }
 
 /** Errors appear after the first submit, so that the layout does not move under a finger on its way to a button. */

@@ -4,10 +4,17 @@ import { enqueueAction } from '../state/syncThunks';
 
 type TargetStatus = UpdateOrderStatusApiArg['body']['status'];
 
+export interface TableBill {
+  diningTableId: string;
+  diningTableLabel: string;
+  orders: Order[];
+}
+
 /** Each function resolves once its action is stored in the queue, which sends it and reports a refusal. */
 interface OrderActions {
   changeStatus(order: Order, status: TargetStatus, reason?: string): Promise<void>;
   recordPayment(order: Order, paymentMethod: ExternalPaymentMethod): Promise<void>;
+  payTableBill(bill: TableBill, paymentMethod: ExternalPaymentMethod): Promise<void>;
 }
 
 export function useOrderActions(): OrderActions {
@@ -17,5 +24,15 @@ export function useOrderActions(): OrderActions {
       dispatch(enqueueAction({ type: 'statusChange', orderId, orderNumber, body: { status, expectedStatus, reason } })),
     recordPayment: ({ id: orderId, number: orderNumber, total: amount }, paymentMethod) =>
       dispatch(enqueueAction({ type: 'payment', orderId, orderNumber, amount, body: { paymentMethod } })),
+    payTableBill: ({ diningTableId, diningTableLabel, orders }, paymentMethod) =>
+      dispatch(
+        enqueueAction({
+          type: 'tableBill',
+          diningTableId,
+          diningTableLabel,
+          paymentMethod,
+          orders: orders.map(({ id, number, total }) => ({ orderId: id, orderNumber: number, amount: total })),
+        }),
+      ),
   };
 }

@@ -41,6 +41,16 @@ export function useOrderBoard(): QueryResult<LocalOrderBoard> {
   return { data: board && { ...board, orders: board.orders.map(toLocalOrder) }, error, refetch };
 }
 
+export function usePendingOrderCount(): number {
+  return useOrderBoard().data?.orders.filter((order) => order.status === 'pending').length ?? 0;
+}
+
+/** Returns a function that gives the board's version of an order, or the order itself if it is not on the board. */
+export function useLatestOrderLookup(): (order: Order) => LocalOrder {
+  const boardOrders = useOrderBoard().data?.orders;
+  return (order) => boardOrders?.find(({ id }) => id === order.id) ?? order;
+}
+
 export function useOrderDetail(orderId: string): QueryResult<LocalOrder<OrderDetail>> {
   const toLocalOrder = useLocalOrderMapper();
   const isOffline = useIsOffline();

@@ -22,16 +22,19 @@ export function Banner({ icon, message, tone = 'warning', action, onDismiss }: B
   return (
     <Row style={[styles.banner, onDismiss && styles.dismissible, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} size={18} color={tone} />
-      <AppText grow variant="label" color={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable style={styles.action} onPress={action.onPress}>
-          <AppText variant="label" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {/* Beside a dismiss button the action may wrap under the message. */}
+      <Row wrap={onDismiss !== undefined} style={styles.content}>
+        <AppText variant="label" color={tone} style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable style={styles.action} onPress={action.onPress}>
+            <AppText variant="label" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
       {onDismiss && <IconButton icon="close" label={t('common.dismiss')} color={tone} onPress={onDismiss} />}
     </Row>
   );
@@ -40,7 +43,8 @@ export function Banner({ icon, message, tone = 'warning', action, onDismiss }: B
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radius.md },
   dismissible: { paddingRight: 0 },
-  message: { paddingVertical: spacing.sm },
+  content: { flex: 1, rowGap: 0 },
+  message: { flexBasis: 170, flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode, isFinalRefusal } from '@/common/api/requestError';
+import { useSubmit } from '../../hooks/useSubmit';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { Banner } from './Banner';
 import { BannerSlot } from './BannerSlot';
@@ -26,7 +27,8 @@ export function QueryState<Data>({
   children,
 }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
-  const retryAction = { label: t('common.tryAgain'), onPress: refetch };
+  const retry = useSubmit(async () => refetch());
+  const retryAction = { label: t('common.tryAgain'), onPress: retry.submit };
   if (error && (data === undefined || isFinalRefusal(error))) {
     const icon = hasErrorCode(error, 'UNREACHABLE') ? 'cloud-off-outline' : 'alert-circle-outline';
     return (
@@ -35,7 +37,7 @@ export function QueryState<Data>({
         tone="error"
         title={t('common.loadFailed')}
         message={getErrorMessage(error)}
-        action={retryAction}
+        action={{ ...retryAction, isLoading: retry.isSubmitting }}
       />
     );
   }

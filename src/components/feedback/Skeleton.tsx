@@ -4,13 +4,84 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from '../../theme';
 import { Card } from '../Card';
+import { CardGrid, useColumnCount } from '../layout/CardGrid';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { ListCard } from '../ListCard';
 
-export type SkeletonShape = 'cards' | 'rows' | 'tiles';
+/** `cardGrid` and `tiles` fill the window's width. The other shapes are one centered column. */
+export type SkeletonShape = 'rows' | 'cards' | 'cardGrid' | 'tiles';
 
-const PLACEHOLDER_KEYS = [0, 1, 2, 3, 4, 5];
+const LIST_ROW_COUNT = 6;
+const GRID_ROW_COUNT = 3;
+const MIN_CARD_WIDTH = 340;
+const MIN_TILE_WIDTH = 200;
+
+function repeatElement(count: number, Element: () => ReactNode): ReactNode[] {
+  return Array.from({ length: count }, (_value, index) => <Element key={index} />);
+}
+
+function TextLines(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="sm" style={styles.textLines}>
+      <View style={styles.longLine} />
+      <View style={styles.shortLine} />
+    </Column>
+  );
+}
+
+function RowPlaceholder(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.row}>
+      <View style={styles.square} />
+      <TextLines />
+    </Row>
+  );
+}
+
+function CardPlaceholder(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <RowPlaceholder />
+      <View style={styles.block} />
+    </Card>
+  );
+}
+
+function TilePlaceholder(): ReactNode {
+  return (
+    <Card>
+      <View style={useStyles().block} />
+      <TextLines />
+    </Card>
+  );
+}
+
+function Placeholders({ shape }: { shape: SkeletonShape }): ReactNode {
+  const cardColumnCount = useColumnCount(MIN_CARD_WIDTH);
+  const tileColumnCount = Math.max(2, useColumnCount(MIN_TILE_WIDTH));
+  switch (shape) {
+    case 'rows':
+      return <ListCard>{repeatElement(LIST_ROW_COUNT, RowPlaceholder)}</ListCard>;
+    case 'cards':
+      return repeatElement(GRID_ROW_COUNT, CardPlaceholder);
+    case 'cardGrid':
+      return (
+        <CardGrid columnCount={cardColumnCount}>
+          {repeatElement(GRID_ROW_COUNT * cardColumnCount, CardPlaceholder)}
+        </CardGrid>
+      );
+    case 'tiles':
+      return (
+        <CardGrid columnCount={tileColumnCount}>
+          {repeatElement(GRID_ROW_COUNT * tileColumnCount, TilePlaceholder)}
+        </CardGrid>
+      );
+  }
+}
 
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactNode {
   const { t } = useTranslation();
@@ -18,54 +89,14 @@ export function Skeleton({ shape }: { shape: SkeletonShape }): ReactNode {
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  const textLines = (
-    <>
-      <View style={styles.longLine} />
-      <View style={styles.shortLine} />
-    </>
-  );
-  const row = (
-    <Row gap="md">
-      <View style={styles.square} />
-      <Column grow gap="sm">
-        {textLines}
-      </Column>
-    </Row>
-  );
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.container, pulseStyle]}
+      style={[styles.container, (shape === 'rows' || shape === 'cards') && styles.column, pulseStyle]}
     >
-      {shape === 'rows' && (
-        <ListCard>
-          {PLACEHOLDER_KEYS.map((key) => (
-            <View key={key} style={styles.row}>
-              {row}
-            </View>
-          ))}
-        </ListCard>
-      )}
-      {shape === 'cards' &&
-        PLACEHOLDER_KEYS.slice(3).map((key) => (
-          <Card key={key}>
-            {row}
-            <View style={styles.block} />
-          </Card>
-        ))}
-      {shape === 'tiles' && (
-        <Row wrap gap="md">
-          {PLACEHOLDER_KEYS.map((key) => (
-            <Card key={key} style={styles.tile}>
-              <View style={styles.block} />
-              {textLines}
-            </Card>
-          ))}
-        </Row>
-      )}
+      <Placeholders shape={shape} />
     </Animated.View>
   );
 }
@@ -74,15 +105,15 @@ const useStyles = createStyles(({ tones }) => ({
   container: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     overflow: 'hidden',
   },
+  column: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   row: { paddingVertical: spacing.md },
-  tile: { flexBasis: '40%', flexGrow: 1 },
+  card: { gap: 0, paddingTop: spacing.xs },
+  textLines: { flexGrow: 1 },
   square: { width: 44, height: 44, borderRadius: radius.control, backgroundColor: tones.neutral.tint },
   longLine: { width: '70%', height: 14, borderRadius: radius.sm, backgroundColor: tones.neutral.tint },
   shortLine: { width: '40%', height: 12, borderRadius: radius.sm, backgroundColor: tones.neutral.tint },

@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type Text } from 'react-native';
+import { registerErrorElement } from '../../hooks/useScrollToFirstError';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -14,6 +15,8 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  const textRef = useRef<Text>(null);
+  useEffect(() => (message && textRef.current ? registerErrorElement(textRef.current) : undefined), [message]);
   // Only a browser announces the alert role by itself.
   useEffect(() => {
     if (message) {
@@ -21,7 +24,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
     }
   }, [message]);
   return message ? (
-    <AppText role="alert" variant="detail" color="error">
+    <AppText ref={textRef} role="alert" variant="detail" color="error">
       {message}
     </AppText>
   ) : null;

@@ -5,9 +5,8 @@ import { bindTextField, useForm } from '../../hooks/useForm';
 import type { IdempotencyHeader } from '../../hooks/useSubmit';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Chips } from '../Chips';
 import { Sheet } from '../layout/Sheet';
-import { TextField } from './TextField';
+import { ReasonField } from './ReasonField';
 import { createRequiredTextSchema } from './validation';
 
 interface ReasonSheetProps {
@@ -56,14 +55,7 @@ export function ReasonSheet({
     >
       <AppText color="textSecondary">{message}</AppText>
       {children}
-      {suggestions && (
-        <Chips
-          options={suggestions.map((label) => ({ label, value: label }))}
-          value={form.values.reason}
-          onChange={(reason) => form.setFieldValue('reason', reason)}
-        />
-      )}
-      <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />
+      <ReasonField suggestions={suggestions} {...bindTextField(form, 'reason')} />
     </Sheet>
   );
 }

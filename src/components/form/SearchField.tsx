@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { TextField } from './TextField';
 
@@ -23,10 +25,14 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       maxLength={80}
       trailing={
         props.value !== '' && (
-          <IconButton icon="close-circle" label={t('common.clear')} onPress={() => props.onChangeText('')} />
+          <View style={styles.clearButton}>
+            <IconButton icon="close-circle" label={t('common.clear')} onPress={() => props.onChangeText('')} />
+          </View>
         )
       }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ clearButton: { marginRight: -spacing.md } });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../layout/Column';
 import { Touchable } from '../Touchable';
-import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 type SelectionRole = 'radio' | 'checkbox';
 

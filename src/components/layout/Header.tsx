@@ -9,6 +9,9 @@ import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from './Row';
 
+/** Without the status bar. */
+export const HEADER_HEIGHT = 72;
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -68,7 +71,7 @@ export function Header({
 
 const useStyles = createStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
-  row: { minHeight: 72, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   icon: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,6 +1,8 @@
 import { createContext, use, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
+import { motion } from '../../theme/motion';
 import { Column } from './Column';
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -37,5 +39,11 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
-  return <Portal>{children}</Portal>;
+  return (
+    <Portal>
+      <Animated.View entering={motion.fadeIn} exiting={motion.fadeOut} style={StyleSheet.absoluteFill}>
+        {children}
+      </Animated.View>
+    </Portal>
+  );
 }

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { createStyles, radius, shadows, spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { SyncBanner } from '../feedback/SyncBanner';
 import { ActionBar } from './ActionBar';
+import { FloatingButton } from './FloatingButton';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingPage } from './KeyboardAvoidingPage';
 
@@ -53,9 +54,7 @@ export function Screen({
         {toolbar}
         <SyncBanner />
         {children}
-        {primaryAction && !isWide && (
-          <Button icon="plus" style={[styles.floatingButton, floatingPosition]} {...primaryAction} />
-        )}
+        {primaryAction && !isWide && <FloatingButton style={floatingPosition} {...primaryAction} />}
       </View>
       {footer ? <ActionBar>{footer}</ActionBar> : null}
     </KeyboardAvoidingPage>
@@ -66,12 +65,4 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { flex: 1 },
   headerButton: { minHeight: 44, backgroundColor: colors.card },
-  floatingButton: {
-    position: 'absolute',
-    minHeight: 52,
-    paddingHorizontal: 20,
-    borderRadius: radius.pill,
-    // The ring separates the button from a card's button of the same color that scrolls under it.
-    boxShadow: `0px 0px 0px 2px ${colors.page}, ${shadows.floating}`,
-  },
 }));

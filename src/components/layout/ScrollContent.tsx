@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type DimensionValue, type RefreshControlProps } from 'react-native';
+import { useScrollToFirstError } from '../../hooks/useScrollToFirstError';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '../../theme';
 
@@ -34,9 +35,11 @@ interface ScrollContentProps {
 
 /** The scrolling body of a screen, with the page margin and the gap between cards. */
 export function ScrollContent({ maxWidth = MAX_CONTENT_WIDTH, children, onRefresh }: ScrollContentProps): ReactNode {
+  const scrollProps = useScrollToFocusedInput();
+  useScrollToFirstError(scrollProps.ref);
   return (
     <ScrollView
-      {...useScrollToFocusedInput()}
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, { maxWidth }]}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '../../hooks/useDismissKey';
+import { useScrollToFirstError } from '../../hooks/useScrollToFirstError';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { useConfirmDiscard } from '../feedback/ConfirmProvider';
 import { IconButton } from '../IconButton';
@@ -13,7 +14,8 @@ import { FocusTrapView } from './FocusTrapView';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 
-const MAX_SHEET_WIDTH = 560;
+/** The width of the cards in a centered column. */
+export const MAX_SHEET_WIDTH = MAX_CONTENT_WIDTH - 2 * spacing.lg;
 
 /** A text field inside a sheet needs the sheet's own input, which moves the sheet above the keyboard. */
 export const IsInSheetContext = createContext(false);
@@ -46,6 +48,7 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
   // The sheet sizes itself from the scrolling content, so that content reserves the space that the footer covers.
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollProps = useScrollToFocusedInput(footer ? footerHeight : 0);
+  useScrollToFirstError(scrollProps.ref);
   const bottomPadding = spacing.lg + insets.bottom;
 
   async function requestClose(): Promise<void> {

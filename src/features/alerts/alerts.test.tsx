@@ -22,6 +22,13 @@ it("sounds on another screen for the day's first order", async () => {
   await receiveBoard(buildOrder());
 
   expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it('names a new order in a toast on another screen', async () => {
+  await renderApp('/more');
+
+  await receiveBoard(buildOrder());
+
   expect(screen.getByText('Order 020 just came in')).toBeOnTheScreen();
 });
 
@@ -62,25 +69,37 @@ it('stops repeating when another device accepts the order', async () => {
   expect(player.play).toHaveBeenCalledTimes(1);
 });
 
-it('alerts when an order is cancelled elsewhere', async () => {
-  mockApi({ listOrders: buildBoard([buildOrder({ status: 'accepted' })]) });
-  await renderApp('/');
-  await screen.findByText('020');
+describe('an order that is cancelled elsewhere', () => {
+  beforeEach(async () => {
+    mockApi({ listOrders: buildBoard([buildOrder({ status: 'accepted' })]) });
+    await renderApp('/');
+    await screen.findByText('020');
+    await receiveBoard(buildOrder({ status: 'cancelled' }));
+  });
 
-  await receiveBoard(buildOrder({ status: 'cancelled' }));
+  it('plays the sound', () => {
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
 
-  expect(player.play).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('Order 020 was cancelled')).toBeOnTheScreen();
+  it('is named in a toast', () => {
+    expect(screen.getByText('Order 020 was cancelled')).toBeOnTheScreen();
+  });
 });
 
-it('alerts when a reservation is requested', async () => {
-  await renderApp('/');
+describe('a requested reservation', () => {
+  beforeEach(async () => {
+    await renderApp('/');
+    mockApi({ listPendingReservations: [{ id: 'reservation-1', partySize: 4, startsAt: '2027-02-03T00:00:00Z' }] });
+    await emitChange('Reservations');
+  });
 
-  mockApi({ listPendingReservations: [{ id: 'reservation-1', partySize: 4, startsAt: '2027-02-03T00:00:00Z' }] });
-  await emitChange('Reservations');
+  it('plays the sound', () => {
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
 
-  expect(player.play).toHaveBeenCalledTimes(1);
-  expect(screen.getByText(/^New reservation for 4: Feb 2, 7:00/)).toBeOnTheScreen();
+  it('is named in a toast', () => {
+    expect(screen.getByText(/^New reservation for 4: Feb 2, 7:00/)).toBeOnTheScreen();
+  });
 });
 
 it('enables sound in iOS silent mode', async () => {
@@ -89,14 +108,16 @@ it('enables sound in iOS silent mode', async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
 });
 
-it('plays the bell and a voice call in the sound test', async () => {
+it.each([
+  ['the alert sound', player.play],
+  ['a voice call', speak],
+])('plays %s in the sound test', async (_name, playFunction) => {
   await renderApp('/settings');
 
   await userEvent.press(await screen.findByText('Test the sound'));
   await advanceTime(1100);
 
-  expect(player.play).toHaveBeenCalledTimes(1);
-  expect(speak).toHaveBeenCalledTimes(1);
+  expect(playFunction).toHaveBeenCalledTimes(1);
 });
 
 it.each(['/', '/kitchen'])('keeps the screen awake on %s', async (path) => {

@@ -11,6 +11,14 @@ async function submitInvite(response) {
   await pressButton('Join the store');
 }
 
+it('opens from the welcome screen', async () => {
+  await renderApp('/welcome', { membership: null });
+
+  await pressButton('Join with an invite');
+
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});
+
 it('redeems the invite with the typed code and name', async () => {
   await submitInvite(null);
 

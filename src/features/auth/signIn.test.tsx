@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { fillField, pressButton } from '@/src/test/interactions';
 import { createRefusal, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
@@ -19,6 +20,15 @@ it('shows an error under an incomplete email', async () => {
   await submitEmail('sam@');
 
   expect(await screen.findByText('Enter your email, like you@example.com')).toBeOnTheScreen();
+});
+
+it('plays one haptic for each invalid submit', async () => {
+  await renderApp('/', { token: null });
+
+  await submitEmail('sam@');
+  await pressButton('Send code');
+
+  expect(notificationAsync).toHaveBeenCalledTimes(2);
 });
 
 it('stores the token after a correct code', async () => {
@@ -48,4 +58,12 @@ it('returns to sign-in after a 401', async () => {
   await renderApp('/');
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+it('does not mention a store when a user without one signs out', async () => {
+  await renderApp('/welcome', { membership: null });
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('You can sign in again with your email.')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ it("lists this evening's scheduled order after an order for now", async () => {
   expect(getTicketNumbers()).toEqual(['002', '001']);
 });
 
-it('leaves out an order due on a later date', async () => {
+it('omits an order due on a later date', async () => {
   await renderKitchen({ businessDate: '2027-02-02' });
 
   expect(screen.getByText('Nothing to prepare')).toBeOnTheScreen();

@@ -78,6 +78,55 @@ it('opens the payment sheet after Take payment', async () => {
   expect(await screen.findByText('Due for order 020')).toBeOnTheScreen();
 });
 
+it('reports that the order is placed when its payment sheet is dismissed', async () => {
+  await openCartWithDumplings();
+  await pressButton('Take payment');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Order 020 placed')).toBeOnTheScreen();
+});
+
+it('empties the cart after Clear order is confirmed', async () => {
+  await openCartWithDumplings();
+
+  await pressButton('Clear order');
+  await pressButton('Discard');
+
+  expect(screen.getByText('Nothing added yet')).toBeOnTheScreen();
+});
+
+it('returns from an empty cart to the items', async () => {
+  await openCartWithDumplings();
+  await pressButton('Decrease Pork dumplings');
+
+  await pressButton('Add items');
+
+  expect(screen.getByText('Milk tea')).toBeOnTheScreen();
+});
+
+it('asks before a typed note is left in an empty cart', async () => {
+  await renderApp('/');
+  await pressButton('New order');
+  await pressButton(/^Pork dumplings/);
+  await pressButton('Review order');
+  await fillField('Order note (optional)', 'Call on arrival');
+  await pressButton('Decrease Pork dumplings');
+  await pressButton('Add items');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('names the delivery radius under the address', async () => {
+  await openCartWithDumplings();
+
+  await selectRadio('Delivery');
+
+  expect(screen.getByText("Check that it's within your 3 km delivery area.")).toBeOnTheScreen();
+});
+
 it('requires an address for delivery', async () => {
   await openCartWithDumplings();
 

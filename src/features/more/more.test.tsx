@@ -55,7 +55,7 @@ it('deletes the token on sign-out', async () => {
   expect(await adapters.tokenStorage.readToken()).toBeNull();
 });
 
-it('explains an unknown address', async () => {
+it('explains an unknown URL', async () => {
   await renderApp('/unknown');
 
   expect(await screen.findByText("This page doesn't exist")).toBeOnTheScreen();

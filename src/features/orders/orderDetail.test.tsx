@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Text } from 'react-native';
-import { buildOrder } from '@/src/test/builders';
+import { buildBoard, buildOrder } from '@/src/test/builders';
+import { emitChange } from '@/src/test/deviceEvents';
 import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
@@ -29,6 +30,12 @@ describe('summary', () => {
     await renderDetail({ ...SETTLED, refundedTotal: 1050 });
 
     expect(screen.getByText('Part refunded')).toBeOnTheScreen();
+  });
+
+  it('shows the scheduled time', async () => {
+    await renderDetail({ businessDate: '2027-02-02', scheduledFor: '2027-02-02T23:30:00Z' });
+
+    expect(screen.getByText('Scheduled: Tomorrow 6:30 PM')).toBeOnTheScreen();
   });
 
   it('does not label a cancelled order as Unpaid', async () => {
@@ -99,6 +106,24 @@ describe('rejection', () => {
     await pressButton('Reject order');
 
     expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+
+  it("says that a walk-in order's reason is kept in its history", async () => {
+    await renderDetail({ memberName: null });
+
+    await pressButton('Reject');
+
+    expect(screen.getByText(/^The reason is kept in the order's history/)).toBeOnTheScreen();
+  });
+
+  it('says what to return when another device records a payment while the sheet is open', async () => {
+    await renderDetail({ status: 'pending', total: 4800 });
+    await pressButton('Reject');
+
+    mockApi({ listOrders: buildBoard([buildOrder({ ...SETTLED, status: 'pending' })]) });
+    await emitChange('Orders');
+
+    expect(screen.getByText('Hand back $48.00 in cash.')).toBeOnTheScreen();
   });
 
   it('says what to return for an order that is paid in cash', async () => {

@@ -5,10 +5,10 @@ import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
 import { useListOrdersQuery, type Order } from '@/common/api/staffApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
 import { showToast } from '@/src/components/feedback/toast';
-import { useOrderBoard } from '@/src/hooks/useOrders';
+import { useChangeEffect } from '@/src/hooks/useChangeEffect';
+import { usePendingOrderCount } from '@/src/hooks/useOrders';
 import { playAlertSound } from '@/src/services/sound/alertSound';
 import { useAppSelector } from '@/src/state/reduxStore';
-import { useChangeEffect } from '../hooks/useChangeEffect';
 import { findOrderAlerts } from '../utils/findOrderAlerts';
 
 const REPEAT_INTERVAL_MS = 8000;
@@ -24,7 +24,7 @@ export function OrderAlerts(): null {
   const pathname = usePathname();
   const ownChanges = useAppSelector((state) => state.ownChanges);
   const serverOrders = useListOrdersQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS }).data?.orders;
-  const hasPendingOrder = useOrderBoard().data?.orders.some((order) => order.status === 'pending');
+  const hasPendingOrder = usePendingOrderCount() > 0;
 
   useChangeEffect(serverOrders, (previousOrders, orders) => {
     const { newOrders, cancelledOrders } = findOrderAlerts(previousOrders, orders, ownChanges);

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { POLLING_INTERVAL_MS } from '@/common/api/httpClient';
 import { useListPendingReservationsQuery } from '@/common/api/staffApi.generated';
 import { showToast } from '@/src/components/feedback/toast';
+import { useChangeEffect } from '@/src/hooks/useChangeEffect';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { playAlertSound } from '@/src/services/sound/alertSound';
-import { useChangeEffect } from '../hooks/useChangeEffect';
 
 /** Sounds on every screen when a member requests a reservation. */
 export function ReservationAlerts(): null {

@@ -10,7 +10,7 @@ function isAwaitingKitchen(status: OrderStatus | undefined): boolean {
   return status === 'pending' || status === 'accepted';
 }
 
-/** Compares two versions of the board, and leaves out what this device did itself. */
+/** Compares two versions of the board, and omits this device's own changes. */
 export function findOrderAlerts(previousOrders: Order[], orders: Order[], ownChanges: OwnChanges): OrderAlerts {
   const previousStatuses = new Map(previousOrders.map((order) => [order.id, order.status]));
 

@@ -33,7 +33,7 @@ export function BrandPage({
             <AppText variant="display" color="onHeader">
               {t('common.appName')}
             </AppText>
-            <AppText color="onSignInPage" align="center">
+            <AppText color="onSignInPage" align="center" style={styles.tagline}>
               {t('auth.tagline')}
             </AppText>
           </Column>
@@ -66,5 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xl,
   },
   logo: { width: 84, height: 84 },
+  tagline: { marginHorizontal: -spacing.lg },
   card: { padding: 20, borderRadius: radius.sheet },
 }));

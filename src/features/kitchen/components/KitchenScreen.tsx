@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/src/components/feedback/Banner';
 import { BannerSlot } from '@/src/components/feedback/BannerSlot';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
+import { CardGrid, useColumnCount } from '@/src/components/layout/CardGrid';
 import { Screen } from '@/src/components/layout/Screen';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { useKeepScreenAwake } from '@/src/hooks/useKeepScreenAwake';
 import { useMembership } from '@/src/hooks/useMembership';
-import { useOrderBoard, type LocalOrder } from '@/src/hooks/useOrders';
+import { useOrderBoard, usePendingOrderCount, type LocalOrder } from '@/src/hooks/useOrders';
 import { useTapCooldown } from '@/src/hooks/useTapCooldown';
-import { spacing } from '@/src/theme';
 import { getKitchenOrders } from '../utils/kitchenTickets';
 import { ItemTotalsBar } from './ItemTotalsBar';
 import { KitchenTicket } from './KitchenTicket';
@@ -20,17 +20,15 @@ import { KitchenTicket } from './KitchenTicket';
 const MIN_COLUMN_WIDTH = 310;
 
 function TicketGrid({ orders }: { orders: LocalOrder[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
   const { pointerEvents, startCooldown } = useTapCooldown();
-  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
   return (
-    <View collapsable={false} style={[styles.grid, { pointerEvents }]}>
-      {orders.map((order) => (
-        // The percentage is rounded down, because a sum above 100 would wrap the last column.
-        <View key={order.id} style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
-          <KitchenTicket order={order} onReady={startCooldown} />
-        </View>
-      ))}
+    <View collapsable={false} style={{ pointerEvents }}>
+      <CardGrid columnCount={columnCount}>
+        {orders.map((order) => (
+          <KitchenTicket key={order.id} order={order} onReady={startCooldown} />
+        ))}
+      </CardGrid>
     </View>
   );
 }
@@ -41,7 +39,7 @@ export function KitchenScreen({ banners }: { banners: ReactNode }): ReactNode {
   const boardQuery = useOrderBoard();
   useKeepScreenAwake();
   const orders = boardQuery.data ? getKitchenOrders(boardQuery.data, store.preparationMinutes) : [];
-  const pendingCount = boardQuery.data?.orders.filter((order) => order.status === 'pending').length ?? 0;
+  const pendingCount = usePendingOrderCount();
   const openBoardAction = { label: t('kitchen.openBoard'), onPress: () => router.dismissTo('/') };
   return (
     <Screen
@@ -59,7 +57,7 @@ export function KitchenScreen({ banners }: { banners: ReactNode }): ReactNode {
           />
         </BannerSlot>
       )}
-      <QueryState query={boardQuery} skeleton="cards">
+      <QueryState query={boardQuery} skeleton="cardGrid">
         {() => (
           <ScrollContent maxWidth="100%" onRefresh={boardQuery.refetch}>
             {orders.length > 0 ? (
@@ -78,8 +76,3 @@ export function KitchenScreen({ banners }: { banners: ReactNode }): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
-  cell: { padding: spacing.md / 2 },
-});

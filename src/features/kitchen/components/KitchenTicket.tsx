@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import type { OrderLine } from '@/common/api/staffApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
@@ -13,11 +14,12 @@ import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { MODE_ICONS } from '@/src/components/orders/orderAppearance';
 import { getCustomerName, getModeLabel } from '@/src/components/orders/orderLabels';
-import { Pill } from '@/src/components/Pill';
+import { WaitingToSyncPill } from '@/src/components/orders/WaitingToSyncPill';
 import { useOrderActions } from '@/src/hooks/useOrderActions';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { radius, spacing, useTheme } from '@/src/theme';
+import { motion } from '@/src/theme/motion';
 import { TicketHeader } from './TicketHeader';
 
 function TicketLine({ line }: { line: OrderLine }): ReactNode {
@@ -70,7 +72,11 @@ export function KitchenTicket({ order, onReady }: KitchenTicketProps): ReactNode
     playHaptic('success');
   });
   return (
-    <View role="article" aria-label={t('common.orderTitle', { number: formatOrderNumber(order.number) })}>
+    <Animated.View
+      entering={motion.fadeIn}
+      role="article"
+      aria-label={t('common.orderTitle', { number: formatOrderNumber(order.number) })}
+    >
       <Card style={styles.card}>
         <TicketHeader order={order} />
         <Column gap="md" style={styles.body}>
@@ -88,19 +94,19 @@ export function KitchenTicket({ order, onReady }: KitchenTicketProps): ReactNode
           {order.note !== '' && <TicketNote note={order.note} />}
           {order.isWaitingToSync && (
             <Row>
-              <Pill icon="cloud-upload-outline" tone="warning" label={t('kitchen.waitingToSync')} />
+              <WaitingToSyncPill />
             </Row>
           )}
           <Button
             icon="check"
-            label={t('kitchen.ready')}
+            label={t('orders.nextSteps.ready')}
             isLoading={statusChange.isSubmitting}
             style={styles.button}
             onPress={statusChange.submit}
           />
         </Column>
       </Card>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MenuItem } from '@/common/api/staffApi.generated';
 import { countUnits } from '@/common/cart';
+import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
+import { useConfirmDiscard } from '@/src/components/feedback/ConfirmProvider';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { TextField } from '@/src/components/form/TextField';
 import { ActionBar } from '@/src/components/layout/ActionBar';
@@ -14,7 +16,7 @@ import { OrderTotals } from '@/src/components/orders/OrderTotals';
 import { useDismissKey } from '@/src/hooks/useDismissKey';
 import { createStyles } from '@/src/theme';
 import type { ManualOrder } from '../hooks/useManualOrder';
-import type { DraftLine } from '../utils/orderDraft';
+import { hasUserInput, type DraftLine } from '../utils/orderDraft';
 import { CartFooter } from './CartFooter';
 import { CartLines } from './CartLines';
 import { MemberCard } from './MemberCard';
@@ -27,12 +29,22 @@ interface CartProps {
   items: MenuItem[];
   onEditLine(item: MenuItem, line: DraftLine): void;
   onFindMember(): void;
+  /** Leads from an empty cart to the items. Not needed beside the item grid. */
+  onAddItems?(): void;
 }
 
-function CartContent({ manualOrder, items, onEditLine, onFindMember }: CartProps): ReactNode {
+function CartContent({ manualOrder, items, onEditLine, onFindMember, onAddItems }: CartProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { draft, quote, updateDraft, pendingAttempt } = manualOrder;
+  const confirmDiscard = useConfirmDiscard();
+  const { draft, quote, updateDraft, clearDraft, pendingAttempt } = manualOrder;
+
+  async function confirmClear(): Promise<void> {
+    if (await confirmDiscard()) {
+      clearDraft();
+    }
+  }
+
   return (
     <ScrollContent>
       <Column gap="md" style={pendingAttempt && styles.readOnly}>
@@ -44,6 +56,7 @@ function CartContent({ manualOrder, items, onEditLine, onFindMember }: CartProps
             icon="basket-outline"
             title={t('manualOrder.emptyCartTitle')}
             message={t('manualOrder.emptyCartMessage')}
+            action={onAddItems && { label: t('manualOrder.addItems'), variant: 'tinted', onPress: onAddItems }}
           />
         )}
         <MemberCard manualOrder={manualOrder} items={items} onFindMember={onFindMember} />
@@ -60,6 +73,15 @@ function CartContent({ manualOrder, items, onEditLine, onFindMember }: CartProps
             onChangeText={(note) => updateDraft({ note })}
           />
         </Card>
+        {hasUserInput(draft) && !pendingAttempt && (
+          <Button
+            variant="text"
+            tone="error"
+            icon="trash-can-outline"
+            label={t('manualOrder.clear')}
+            onPress={confirmClear}
+          />
+        )}
       </Column>
     </ScrollContent>
   );
@@ -77,7 +99,7 @@ export function CartScreen({ onBack, ...cartProps }: CartProps & { onBack(): voi
       footer={<CartFooter manualOrder={manualOrder} />}
       onBack={onBack}
     >
-      <CartContent {...cartProps} />
+      <CartContent {...cartProps} onAddItems={onBack} />
     </Screen>
   );
 }

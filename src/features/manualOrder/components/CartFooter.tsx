@@ -60,7 +60,7 @@ function SubmitButtons({ manualOrder }: { manualOrder: ManualOrder }): ReactNode
   }
   return (
     <Row>
-      <Button grow={1} variant="neutral" label={t('manualOrder.payLater')} {...bindButton('later')} />
+      <Button grow={1} variant="neutral" label={t('orders.payLater')} {...bindButton('later')} />
       <Button grow={3} label={t('manualOrder.takePayment')} {...bindButton('now')} />
     </Row>
   );

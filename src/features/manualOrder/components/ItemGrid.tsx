@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { MenuItem } from '@/common/api/staffApi.generated';
 import { countUnits } from '@/common/cart';
 import { AppText } from '@/src/components/AppText';
-import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { NoMatchingItems } from '@/src/components/feedback/NoMatchingItems';
 import { ItemPhoto } from '@/src/components/ItemPhoto';
 import { useRefreshControl } from '@/src/components/layout/ScrollContent';
 import { Pill } from '@/src/components/Pill';
@@ -77,7 +77,6 @@ interface ItemGridProps {
 }
 
 export function ItemGrid({ items, lines, disabled, onAddItem, onRefresh }: ItemGridProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
   const gridWidth = useWindowDimensions().width - (isWide ? CART_PANEL_WIDTH : 0);
@@ -90,9 +89,7 @@ export function ItemGrid({ items, lines, disabled, onAddItem, onRefresh }: ItemG
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        <EmptyState icon="magnify" title={t('menu.noMatchTitle')} message={t('menu.noMatchMessage')} />
-      }
+      ListEmptyComponent={<NoMatchingItems />}
       renderItem={({ item }) => (
         <ItemTile
           item={item}

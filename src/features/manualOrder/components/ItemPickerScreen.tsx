@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Menu, MenuItem } from '@/common/api/staffApi.generated';
 import { countUnits, estimateSubtotal } from '@/common/cart';
 import { searchItems } from '@/common/searchItems';
@@ -10,16 +10,16 @@ import { Button } from '@/src/components/Button';
 import { ChipBar } from '@/src/components/Chips';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState, type QueryResult } from '@/src/components/feedback/QueryState';
-import { SearchField } from '@/src/components/form/SearchField';
+import { SearchBar } from '@/src/components/form/SearchBar';
 import { IconButton } from '@/src/components/IconButton';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { Screen } from '@/src/components/layout/Screen';
+import { PulseOnChange } from '@/src/components/PulseOnChange';
 import { useCategoryFilter } from '@/src/hooks/useCategoryFilter';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { getDiningTableName } from '@/src/i18n/getDiningTableName';
-import { createStyles, spacing } from '@/src/theme';
 import type { ManualOrder } from '../hooks/useManualOrder';
 import { ItemGrid } from './ItemGrid';
 
@@ -55,7 +55,6 @@ export function ItemPickerScreen({
   onReview,
 }: ItemPickerScreenProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatMoney } = useFormatters();
   const { draft, quote, isQuoteCurrent, pendingAttempt } = manualOrder;
   const { categories = [], items = [] } = menuQuery.data ?? {};
@@ -67,15 +66,14 @@ export function ItemPickerScreen({
   const visibleItems = isSearching
     ? searchItems(items, searchText)
     : items.filter((item) => categoryId === undefined || item.categoryId === categoryId);
+  const unitCount = countUnits(draft.lines);
   const modeText =
     draft.mode === 'dine_in' && draft.diningTable
       ? getDiningTableName(t, draft.diningTable.label)
       : t(`common.modes.${draft.mode}`);
 
   const toolbar = isSearching ? (
-    <View style={styles.searchBar}>
-      <SearchField autoFocus label={t('menu.searchItems')} value={searchText} onChangeText={setSearchText} />
-    </View>
+    <SearchBar label={t('menu.searchItems')} value={searchText} onChangeText={setSearchText} />
   ) : (
     <ChipBar {...filterProps} />
   );
@@ -98,13 +96,15 @@ export function ItemPickerScreen({
   );
   const footer = (
     <>
-      <Column style={styles.summary}>
-        <AppText variant="caption" color="textSecondary">
-          {t('menu.itemCount', { count: countUnits(draft.lines) })}
-        </AppText>
-        <AppText variant="title">
-          {formatMoney(quote && isQuoteCurrent ? quote.total : estimateSubtotal(draft.lines, items))}
-        </AppText>
+      <Column align="flex-start" style={styles.summary}>
+        <PulseOnChange value={unitCount}>
+          <AppText variant="caption" color="textSecondary">
+            {t('menu.itemCount', { count: unitCount })}
+          </AppText>
+          <AppText variant="title">
+            {formatMoney(quote && isQuoteCurrent ? quote.total : estimateSubtotal(draft.lines, items))}
+          </AppText>
+        </PulseOnChange>
       </Column>
       <Button grow={1} label={t('manualOrder.review')} disabled={draft.lines.length === 0} onPress={onReview} />
     </>
@@ -115,6 +115,7 @@ export function ItemPickerScreen({
       title={t('manualOrder.title')}
       subtitle={`${modeText} · ${draft.member?.name ?? t('common.walkIn')}`}
       headerActions={items.length > 0 && headerActions}
+      toolbar={items.length > 0 && !sidePanel && toolbar}
       footer={items.length > 0 && !sidePanel && footer}
     >
       <QueryState query={menuQuery} skeleton="tiles">
@@ -124,7 +125,7 @@ export function ItemPickerScreen({
           ) : (
             <Row align="stretch" style={styles.panes}>
               <Column grow>
-                {toolbar}
+                {sidePanel && toolbar}
                 <ItemGrid
                   key={isSearching ? 'search' : filterProps.value}
                   items={visibleItems}
@@ -143,8 +144,4 @@ export function ItemPickerScreen({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  panes: { flex: 1, gap: 0 },
-  searchBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.card },
-  summary: { minWidth: 88, flexGrow: 1 },
-}));
+const styles = StyleSheet.create({ panes: { flex: 1, gap: 0 }, summary: { minWidth: 88, flexGrow: 1 } });

@@ -1,7 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useGetMenuQuery, type MenuItem, type OrderDetail } from '@/common/api/staffApi.generated';
 import { addLine, mergeLines } from '@/common/cart';
 import { formatOrderNumber } from '@/common/formatters';
@@ -22,7 +21,7 @@ type OpenSheet =
   { type: 'line'; item: MenuItem; line: DraftLine } | { type: 'member' } | { type: 'payment'; order: OrderDetail };
 
 interface ManualOrderScreenProps {
-  PaymentSheet: ComponentType<{ order: OrderDetail; onClose(): void }>;
+  PaymentSheet: ComponentType<{ order: OrderDetail; onPayLater(): void; onClose(): void }>;
 }
 
 export function ManualOrderScreen({ PaymentSheet }: ManualOrderScreenProps): ReactNode {
@@ -39,13 +38,17 @@ export function ManualOrderScreen({ PaymentSheet }: ManualOrderScreenProps): Rea
     setStep(isWide ? 'items' : 'done');
   }
 
+  function finishWithoutPayment(order: OrderDetail): void {
+    showToast(t('manualOrder.placed', { number: formatOrderNumber(order.number) }));
+    finishSale();
+  }
+
   const manualOrder = useManualOrder((order, paymentTiming) => {
     if (paymentTiming === 'now' && !order.paid) {
       setStep('items');
       setSheet({ type: 'payment', order });
     } else {
-      showToast(t('manualOrder.placed', { number: formatOrderNumber(order.number) }));
-      finishSale();
+      finishWithoutPayment(order);
     }
   });
   const { draft, updateDraft } = manualOrder;
@@ -59,7 +62,6 @@ export function ManualOrderScreen({ PaymentSheet }: ManualOrderScreenProps): Rea
   }, [step]);
 
   function openLineSheet(item: MenuItem, line: DraftLine): void {
-    Keyboard.dismiss();
     setSheet({ type: 'line', item, line });
   }
 
@@ -114,7 +116,9 @@ export function ManualOrderScreen({ PaymentSheet }: ManualOrderScreenProps): Rea
       {sheet?.type === 'member' && (
         <MemberLookupSheet onSelect={(member) => updateDraft({ member, coupon: undefined })} onClose={closeSheet} />
       )}
-      {sheet?.type === 'payment' && <PaymentSheet order={sheet.order} onClose={finishSale} />}
+      {sheet?.type === 'payment' && (
+        <PaymentSheet order={sheet.order} onPayLater={() => finishWithoutPayment(sheet.order)} onClose={finishSale} />
+      )}
     </>
   );
 }

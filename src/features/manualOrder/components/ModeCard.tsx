@@ -6,6 +6,8 @@ import { ChoiceTiles } from '@/src/components/form/ChoiceTiles';
 import { SelectField } from '@/src/components/form/SelectField';
 import { TextField } from '@/src/components/form/TextField';
 import { MODE_ICONS } from '@/src/components/orders/orderAppearance';
+import { useFormatters } from '@/src/hooks/useFormatters';
+import { useMembership } from '@/src/hooks/useMembership';
 import { getDiningTableName } from '@/src/i18n/getDiningTableName';
 import type { ManualOrder } from '../hooks/useManualOrder';
 import { InlineQueryState } from './InlineQueryState';
@@ -38,6 +40,8 @@ function DiningTableField({ manualOrder: { draft, updateDraft } }: { manualOrder
 
 export function ModeCard({ manualOrder }: { manualOrder: ManualOrder }): ReactNode {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { radiusKm } = useMembership().store;
   const { draft, deliveryErrors, updateDraft } = manualOrder;
   return (
     <Card>
@@ -55,6 +59,7 @@ export function ModeCard({ manualOrder }: { manualOrder: ManualOrder }): ReactNo
             autoComplete="off"
             maxLength={200}
             value={draft.deliveryAddress}
+            hint={t('manualOrder.deliveryAreaHint', { distance: formatDistance(radiusKm * 1000) })}
             errorMessage={deliveryErrors.address}
             onChangeText={(deliveryAddress) => updateDraft({ deliveryAddress })}
           />

@@ -14,6 +14,7 @@ import { playHaptic, showErrorToast } from '@/src/components/feedback/toast';
 import { createPhoneSchema } from '@/src/components/form/validation';
 import { useMembership } from '@/src/hooks/useMembership';
 import { usePolling } from '@/src/hooks/usePolling';
+import { revealFirstError } from '@/src/hooks/useScrollToFirstError';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { useAppDispatch } from '@/src/state/reduxStore';
 import { EMPTY_DRAFT, toOrderBody, toQuoteBody, type OrderDraft } from '../utils/orderDraft';
@@ -41,6 +42,7 @@ export interface ManualOrder {
   pendingAttempt: SubmitAttempt | null;
   isSubmitting: boolean;
   updateDraft(changes: Partial<OrderDraft>): void;
+  clearDraft(): void;
   submitOrder(paymentTiming: PaymentTiming): void;
 }
 
@@ -72,6 +74,11 @@ export function useManualOrder(onCreated: (order: OrderDetail, paymentTiming: Pa
   const quote = pendingAttempt?.quote ?? (hasLines && !quoteError ? quoteQuery.data : undefined);
   const isQuoteCurrent = quote !== undefined && (pendingAttempt !== null || quoteQuery.currentData !== undefined);
 
+  function clearDraft(): void {
+    setAreErrorsVisible(false);
+    setDraft(EMPTY_DRAFT);
+  }
+
   const submission = useSubmit(
     async (idempotencyHeader, attempt: SubmitAttempt) => {
       setPendingAttempt(attempt);
@@ -80,8 +87,7 @@ export function useManualOrder(onCreated: (order: OrderDetail, paymentTiming: Pa
         body: toOrderBody(draft, attempt.quote.total),
       }).unwrap();
       setPendingAttempt(null);
-      setAreErrorsVisible(false);
-      setDraft(EMPTY_DRAFT);
+      clearDraft();
       onCreated(order, attempt.paymentTiming);
     },
     (error) => {
@@ -105,7 +111,10 @@ export function useManualOrder(onCreated: (order: OrderDetail, paymentTiming: Pa
   function submitOrder(paymentTiming: PaymentTiming): void {
     Keyboard.dismiss();
     setAreErrorsVisible(true);
-    if (quote && isQuoteCurrent && !deliveryErrors.address && !deliveryErrors.phone) {
+    if (deliveryErrors.address ?? deliveryErrors.phone) {
+      playHaptic('error');
+      revealFirstError();
+    } else if (quote && isQuoteCurrent) {
       void submission.submit({ quote, paymentTiming });
     }
   }
@@ -119,6 +128,7 @@ export function useManualOrder(onCreated: (order: OrderDetail, paymentTiming: Pa
     pendingAttempt,
     isSubmitting: submission.isSubmitting,
     updateDraft,
+    clearDraft,
     submitOrder,
   };
 }

@@ -29,6 +29,10 @@ export interface OrderDraft {
 
 export const EMPTY_DRAFT: OrderDraft = { lines: [], mode: 'pickup', deliveryAddress: '', deliveryPhone: '', note: '' };
 
+export function hasUserInput({ lines, deliveryAddress, deliveryPhone, note }: OrderDraft): boolean {
+  return lines.length > 0 || [deliveryAddress, deliveryPhone, note].some((text) => text.trim() !== '');
+}
+
 /** Preselects the first available choice of each group that requires exactly one. */
 export function createDraftLine(item: MenuItem): DraftLine {
   const choiceIds = item.optionGroups

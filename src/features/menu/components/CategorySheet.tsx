@@ -31,12 +31,7 @@ export function CategorySheet({ category, onCreated, onClose }: CategorySheetPro
     },
   });
   return (
-    <FormSheet
-      title={t(category ? 'menu.category.rename' : 'menu.category.add')}
-      form={form}
-
-      onClose={onClose}
-    >
+    <FormSheet title={t(category ? 'menu.category.rename' : 'menu.category.add')} form={form} onClose={onClose}>
       <TextField
         label={t('menu.category.name')}
         placeholder={t('menu.category.namePlaceholder')}

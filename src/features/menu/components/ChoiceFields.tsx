@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { AmountField } from '@/src/components/form/AmountField';
@@ -33,7 +33,6 @@ export function ChoiceFields({ form }: { form: Form<OptionGroupFormValues> }): R
   }
 
   function showChoiceActions({ id, name, soldOut, isNegative }: ChoiceFormValues, index: number): void {
-    Keyboard.dismiss();
     showActionMenu(
       [
         {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EditableItem } from '@/common/api/staffApi.generated';
 import { searchItems } from '@/common/searchItems';
 import { Button } from '@/src/components/Button';
-import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { NoMatchingItems } from '@/src/components/feedback/NoMatchingItems';
 import { SearchField } from '@/src/components/form/SearchField';
 import { Icon } from '@/src/components/Icon';
 import { ItemPhoto } from '@/src/components/ItemPhoto';
@@ -39,9 +39,7 @@ export function CopyOptionsSheet({ items, onSelect, onClose }: CopyOptionsSheetP
             onPress={() => onSelect(item)}
           />
         ))}
-        {matchingItems.length === 0 && (
-          <EmptyState icon="magnify" title={t('menu.noMatchTitle')} message={t('menu.noMatchMessage')} />
-        )}
+        {matchingItems.length === 0 && <NoMatchingItems />}
         {matchingItems.length > rowCount && (
           <Button variant="text" label={t('common.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
         )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Category, EditableItem, EditableMenu } from '@/common/api/staffApi.generated';
 import { searchItems } from '@/common/searchItems';
 import { Button } from '@/src/components/Button';
-import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { NoMatchingItems } from '@/src/components/feedback/NoMatchingItems';
 import { SearchField } from '@/src/components/form/SearchField';
 import { Column } from '@/src/components/layout/Column';
 import { SCROLL_END_PADDING, useRefreshControl } from '@/src/components/layout/ScrollContent';
@@ -64,9 +64,7 @@ export function MenuList({ menu, categoryId, onAddCategory, onRenameCategory, on
             </View>
           ) : null
         }
-        ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('menu.noMatchTitle')} message={t('menu.noMatchMessage')} />
-        }
+        ListEmptyComponent={<NoMatchingItems />}
         ListFooterComponent={
           searchText ? null : (
             <Button

@@ -50,7 +50,6 @@ export function OptionGroupSheet({ group, onSave, onClose }: OptionGroupSheetPro
       title={t(group ? 'menu.options.editGroup' : 'menu.options.addGroup')}
       submitLabel={t('common.done')}
       form={form}
-
       onClose={onClose}
     >
       <TextField

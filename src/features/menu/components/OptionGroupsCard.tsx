@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { EditableItem, OptionChoice, OptionGroup } from '@/common/api/staffApi.generated';
 import { formatWithSign } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
@@ -38,11 +38,6 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
   const isFull = groups.length >= MAX_GROUP_COUNT;
   const limitMessage = t('menu.options.groupLimit', { maxCount: MAX_GROUP_COUNT });
 
-  function openSheet(newSheet: OpenSheet): void {
-    Keyboard.dismiss();
-    setSheet(newSheet);
-  }
-
   function formatChoice({ name, priceDelta, soldOut }: OptionChoice): string {
     const priceText = priceDelta === 0 ? '' : ` ${formatWithSign(priceDelta, formatMoney)}`;
     return name + priceText + (soldOut ? ` (${t('menu.soldOut')})` : '');
@@ -69,7 +64,7 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
     const otherGroups = groups.filter(({ id }) => id !== group.id);
     showActionMenu(
       [
-        { label: t('menu.options.editGroup'), onPress: () => openSheet({ type: 'edit', group }) },
+        { label: t('menu.options.editGroup'), onPress: () => setSheet({ type: 'edit', group }) },
         ...getMoveActions(t, groups, group.id, onChange),
         { label: t('menu.options.removeGroup'), isDestructive: true, onPress: () => onChange(otherGroups) },
       ],
@@ -88,7 +83,7 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
         <Fragment key={group.id}>
           <Divider />
           <Row>
-            <Touchable style={styles.summary} onPress={() => openSheet({ type: 'edit', group })}>
+            <Touchable style={styles.summary} onPress={() => setSheet({ type: 'edit', group })}>
               <AppText variant="bodyStrong">{group.name}</AppText>
               <AppText variant="caption" color="primary">
                 {getSelectionRuleText(t, group)}
@@ -114,7 +109,7 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
           variant="tinted"
           icon="plus"
           label={t('menu.options.addGroup')}
-          onPress={() => openSheet({ type: 'edit' })}
+          onPress={() => setSheet({ type: 'edit' })}
         />
       )}
       {!isFull && sourceItems.length > 0 && (
@@ -122,7 +117,7 @@ export function OptionGroupsCard({ groups, sourceItems, onChange }: OptionGroups
           variant="text"
           icon="content-copy"
           label={t('menu.options.copy')}
-          onPress={() => openSheet({ type: 'copy' })}
+          onPress={() => setSheet({ type: 'copy' })}
         />
       )}
       {sheet?.type === 'edit' && (

@@ -6,12 +6,13 @@ import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
-import { IconButton } from '@/src/components/IconButton';
+import { Icon } from '@/src/components/Icon';
 import { ItemPhoto } from '@/src/components/ItemPhoto';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
+import { Touchable } from '@/src/components/Touchable';
 import { useSubmit } from '@/src/hooks/useSubmit';
-import { createStyles, radius, shadows, spacing } from '@/src/theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, shadows, spacing } from '@/src/theme';
 import type { ItemFormValues } from '../utils/itemForm';
 import { pickPhoto, type PhotoSource } from '../utils/pickPhoto';
 
@@ -50,14 +51,11 @@ export function PhotoCard({ photo, onChange }: PhotoCardProps): ReactNode {
             <ItemPhoto photo={photo} size={PREVIEW_SIZE} />
           )}
           {photo && (
-            <View style={styles.removeButton}>
-              <IconButton
-                icon="trash-can-outline"
-                color="error"
-                label={t('menu.photo.remove')}
-                onPress={() => onChange(null)}
-              />
-            </View>
+            <Touchable aria-label={t('menu.photo.remove')} style={styles.removeButton} onPress={() => onChange(null)}>
+              <View style={styles.removeIcon}>
+                <Icon name="close" size={18} />
+              </View>
+            </Touchable>
           )}
         </View>
         <Column grow gap="sm">
@@ -95,8 +93,15 @@ const useStyles = createStyles(({ colors }) => ({
   sourceButton: { paddingHorizontal: spacing.xs },
   removeButton: {
     position: 'absolute',
-    top: -spacing.md,
-    left: -spacing.md,
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeIcon: {
+    padding: spacing.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,

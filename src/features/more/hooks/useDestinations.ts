@@ -80,7 +80,7 @@ function useSummaries(): Partial<Record<Destination['name'], string>> {
     menu:
       menu &&
       [
-        t('more.itemCount', { count: menu.items.length }),
+        t('menu.itemCount', { count: menu.items.length }),
         ...(soldOutCount ? [t('more.soldOutCount', { count: soldOutCount })] : []),
       ].join(' · '),
     reservations: reservations?.length ? t('more.pendingCount', { count: reservations.length }) : undefined,

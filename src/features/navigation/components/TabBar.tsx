@@ -3,22 +3,24 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
+import { PulseOnChange } from '@/src/components/PulseOnChange';
 import { Touchable } from '@/src/components/Touchable';
-import { useOrderBoard } from '@/src/hooks/useOrders';
+import { usePendingOrderCount } from '@/src/hooks/useOrders';
 import { createStyles, radius, spacing } from '@/src/theme';
 import { useAllowedTabs } from '../hooks/useAllowedTabs';
 
 function PendingOrderBadge(): ReactNode {
   const styles = useStyles();
-  const { data: board } = useOrderBoard();
-  const pendingCount = board?.orders.filter((order) => order.status === 'pending').length;
-  return pendingCount ? (
-    <View style={styles.badge}>
-      <AppText variant="captionStrong" color="onFilled" allowFontScaling={false}>
-        {pendingCount}
-      </AppText>
-    </View>
-  ) : null;
+  const pendingCount = usePendingOrderCount();
+  return (
+    pendingCount > 0 && (
+      <PulseOnChange value={pendingCount} style={styles.badge}>
+        <AppText variant="captionStrong" color="onFilled" allowFontScaling={false}>
+          {pendingCount}
+        </AppText>
+      </PulseOnChange>
+    )
+  );
 }
 
 export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {

@@ -4,6 +4,7 @@ import type { PaymentMethod } from '@/common/api/staffApi.generated';
 import { parseAmount } from '@/common/money';
 import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
+import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
 import { toAmountText } from '@/src/components/form/validation';
@@ -20,6 +21,10 @@ interface AmountDueSheetProps {
   total: number;
   paymentMethod: PaymentMethod;
   isConfirmDisabled?: boolean;
+  /** Why the amount is no longer due. It disables the confirmation. */
+  unpayableMessage?: string;
+  /** Replaces Cancel. Dismissing the sheet also calls it, instead of `onClose`. */
+  onPayLater?(): void;
   /** The choice of payment method, and any fields that belong to it. */
   children: ReactNode;
   onConfirm(idempotencyHeader: IdempotencyHeader): Promise<unknown>;
@@ -33,7 +38,9 @@ export function AmountDueSheet({
   total,
   paymentMethod,
   isConfirmDisabled,
+  unpayableMessage,
   children,
+  onPayLater,
   onConfirm,
   onError,
   onClose,
@@ -56,6 +63,9 @@ export function AmountDueSheet({
     onClose();
   }, onError);
 
+  // The sheet's own payment also makes the order unpayable.
+  const isUnpayable = unpayableMessage !== undefined && !payment.isSubmitting;
+  const dismiss = onPayLater ?? onClose;
   const cashOptions = [
     { value: total, label: t('orders.payment.exact') },
     ...suggestCashAmounts(total, currencyDigits).map((value) => ({ value, label: formatShortMoney(value) })),
@@ -64,20 +74,26 @@ export function AmountDueSheet({
   return (
     <Sheet
       title={t('orders.recordPayment')}
-      onClose={onClose}
+      onClose={dismiss}
       footer={
         <>
-          <Button grow={1} variant="neutral" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            grow={1}
+            variant="neutral"
+            label={t(onPayLater ? 'orders.payLater' : 'common.cancel')}
+            onPress={dismiss}
+          />
           <Button
             grow={2}
             label={t('orders.payment.confirm', { amount })}
-            disabled={change < 0 || isConfirmDisabled}
+            disabled={change < 0 || isConfirmDisabled || isUnpayable}
             isLoading={payment.isSubmitting}
             onPress={payment.submit}
           />
         </>
       }
     >
+      {isUnpayable && <Banner icon="alert-circle-outline" tone="error" message={unpayableMessage} />}
       <AmountHero label={dueLabel} amountText={amount} />
       {children}
       {paymentMethod === 'cash' && (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { Column } from '@/src/components/layout/Column';
@@ -12,6 +12,7 @@ import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useMembership } from '@/src/hooks/useMembership';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 import { createStyles, radius, spacing } from '@/src/theme';
+import { motion } from '@/src/theme/motion';
 import { isClosed } from '../utils/boardGroups';
 import {
   BOARD_SECTIONS,
@@ -28,10 +29,6 @@ import { OrderCard } from './OrderCard';
 import { TableBillsLink } from './TableBillsLink';
 
 const MINUTE_MS = 60_000;
-
-// Reanimated skips these animations when the system asks for reduced motion.
-const ROW_TRANSITION = LinearTransition.duration(250);
-const CARD_ENTRANCE = FadeIn.duration(250);
 
 interface BoardListProps {
   rows: BoardRow[];
@@ -52,7 +49,7 @@ function BoardList({ rows, header, renderRow, onRefresh }: BoardListProps): Reac
         initialNumToRender={8}
         windowSize={7}
         removeClippedSubviews={false}
-        itemLayoutAnimation={ROW_TRANSITION}
+        itemLayoutAnimation={motion.move}
         skipEnteringExitingAnimations
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={styles.listContent}
@@ -101,7 +98,7 @@ export function BoardColumns({ orders, emptyState, onRefresh, onOpenSheet, onAdv
         );
       case 'openOrder':
         return (
-          <Animated.View entering={CARD_ENTRANCE}>
+          <Animated.View entering={motion.fadeIn}>
             <OrderCard order={row.order} onOpenSheet={onOpenSheet} onAdvance={onAdvance} />
           </Animated.View>
         );

@@ -6,6 +6,7 @@ import { Banner } from '@/src/components/feedback/Banner';
 import { ReasonSheet } from '@/src/components/form/ReasonSheet';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useOrderActions } from '@/src/hooks/useOrderActions';
+import { useLatestOrderLookup } from '@/src/hooks/useOrders';
 
 export function EndOrderSheet({
   order,
@@ -19,20 +20,22 @@ export function EndOrderSheet({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { changeStatus } = useOrderActions();
+  const getLatestOrder = useLatestOrderLookup();
+  const { paymentMethod } = getLatestOrder(order);
   return (
     <ReasonSheet
       title={t(`orders.end.${status}.title`, { number: formatOrderNumber(order.number) })}
-      message={t('orders.end.message')}
+      message={t(order.memberName ? 'orders.end.message' : 'orders.end.walkInMessage')}
       confirmLabel={t(`orders.end.${status}.confirm`)}
       suggestions={[t('orders.end.soldOut'), t('orders.end.tooBusy'), t('orders.end.customerAsked')]}
       isReasonOptional={status === 'cancelled'}
       onSubmit={(reason) => changeStatus(order, status, reason || undefined)}
       onClose={onClose}
     >
-      {order.paymentMethod && (
+      {paymentMethod && (
         <Banner
           icon="cash-refund"
-          message={t(`orders.refundInstructions.${order.paymentMethod}`, { amount: formatMoney(order.total) })}
+          message={t(`orders.refundInstructions.${paymentMethod}`, { amount: formatMoney(order.total) })}
         />
       )}
     </ReasonSheet>

@@ -6,7 +6,7 @@ import { playHaptic } from '@/src/components/feedback/toast';
 import { useOrderActions } from '@/src/hooks/useOrderActions';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { getNextStatus, type ForwardStatus } from '../utils/getNextStatus';
-import { CallButton } from './CallButton';
+import { CallNumberButton } from './CallNumberButton';
 import type { OrderSheetRequest } from './OrderSheets';
 
 export interface OrderHandlers {
@@ -61,7 +61,7 @@ export function OrderButtons({ order, placement, onOpenSheet, onAdvance }: Order
           onPress={() => onOpenSheet({ type: 'rejected', order })}
         />
       )}
-      {placement === 'card' && <CallButton order={order} label={t('orders.call')} onOpenSheet={onOpenSheet} />}
+      {placement === 'card' && <CallNumberButton order={order} label={t('orders.call')} onOpenSheet={onOpenSheet} />}
       {placement === 'detail' && !isPending && !order.paid && <Button grow={1} variant="tinted" {...paymentProps} />}
       <Button grow={3} icon={nextStatus === 'ready' ? 'check' : undefined} {...nextStepProps} />
     </>

@@ -29,10 +29,12 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet, onAdvance
   const styles = useStyles();
   const { formatDistance, formatMoney } = useFormatters();
   const number = formatOrderNumber(order.number);
+  // A completed order has a card only while it is unpaid.
+  const stripeTone = order.status === 'completed' ? 'warning' : STATUS_APPEARANCE[order.status].tone;
   const distanceMeters = order.delivery?.distanceMeters ?? null;
   return (
     <View role="article" aria-label={t('common.orderTitle', { number })}>
-      <Card stripeTone={STATUS_APPEARANCE[order.status].tone} style={styles.card}>
+      <Card stripeTone={stripeTone} style={styles.card}>
         <Touchable style={styles.summary} onPress={() => router.push(`/orders/${order.id}`)}>
           <Row wrap style={styles.heading}>
             <AppText variant="headline" style={styles.number}>
@@ -75,7 +77,14 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet, onAdvance
             ))}
           </View>
           {order.note !== '' && <Banner icon="message-alert-outline" message={order.note} />}
-          {order.delivery && (order.status === 'ready' || order.status === 'out_for_delivery') && (
+          {order.delivery && order.status === 'out_for_delivery' && (
+            <Banner
+              tone="delivery"
+              icon="moped-outline"
+              message={t('orders.delivery.onTheWay', { address: order.delivery.address })}
+            />
+          )}
+          {order.delivery && order.status === 'ready' && (
             <Banner tone="delivery" icon="map-marker-outline" message={order.delivery.address} />
           )}
         </Touchable>

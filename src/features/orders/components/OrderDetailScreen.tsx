@@ -1,16 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { OrderDetail } from '@/common/api/staffApi.generated';
 import { formatOrderNumber } from '@/common/formatters';
 import { Button } from '@/src/components/Button';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { Row } from '@/src/components/layout/Row';
 import { Screen } from '@/src/components/layout/Screen';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { TWO_COLUMN_MAX_WIDTH, TwoColumns } from '@/src/components/layout/TwoColumns';
 import { formatOrderTime, getModeLabel } from '@/src/components/orders/orderLabels';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { useHasPermission } from '@/src/hooks/useMembership';
-import { useOrderDetail } from '@/src/hooks/useOrders';
+import { useOrderDetail, type LocalOrder } from '@/src/hooks/useOrders';
 import { useTapCooldown } from '@/src/hooks/useTapCooldown';
 import { isClosed } from '../utils/boardGroups';
 import { DeliveryCard } from './DeliveryCard';
@@ -35,7 +38,38 @@ export function OrderDetailScreen({ orderId, isPane }: OrderDetailScreenProps): 
   const orderQuery = useOrderDetail(orderId);
   const { pointerEvents, startCooldown } = useTapCooldown();
   const [sheetRequest, setSheetRequest] = useState<OrderSheetRequest | null>(null);
+  const hasTwoColumns = useIsWide() && !isPane;
   const order = orderQuery.data;
+
+  function renderCards(loadedOrder: LocalOrder<OrderDetail>): ReactNode {
+    const summaryCard = <OrderSummaryCard order={loadedOrder} onOpenSheet={setSheetRequest} />;
+    const deliveryCard = loadedOrder.delivery && <DeliveryCard delivery={loadedOrder.delivery} />;
+    const linesCard = <OrderLinesCard order={loadedOrder} />;
+    const historyCard = loadedOrder.events.length > 0 && <OrderHistoryCard events={loadedOrder.events} />;
+    return hasTwoColumns ? (
+      <TwoColumns
+        first={
+          <>
+            {summaryCard}
+            {deliveryCard}
+          </>
+        }
+        second={
+          <>
+            {linesCard}
+            {historyCard}
+          </>
+        }
+      />
+    ) : (
+      <>
+        {summaryCard}
+        {deliveryCard}
+        {linesCard}
+        {historyCard}
+      </>
+    );
+  }
 
   function renderFooter(): ReactNode {
     if (order && canManageOrders && !isClosed(order)) {
@@ -62,18 +96,17 @@ export function OrderDetailScreen({ orderId, isPane }: OrderDetailScreenProps): 
   return (
     <Screen
       isRoot={isPane}
-      title={t('common.orderTitle', { number: order ? formatOrderNumber(order.number) : '' })}
+      title={
+        order ? t('common.orderTitle', { number: formatOrderNumber(order.number) }) : t('orders.search.detailTitle')
+      }
       subtitle={order && `${getModeLabel(t, order)} · ${formatOrderTime(order, formatters)}`}
       headerActions={order && <OrderMenuButton order={order} onOpenSheet={setSheetRequest} />}
       footer={renderFooter()}
     >
       <QueryState query={orderQuery} skeleton="cards">
         {(loadedOrder) => (
-          <ScrollContent onRefresh={orderQuery.refetch}>
-            <OrderSummaryCard order={loadedOrder} onOpenSheet={setSheetRequest} />
-            {loadedOrder.delivery && <DeliveryCard delivery={loadedOrder.delivery} />}
-            <OrderLinesCard order={loadedOrder} />
-            {loadedOrder.events.length > 0 && <OrderHistoryCard events={loadedOrder.events} />}
+          <ScrollContent maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : undefined} onRefresh={orderQuery.refetch}>
+            {renderCards(loadedOrder)}
           </ScrollContent>
         )}
       </QueryState>

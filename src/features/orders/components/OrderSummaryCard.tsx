@@ -12,15 +12,17 @@ import { IconTile } from '@/src/components/IconTile';
 import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { ListRow } from '@/src/components/ListRow';
-import { getCustomerName } from '@/src/components/orders/orderLabels';
+import { formatOrderTime, getCustomerName } from '@/src/components/orders/orderLabels';
 import { OrderStatusPill } from '@/src/components/orders/OrderStatusPill';
 import { getPaymentState, PAYMENT_STATE_APPEARANCE } from '@/src/components/orders/paymentState';
+import { WaitingToSyncPill } from '@/src/components/orders/WaitingToSyncPill';
 import { Pill } from '@/src/components/Pill';
+import { PulseOnChange } from '@/src/components/PulseOnChange';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 import { spacing } from '@/src/theme';
-import { CallButton } from './CallButton';
+import { CallNumberButton } from './CallNumberButton';
 import type { OrderSheetRequest } from './OrderSheets';
 
 interface OrderSummaryCardProps {
@@ -30,7 +32,7 @@ interface OrderSummaryCardProps {
 
 export function OrderSummaryCard({ order, onOpenSheet }: OrderSummaryCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatPhone } = useFormatters();
+  const formatters = useFormatters();
   const canManageOrders = useHasPermission('orders.manage');
   const canViewMembers = useHasPermission('members.view');
   const paymentState = getPaymentState(order);
@@ -42,22 +44,29 @@ export function OrderSummaryCard({ order, onOpenSheet }: OrderSummaryCardProps):
           {formatOrderNumber(order.number)}
         </AppText>
         <Row wrap style={styles.pills}>
-          <OrderStatusPill status={order.status} />
+          <PulseOnChange value={order.status}>
+            <OrderStatusPill status={order.status} />
+          </PulseOnChange>
           {paymentState && <Pill label={t(`orders.${paymentState}`)} {...PAYMENT_STATE_APPEARANCE[paymentState]} />}
-          {order.isWaitingToSync && (
-            <Pill icon="cloud-upload-outline" tone="warning" label={t('orders.waitingToSync')} />
-          )}
+          {order.isWaitingToSync && <WaitingToSyncPill />}
         </Row>
       </Row>
+      {order.scheduledFor !== null && (
+        <Banner
+          tone="primary"
+          icon="calendar-clock"
+          message={t('orders.scheduledFor', { time: formatOrderTime(order, formatters) })}
+        />
+      )}
       {order.statusReason !== null && <Banner tone="neutral" icon="information-outline" message={order.statusReason} />}
-      {canManageOrders && <CallButton order={order} label={t('orders.callNumber')} onOpenSheet={onOpenSheet} />}
+      {canManageOrders && <CallNumberButton order={order} label={t('orders.callNumber')} onOpenSheet={onOpenSheet} />}
       <View style={styles.customer}>
         <Divider />
         {member ? (
           <ListRow
             leading={<Avatar name={member.name} />}
             title={member.name}
-            subtitle={`${formatPhone(member.phone)} · ${t('common.points', { count: member.points })}`}
+            subtitle={`${formatters.formatPhone(member.phone)} · ${t('common.points', { count: member.points })}`}
             onPress={canViewMembers ? () => router.push(`/members/${member.id}`) : undefined}
           />
         ) : (

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatOrderTime } from '@/src/components/orders/orderLabels';
+import { WaitingToSyncPill } from '@/src/components/orders/WaitingToSyncPill';
 import { Pill } from '@/src/components/Pill';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useFormatters } from '@/src/hooks/useFormatters';
@@ -28,7 +29,7 @@ export function OrderTimePill({ order }: { order: LocalOrder }): ReactNode {
   const lateMinutes = order.status === 'pending' || order.status === 'accepted' ? countMinutesSince(order.dueAt) : 0;
 
   if (order.isWaitingToSync) {
-    return <Pill icon="cloud-upload-outline" tone="warning" label={t('orders.waitingToSync')} />;
+    return <WaitingToSyncPill />;
   }
   if (order.businessDate !== store.businessDate) {
     return (

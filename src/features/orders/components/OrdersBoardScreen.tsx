@@ -72,7 +72,7 @@ export function OrdersBoardScreen({ banners }: { banners: ReactNode }): ReactNod
       primaryAction={{ label: t('orders.newOrder'), onPress: () => router.push('/new-order') }}
     >
       {banners}
-      <QueryState query={boardQuery} skeleton="cards">
+      <QueryState query={boardQuery} skeleton="cardGrid">
         {({ orders }) =>
           orders.length === 0 ? (
             <ScrollContent onRefresh={boardQuery.refetch}>

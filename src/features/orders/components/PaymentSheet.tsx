@@ -12,8 +12,10 @@ import {
   PAYMENT_METHODS,
   PaymentMethodTiles,
 } from '@/src/components/orders/PaymentMethodTiles';
+import { isPayable } from '@/src/components/orders/paymentState';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { useOrderActions } from '@/src/hooks/useOrderActions';
+import { useLatestOrderLookup } from '@/src/hooks/useOrders';
 import type { IdempotencyHeader } from '@/src/hooks/useSubmit';
 import { useBalanceOption } from '../hooks/useBalanceOption';
 import { AmountDueSheet } from './AmountDueSheet';
@@ -21,14 +23,18 @@ import { AmountDueSheet } from './AmountDueSheet';
 interface PaymentSheetProps {
   order: Order;
   completesOrder?: boolean;
+  onPayLater?(): void;
   onClose(): void;
 }
 
-export function PaymentSheet({ order, completesOrder, onClose }: PaymentSheetProps): ReactNode {
+export function PaymentSheet({ order, completesOrder, onPayLater, onClose }: PaymentSheetProps): ReactNode {
   const { t } = useTranslation();
   const canViewMembers = useHasPermission('members.view');
   const { recordPayment, changeStatus } = useOrderActions();
   const [payOrderByBalance] = usePayOrderByBalanceMutation();
+  const getLatestOrder = useLatestOrderLookup();
+  const latestOrder = getLatestOrder(order);
+  const unpayableMessage = t(latestOrder.paid ? 'errors.ORDER_ALREADY_PAID' : 'errors.ORDER_NOT_PAYABLE');
   const balanceOption = useBalanceOption(order);
   const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
   const [memberCode, setMemberCode] = useState('');
@@ -55,6 +61,8 @@ export function PaymentSheet({ order, completesOrder, onClose }: PaymentSheetPro
       total={order.total}
       paymentMethod={paymentMethod}
       isConfirmDisabled={isProofMissing}
+      unpayableMessage={isPayable(latestOrder) ? undefined : unpayableMessage}
+      onPayLater={onPayLater}
       onConfirm={confirmPayment}
       onError={(error) =>
         hasErrorCode(error, 'PAYER_CODE_INVALID') ? setRefusedCode(memberCode) : showErrorToast(error)

@@ -5,11 +5,10 @@ import { useRefundOrderMutation, type Order } from '@/common/api/staffApi.genera
 import { formatOrderNumber } from '@/common/formatters';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
-import { Chips } from '@/src/components/Chips';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
-import { TextField } from '@/src/components/form/TextField';
+import { ReasonField } from '@/src/components/form/ReasonField';
 import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
@@ -74,12 +73,7 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose(): void 
         selectTextOnFocus
         {...bindTextField(form, 'amount')}
       />
-      <Chips
-        options={reasons.map((label) => ({ label, value: label }))}
-        value={form.values.reason}
-        onChange={(reason) => form.setFieldValue('reason', reason)}
-      />
-      <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />
+      <ReasonField suggestions={reasons} {...bindTextField(form, 'reason')} />
       {order.paymentMethod && isAmountValid && (
         <Banner icon="cash-refund" message={t(`orders.refundInstructions.${order.paymentMethod}`, { amount })} />
       )}

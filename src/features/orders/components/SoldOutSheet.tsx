@@ -6,6 +6,7 @@ import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { NoMatchingItems } from '@/src/components/feedback/NoMatchingItems';
 import { QueryState } from '@/src/components/feedback/QueryState';
 import { showErrorToast } from '@/src/components/feedback/toast';
 import { SearchField } from '@/src/components/form/SearchField';
@@ -44,7 +45,7 @@ function SoldOutRow({ item }: { item: MenuItem }): ReactNode {
     <SwitchRow
       leading={<ItemPhoto photo={item.photo} size={44} isDimmed={item.soldOut} />}
       label={item.name}
-      description={item.soldOut ? t('orders.soldOut.soldOut') : undefined}
+      description={item.soldOut ? t('menu.soldOut') : undefined}
       value={item.soldOut}
       onChange={soldOutChange.submit}
     />
@@ -60,12 +61,12 @@ function SoldOutList({ items }: { items: MenuItem[] }): ReactNode {
   const matchingItems = searchItems(filter === 'all' ? items : soldOutItems, searchText);
   const filterOptions = [
     { value: 'all', label: `${t('common.all')} ${items.length}` },
-    { value: 'soldOut', label: `${t('orders.soldOut.soldOut')} ${soldOutItems.length}` },
+    { value: 'soldOut', label: `${t('menu.soldOut')} ${soldOutItems.length}` },
   ];
   return (
     <>
       <AppText color="textSecondary">{t('orders.soldOut.hint')}</AppText>
-      <SearchField label={t('orders.soldOut.search')} value={searchText} onChangeText={setSearchText} />
+      <SearchField label={t('menu.searchItems')} value={searchText} onChangeText={setSearchText} />
       <Chips options={filterOptions} value={filter} onChange={setFilter} />
       <Column>
         {matchingItems.slice(0, rowLimit).map((item) => (
@@ -74,14 +75,7 @@ function SoldOutList({ items }: { items: MenuItem[] }): ReactNode {
             <SoldOutRow item={item} />
           </Column>
         ))}
-        {matchingItems.length === 0 && (
-          <EmptyState
-            icon="magnify"
-            tone="neutral"
-            title={t('orders.soldOut.noMatchTitle')}
-            message={t('orders.soldOut.noMatchMessage')}
-          />
-        )}
+        {matchingItems.length === 0 && <NoMatchingItems />}
       </Column>
       {matchingItems.length > rowLimit && (
         <Button variant="tinted" label={t('common.showMore')} onPress={() => setRowLimit(rowLimit + PAGE_SIZE)} />
@@ -101,8 +95,8 @@ export function SoldOutSheet({ onClose }: { onClose(): void }): ReactNode {
           items.length === 0 ? (
             <EmptyState
               icon="silverware-fork-knife"
-              title={t('orders.soldOut.emptyTitle')}
-              message={t('orders.soldOut.emptyMessage')}
+              title={t('manualOrder.emptyMenuTitle')}
+              message={t('manualOrder.emptyMenuMessage')}
             />
           ) : (
             <SoldOutList items={items} />

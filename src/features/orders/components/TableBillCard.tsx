@@ -14,10 +14,10 @@ import { Row } from '@/src/components/layout/Row';
 import { getCustomerName } from '@/src/components/orders/orderLabels';
 import { Touchable } from '@/src/components/Touchable';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import type { TableBill } from '@/src/hooks/useOrderActions';
 import { getDiningTableName } from '@/src/i18n/getDiningTableName';
 import { spacing } from '@/src/theme';
 import { useInstantFormatter } from '../hooks/useInstantFormatter';
-import type { TableBill } from '../utils/listTableBills';
 import { sumNetTotals } from '../utils/sumNetTotals';
 
 function BillOrderRow({

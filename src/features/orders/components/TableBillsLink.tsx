@@ -6,7 +6,7 @@ import { Card } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
 import { ListRow } from '@/src/components/ListRow';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import type { TableBill } from '../utils/listTableBills';
+import type { TableBill } from '@/src/hooks/useOrderActions';
 import { sumNetTotals } from '../utils/sumNetTotals';
 
 export function TableBillsLink({ bills }: { bills: TableBill[] }): ReactNode {

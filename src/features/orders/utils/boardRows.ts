@@ -1,9 +1,10 @@
 import type { Order } from '@/common/api/staffApi.generated';
 import { WIDE_LAYOUT_MIN_WIDTH } from '@/common/tokens';
+import type { TableBill } from '@/src/hooks/useOrderActions';
 import type { LocalOrder } from '@/src/hooks/useOrders';
 import type { Tone } from '@/src/theme';
 import { getBoardGroup, isClosed, type BoardGroup } from './boardGroups';
-import { listTableBills, type TableBill } from './listTableBills';
+import { listTableBills } from './listTableBills';
 
 const THREE_COLUMN_MIN_WIDTH = 1024;
 

@@ -1,14 +1,9 @@
+import type { Order } from '@/common/api/staffApi.generated';
 import { isPayable } from '@/src/components/orders/paymentState';
-import type { LocalOrder } from '@/src/hooks/useOrders';
-
-export interface TableBill {
-  diningTableId: string;
-  diningTableLabel: string;
-  orders: LocalOrder[];
-}
+import type { TableBill } from '@/src/hooks/useOrderActions';
 
 /** Groups the unpaid orders by dining table, in the sequence of each table's first order. */
-export function listTableBills(orders: LocalOrder[]): TableBill[] {
+export function listTableBills(orders: Order[]): TableBill[] {
   const billsByDiningTableId = new Map<string, TableBill>();
   for (const order of orders.filter(isPayable)) {
     const { diningTableId, diningTableLabel } = order;

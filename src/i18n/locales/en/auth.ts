@@ -20,6 +20,7 @@ export const auth = {
   joinStore: 'Join with an invite',
   signOutTitle: 'Sign out of Dishbell?',
   signOutMessage: "This device will stop showing new orders. Your store's data stays safe.",
+  signOutWithoutStoreMessage: 'You can sign in again with your email.',
 };
 
 export const authErrors = {

@@ -12,8 +12,6 @@ export const more = {
     settings: { title: 'Settings', description: 'Language and sound' },
   },
   storeSettings: 'Hours, delivery, voice',
-  itemCount_one: '{{count}} item',
-  itemCount_other: '{{count}} items',
   soldOutCount_one: '{{count}} sold out',
   soldOutCount_other: '{{count}} sold out',
   pendingCount_one: '{{count}} to confirm',

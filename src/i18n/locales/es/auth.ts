@@ -22,6 +22,7 @@ export const auth: typeof en.auth = {
   joinStore: 'Unirme con invitación',
   signOutTitle: '¿Cerrar sesión en Dishbell?',
   signOutMessage: 'Este dispositivo dejará de mostrar pedidos nuevos. Los datos de tu local se conservan.',
+  signOutWithoutStoreMessage: 'Puedes volver a entrar con tu correo.',
 };
 
 export const authErrors: typeof en.authErrors = {

@@ -14,8 +14,6 @@ export const more: typeof en.more = {
     settings: { title: 'Ajustes', description: 'Idioma y sonido' },
   },
   storeSettings: 'Horario, reparto, voz',
-  itemCount_one: '{{count}} plato',
-  itemCount_other: '{{count}} platos',
   soldOutCount_one: '{{count}} agotado',
   soldOutCount_other: '{{count}} agotados',
   pendingCount_one: '{{count}} por confirmar',

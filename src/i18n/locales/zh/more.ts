@@ -14,8 +14,6 @@ export const more: typeof en.more = {
     settings: { title: '设置', description: '语言与声音' },
   },
   storeSettings: '营业时间、配送、语音',
-  itemCount_one: '{{count}} 道菜',
-  itemCount_other: '{{count}} 道菜',
   soldOutCount_one: '{{count}} 道售罄',
   soldOutCount_other: '{{count}} 道售罄',
   pendingCount_one: '{{count}} 个待确认',

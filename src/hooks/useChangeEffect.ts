@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-/** Calls `onChange` when loaded data is replaced. The first load is not a change. */
+/** Calls `onChange` when `data` is replaced. A change from or to undefined, such as a first load, does not count. */
 export function useChangeEffect<Data>(
   data: Data | undefined,
   onChange: (previousData: Data, data: Data) => void,

@@ -5,7 +5,7 @@ import { useMembership } from '@/src/hooks/useMembership';
 import { enqueueVoiceCall } from '@/src/services/voice/voiceCalls';
 import type { OrderSheetRequest } from './OrderSheets';
 
-export function CallButton({
+export function CallNumberButton({
   order,
   label,
   onOpenSheet,
