@@ -26,6 +26,27 @@ test('an announcement that is sent and pinned appears on the menu and in the inb
   await expect(memberPage.getByText('Noodles are back')).toBeVisible();
 });
 
+test("a corrected announcement replaces the text in a member's inbox", async ({
+  request,
+  openStaffApp,
+  openMemberPage,
+}) => {
+  const { ownerClient, store, memberClient } = await createOrderingFixture(request);
+  await ownerClient.callOperation('createAnnouncement', {
+    body: { text: 'Nodles are back', pinned: false, send: true },
+  });
+  const staffPage = await openStaffApp(ownerClient, '/marketing');
+  await staffPage.getByRole('radio', { name: 'Announcements' }).click();
+  await staffPage.getByRole('button', { name: 'Edit announcement' }).click();
+  await staffPage.getByLabel('Message').fill('Noodles are back');
+
+  await staffPage.getByRole('button', { name: 'Save' }).click();
+  await staffPage.getByText('Saved').waitFor();
+
+  const memberPage = await openMemberPage(store, memberClient, '/account/inbox');
+  await expect(memberPage.getByText('Noodles are back')).toBeVisible();
+});
+
 test('opening the inbox clears the unread count', async ({ request, openMemberPage }) => {
   const { ownerClient, store, memberClient } = await createOrderingFixture(request);
   await issueCouponToAll(ownerClient);

@@ -1,4 +1,3 @@
-import { chooseMenuAction } from '../support/actionMenu';
 import { advanceOrder, createPendingOrder, createStore, registerMember } from '../support/factories';
 import { test } from '../support/fixtures';
 import { createCouponTemplate, createReservation, grantPoints, issueCouponToAll } from '../support/marketingFactories';
@@ -24,12 +23,30 @@ test('announcements and automations', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'marketing/automations');
   await page.getByRole('switch', { name: 'On a birthday' }).click();
   await captureScreen(page, 'marketing/automation-template');
-  await chooseMenuAction(page, 'Close');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('radio', { name: 'Announcements' }).click();
   await page.getByRole('button', { name: 'Unpin' }).waitFor();
   await captureScreen(page, 'marketing/announcements');
   await page.getByRole('button', { name: 'New announcement' }).click();
   await captureScreen(page, 'marketing/announcement-new');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Edit announcement' }).first().click();
+  await captureScreen(page, 'marketing/announcement-edit');
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await captureScreen(page, 'marketing/announcement-delete');
+});
+
+test('unsent announcement', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  await ownerClient.callOperation('createAnnouncement', {
+    body: { text: `${LONG_TITLE}. `.repeat(4).trim(), pinned: true, send: false },
+  });
+  const page = await openStaffApp(ownerClient, '/marketing');
+  await page.getByRole('radio', { name: 'Announcements' }).click();
+  await page.getByText('Not sent').waitFor();
+  await captureScreen(page, 'marketing/announcements-unsent');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await captureScreen(page, 'marketing/announcement-send');
 });
 
 test('empty states and validation', async ({ request, openStaffApp }) => {
@@ -113,12 +130,21 @@ test('empty inbox', async ({ request, openMemberPage }) => {
   await captureLoadingAndError(page, 'marketing/member-inbox', '**/api/v1/member/notifications*');
 });
 
-for (const locale of ['es-ES', 'zh-CN']) {
-  test(`coupon templates in ${locale}`, async ({ request, openStaffApp }) => {
+for (const [locale, editLabel] of [
+  ['es-ES', 'Editar anuncio'],
+  ['zh-CN', '编辑公告'],
+]) {
+  test(`coupon templates and announcements in ${locale}`, async ({ request, openStaffApp }) => {
     const page = await openStaffApp(await getDemoOwnerClient(request), '/marketing', { locale });
     await page.getByText('Welcome treat').waitFor();
     await captureScreen(page, `marketing/coupons-${locale}`);
     await page.getByRole('article').getByRole('button').first().click();
     await captureScreen(page, `marketing/coupon-edit-${locale}`);
+    await page.reload();
+    await page.getByRole('radio').nth(1).click();
+    await page.getByText('Hand-pulled').waitFor();
+    await captureScreen(page, `marketing/announcements-${locale}`);
+    await page.getByRole('button', { name: editLabel }).first().click();
+    await captureScreen(page, `marketing/announcement-edit-${locale}`);
   });
 }

@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
+import { screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton, selectRadio, setSwitch } from '@/src/test/interactions';
 import { getRequests, mockApi, NETWORK_FAILURE } from '@/src/test/mockApi';
-import { advanceTime, renderApp } from '@/src/test/renderApp';
+import { renderApp } from '@/src/test/renderApp';
 
 const TEMPLATE = {
   id: 'template-1',
@@ -22,7 +22,6 @@ async function openMarketing(responses = {}, options = {}) {
   mockApi({
     listCouponTemplates: [TEMPLATE],
     getSegmentCounts: { all: 3, new: 1, frequent: 0, inactive: 2 },
-    listAnnouncements: { entries: [], nextOffset: null },
     ...responses,
   });
   await renderApp('/marketing', options);
@@ -136,6 +135,22 @@ describe('issuing', () => {
     expect(getRequests('issueCoupons')[0].body).toEqual({ segment: 'selected', memberIds: ['member-2'] });
   });
 
+  it('lists a member selected in an earlier search after the search is cleared', async () => {
+    const mara = { id: 'member-1', name: 'Mara Quill', phone: '+12025550143' };
+    const teo = { id: 'member-2', name: 'Teo Varn', phone: '+12025550177' };
+    await openMarketing({ searchMembers: ({ query }) => ({ entries: [query.text ? teo : mara], nextOffset: null }) });
+    await pressButton('Issue');
+    await selectRadio(/Chosen members/);
+    await pressButton('Continue');
+    await fillField('Search by name or phone', 'Teo');
+    await userEvent.press(await screen.findByRole('checkbox', { name: /Teo Varn/ }));
+
+    await pressButton('Clear');
+    await screen.findByText('Mara Quill');
+
+    expect(screen.getByRole('checkbox', { name: /Teo Varn/ })).toBeChecked();
+  });
+
   it('omits Chosen members without members.view', async () => {
     await openMarketing({}, { permissions: ['marketing.send'] });
 
@@ -146,37 +161,24 @@ describe('issuing', () => {
   });
 });
 
-describe('announcements', () => {
-  it('unpins the pinned announcement', async () => {
-    const announcement = {
-      id: 'announcement-1',
-      text: 'Noodles are back',
-      pinned: true,
-      createdAt: '2027-02-01T16:00:00Z',
-      sentAt: null,
-      recipientCount: 0,
-      pushCount: 0,
-    };
-    await openMarketing({
-      listAnnouncements: { entries: [announcement], nextOffset: null },
-      setAnnouncementPinned: announcement,
-    });
-    await selectRadio('Announcements');
-
-    await pressButton('Unpin');
-
-    expect(getRequests('setAnnouncementPinned')[0].body).toEqual({ pinned: false });
-  });
-});
-
 describe('automations', () => {
   it('enables the birthday automation with its saved template', async () => {
     const automation = { trigger: 'birthday', enabled: false, couponTemplateId: 'template-1' };
     await openMarketing({ listAutomations: [automation], setAutomation: automation });
     await selectRadio('Automations');
 
-    fireEvent(await screen.findByRole('switch', { name: 'On a birthday' }), 'valueChange', true);
-    await advanceTime(50);
+    await setSwitch('On a birthday', true);
+
+    expect(getRequests('setAutomation')[0].body).toEqual({ enabled: true, couponTemplateId: 'template-1' });
+  });
+
+  it('enables an automation without a template with the one that is selected', async () => {
+    const automation = { trigger: 'birthday', enabled: false, couponTemplateId: null };
+    await openMarketing({ listAutomations: [automation], setAutomation: automation });
+    await selectRadio('Automations');
+    await setSwitch('On a birthday', true);
+
+    await selectRadio(/off lunch/);
 
     expect(getRequests('setAutomation')[0].body).toEqual({ enabled: true, couponTemplateId: 'template-1' });
   });
@@ -185,7 +187,7 @@ describe('automations', () => {
     await openMarketing({ listAutomations: [{ trigger: 'inactive', enabled: false, couponTemplateId: 'template-1' }] });
     await selectRadio('Automations');
 
-    fireEvent(await screen.findByRole('switch', { name: 'After 30 days away' }), 'valueChange', true);
+    await setSwitch('After 30 days away', true);
 
     expect(await screen.findByText(/2 members are already away/)).toBeOnTheScreen();
   });

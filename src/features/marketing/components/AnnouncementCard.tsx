@@ -9,46 +9,43 @@ import {
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
+import { IconButton } from '@/src/components/IconButton';
 import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { Pill } from '@/src/components/Pill';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { spacing } from '@/src/theme';
 import { getDeliverySummary } from '../utils/getDeliverySummary';
 
-export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactNode {
+export function AnnouncementCard({ announcement, onEdit }: { announcement: Announcement; onEdit(): void }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { formatDateTime } = useFormatters();
   const [setAnnouncementPinned] = useSetAnnouncementPinnedMutation();
   const [sendAnnouncement] = useSendAnnouncementMutation();
   const { id: announcementId, pinned, sentAt } = announcement;
   const pinToggle = useSubmit(() => setAnnouncementPinned({ announcementId, body: { pinned: !pinned } }).unwrap());
-  const delivery = useSubmit(async (idempotencyHeader) => {
-    showToast(getDeliverySummary(t, await sendAnnouncement({ ...idempotencyHeader, announcementId }).unwrap()));
-  });
-
-  async function handleSend(): Promise<void> {
-    const isConfirmed = await confirm({
+  const delivery = useConfirmedSubmit(
+    {
       title: t('marketing.announcements.sendTitle'),
       message: t('marketing.announcements.sendHint'),
       confirmLabel: t('marketing.announcements.send'),
-    });
-    if (isConfirmed) {
-      await delivery.submit();
-    }
-  }
+    },
+    async (idempotencyHeader) => {
+      showToast(getDeliverySummary(t, await sendAnnouncement({ ...idempotencyHeader, announcementId }).unwrap()));
+    },
+  );
 
   return (
     <Card stripeTone={pinned ? 'warning' : undefined}>
-      <Row>
+      <Row gap="xs" style={styles.header}>
         <AppText grow variant="caption" color="textSecondary">
           {formatDateTime(sentAt ?? announcement.createdAt)}
         </AppText>
         {pinned && <Pill icon="pin" tone="warning" label={t('marketing.announcements.pinned')} />}
+        <IconButton icon="pencil-outline" label={t('marketing.announcements.edit')} onPress={onEdit} />
       </Row>
       <AppText>{announcement.text}</AppText>
       <Divider />
@@ -62,7 +59,7 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
             label={t('marketing.announcements.send')}
             isLoading={delivery.isSubmitting}
             style={styles.button}
-            onPress={handleSend}
+            onPress={delivery.submit}
           />
         )}
         <Button
@@ -78,6 +75,7 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
 }
 
 const styles = StyleSheet.create({
+  header: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   footer: { marginVertical: -spacing.md, marginRight: -spacing.md },
   button: { paddingHorizontal: spacing.md },
 });

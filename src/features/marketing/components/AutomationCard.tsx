@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useLazyGetSegmentCountsQuery,
@@ -13,9 +13,9 @@ import { SwitchRow } from '@/src/components/form/SwitchRow';
 import { IconTile } from '@/src/components/IconTile';
 import { ListCard } from '@/src/components/ListCard';
 import { ListRow } from '@/src/components/ListRow';
-import { useActionMenu } from '@/src/hooks/useActionMenu';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { TRIGGER_APPEARANCE } from '../utils/marketingAppearance';
+import { TemplatePickerSheet } from './TemplatePickerSheet';
 
 export function AutomationCard({
   automation,
@@ -26,7 +26,7 @@ export function AutomationCard({
 }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showActionMenu = useActionMenu();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [getSegmentCounts] = useLazyGetSegmentCountsQuery();
   const [setAutomation] = useSetAutomationMutation();
   const { trigger } = automation;
@@ -53,36 +53,44 @@ export function AutomationCard({
     }
   });
 
-  function selectTemplate(): void {
-    showActionMenu(
-      templates.map((template) => ({ label: template.title, onPress: () => submit(true, template) })),
-      t('marketing.automations.chooseCoupon'),
-    );
+  function selectTemplate(template: CouponTemplate): void {
+    setIsPickerOpen(false);
+    void submit(true, template);
   }
 
   return (
-    <ListCard>
-      <SwitchRow
-        leading={<IconTile {...TRIGGER_APPEARANCE[trigger]} />}
-        label={t(`marketing.automations.triggers.${trigger}`)}
-        description={t(`marketing.automations.triggerHints.${trigger}`)}
-        value={automation.enabled}
-        disabled={isSubmitting}
-        onChange={(enabled) => (currentTemplate ? submit(enabled, currentTemplate) : selectTemplate())}
-      />
-      {automation.enabled && currentTemplate && (
-        <ListRow
-          leading={<IconTile icon="ticket-percent-outline" tone="neutral" />}
-          title={currentTemplate.title}
-          subtitle={t('marketing.automations.coupon')}
-          trailing={
-            <AppText variant="label" color="primary">
-              {t('marketing.automations.change')}
-            </AppText>
-          }
-          onPress={selectTemplate}
+    <>
+      <ListCard>
+        <SwitchRow
+          leading={<IconTile {...TRIGGER_APPEARANCE[trigger]} />}
+          label={t(`marketing.automations.triggers.${trigger}`)}
+          description={t(`marketing.automations.triggerHints.${trigger}`)}
+          value={automation.enabled}
+          disabled={isSubmitting}
+          onChange={(enabled) => (currentTemplate ? submit(enabled, currentTemplate) : setIsPickerOpen(true))}
+        />
+        {automation.enabled && currentTemplate && (
+          <ListRow
+            leading={<IconTile icon="ticket-percent-outline" tone="neutral" />}
+            title={currentTemplate.title}
+            subtitle={t('marketing.automations.coupon')}
+            trailing={
+              <AppText variant="label" color="primary">
+                {t('marketing.automations.change')}
+              </AppText>
+            }
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </ListCard>
+      {isPickerOpen && (
+        <TemplatePickerSheet
+          templates={templates}
+          selectedTemplateId={currentTemplate?.id}
+          onSelect={selectTemplate}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </ListCard>
+    </>
   );
 }

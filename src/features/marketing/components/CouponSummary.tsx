@@ -8,6 +8,7 @@ import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { radius, spacing, useTheme } from '@/src/theme';
+import { useCouponTermsFormatter } from '../hooks/useCouponTermsFormatter';
 import { getTemplateTone } from '../utils/marketingAppearance';
 
 /** A template's title, terms and discount. `children` go under the terms. */
@@ -16,10 +17,7 @@ export function CouponSummary({ template, children }: { template: CouponTemplate
   const { tones } = useTheme();
   const formatters = useFormatters();
   const tone = getTemplateTone(template);
-  const minSpendText =
-    template.minSpend > 0
-      ? t('marketing.coupons.minSpend', { amount: formatters.formatShortMoney(template.minSpend) })
-      : t('marketing.coupons.noMinSpend');
+  const formatTerms = useCouponTermsFormatter();
   return (
     <Row gap="md" align="flex-start">
       <Column grow gap="xs" style={styles.text}>
@@ -27,7 +25,7 @@ export function CouponSummary({ template, children }: { template: CouponTemplate
           {template.title}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {`${minSpendText} · ${t('marketing.coupons.validDays', { count: template.validDays })}`}
+          {formatTerms(template)}
         </AppText>
         {children}
       </Column>

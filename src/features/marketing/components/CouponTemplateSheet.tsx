@@ -8,16 +8,15 @@ import {
 } from '@/common/api/staffApi.generated';
 import { Button } from '@/src/components/Button';
 import { Banner } from '@/src/components/feedback/Banner';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
 import { ChoiceTiles } from '@/src/components/form/ChoiceTiles';
 import { TextField, type TextFieldProps } from '@/src/components/form/TextField';
 import { Row } from '@/src/components/layout/Row';
 import { Sheet } from '@/src/components/layout/Sheet';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useMembership } from '@/src/hooks/useMembership';
-import { useSubmit } from '@/src/hooks/useSubmit';
 import { createCouponTemplateSchema, toCouponTemplateInput, toFormValues } from '../utils/couponTemplateForm';
 
 function IntegerField(props: TextFieldProps): ReactNode {
@@ -33,26 +32,20 @@ function IntegerField(props: TextFieldProps): ReactNode {
 
 function ArchiveButton({ template, onArchived }: { template: CouponTemplate; onArchived(): void }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const [archiveTemplate] = useArchiveCouponTemplateMutation();
-  const { submit, isSubmitting } = useSubmit(async () => {
-    await archiveTemplate({ couponTemplateId: template.id }).unwrap();
-    showToast(t('marketing.coupons.archived'));
-    onArchived();
-  });
-
-  async function handlePress(): Promise<void> {
-    const isConfirmed = await confirm({
+  const { submit, isSubmitting } = useConfirmedSubmit(
+    {
       title: t('marketing.coupons.archiveTitle', { title: template.title }),
       message: t('marketing.coupons.archiveMessage'),
       confirmLabel: t('marketing.coupons.archive'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submit();
-    }
-  }
-
+    },
+    async () => {
+      await archiveTemplate({ couponTemplateId: template.id }).unwrap();
+      showToast(t('marketing.coupons.archived'));
+      onArchived();
+    },
+  );
   return (
     <Button
       grow={1}
@@ -60,7 +53,7 @@ function ArchiveButton({ template, onArchived }: { template: CouponTemplate; onA
       tone="error"
       label={t('marketing.coupons.archive')}
       isLoading={isSubmitting}
-      onPress={handlePress}
+      onPress={submit}
     />
   );
 }

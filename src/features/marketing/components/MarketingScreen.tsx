@@ -4,10 +4,10 @@ import { ChipBar } from '@/src/components/Chips';
 import { Screen } from '@/src/components/layout/Screen';
 import { useMembership } from '@/src/hooks/useMembership';
 import { AnnouncementList } from './AnnouncementList';
-import { AnnouncementSheet } from './AnnouncementSheet';
 import { AutomationList } from './AutomationList';
 import { CouponTemplateList } from './CouponTemplateList';
 import { CouponTemplateSheet } from './CouponTemplateSheet';
+import { NewAnnouncementSheet } from './NewAnnouncementSheet';
 
 const SECTIONS = ['coupons', 'announcements', 'automations'] as const;
 
@@ -39,7 +39,7 @@ export function MarketingScreen(): ReactNode {
       {section === 'announcements' && <AnnouncementList createAction={createActions.announcements} />}
       {section === 'automations' && <AutomationList createTemplateAction={createActions.coupons} />}
       {openSheet === 'couponTemplate' && <CouponTemplateSheet onClose={closeSheet} />}
-      {openSheet === 'announcement' && <AnnouncementSheet onClose={closeSheet} />}
+      {openSheet === 'announcement' && <NewAnnouncementSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -25,6 +25,13 @@ export function MemberPicker({ selectedMembers, onChange }: MemberPickerProps): 
   const searchQuery = useSearchMembersQuery({ text: useDebouncedValue(searchText.trim()) });
   const isSelected = (member: MemberSummary): boolean => selectedMembers.some(({ id }) => id === member.id);
 
+  /** Without a search, the members selected in earlier searches are listed too, so that they can be deselected. */
+  function listVisibleMembers(matches: MemberSummary[]): MemberSummary[] {
+    const visibleMatches = matches.slice(0, MAX_VISIBLE_MATCH_COUNT);
+    const otherSelectedMembers = selectedMembers.filter(({ id }) => !visibleMatches.some((match) => match.id === id));
+    return searchText === '' ? [...visibleMatches, ...otherSelectedMembers] : visibleMatches;
+  }
+
   function toggleMember(member: MemberSummary): void {
     onChange(isSelected(member) ? selectedMembers.filter(({ id }) => id !== member.id) : [...selectedMembers, member]);
   }
@@ -35,7 +42,7 @@ export function MemberPicker({ selectedMembers, onChange }: MemberPickerProps): 
       <QueryState query={{ ...searchQuery, data: getDisplayedData(searchQuery) }}>
         {({ entries }) => (
           <Column style={styles.matches}>
-            {entries.slice(0, MAX_VISIBLE_MATCH_COUNT).map((member) => (
+            {listVisibleMembers(entries).map((member) => (
               <SelectionRow
                 key={member.id}
                 role="checkbox"
