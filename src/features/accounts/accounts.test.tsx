@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildOrder, CURRENT_TIME } from '@/src/test/builders';
 import { disconnectNetwork } from '@/src/test/deviceEvents';
 import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
-import { getRequests, mockApi } from '@/src/test/mockApi';
+import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
 const INCOME_ENTRY = {
@@ -49,12 +49,24 @@ it('shows the net total of the period', async () => {
   expect(await screen.findByText('$35.50')).toBeOnTheScreen();
 });
 
-it('requests only expenses when Expenses is chosen', async () => {
+it('requests only expenses when Expenses is selected', async () => {
   await renderAccounts();
 
   await selectRadio('Expenses');
 
   expect(getRequests('listLedgerEntries').at(-1).query).toMatchObject({ kind: 'expense' });
+});
+
+it('returns to all entries from a filter whose request failed', async () => {
+  await renderAccounts({
+    listLedgerEntries: ({ query }) => (query.kind ? createRefusal(500, 'INTERNAL_ERROR') : LEDGER_PAGE),
+  });
+  await selectRadio('Expenses');
+  await screen.findByText("Couldn't load this");
+
+  await selectRadio('All');
+
+  expect(await screen.findByText('Order 020')).toBeOnTheScreen();
 });
 
 it('opens the order of an income entry', async () => {
@@ -129,4 +141,14 @@ it('sends the reason for deleting an automatic entry', async () => {
   await pressButton('Delete');
 
   expect(getRequests('deleteLedgerEntry')[0].query).toEqual({ reason: 'Test order' });
+});
+
+it("returns to the entry's detail from the reason for its deletion", async () => {
+  await renderAccounts();
+  await pressButton(/Order 020/);
+  await pressButton('Delete');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Open order' })).toBeOnTheScreen();
 });

@@ -87,6 +87,14 @@ it('stays on yesterday when the server starts to propose today', async () => {
   expect(getRequests('createDayClosing')[0].body.businessDate).toBe('2027-01-31');
 });
 
+it('shows an error under an empty count', async () => {
+  await renderCloseDay();
+
+  await pressButton('Close today');
+
+  expect(screen.getByText('Enter an amount, like 12.50')).toBeOnTheScreen();
+});
+
 it('keeps the count when the expected cash has changed', async () => {
   await renderCloseDay();
   mockApi({ createDayClosing: createRefusal(409, 'EXPECTED_CASH_CHANGED', { expectedCash: 230_000 }) });

@@ -1,31 +1,36 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '@/common/api/staffApi.generated';
 import { CardList } from '@/src/components/CardList';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
+import { Column } from '@/src/components/layout/Column';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { PeriodScreen, type PeriodSelection } from '@/src/components/period/PeriodScreen';
 import { ShowMoreButton } from '@/src/components/ShowMoreButton';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { useQueuedLedgerEntries } from '@/src/hooks/useQueuedLedgerEntries';
-import { useLedger, type LedgerFilter } from '../hooks/useLedger';
-import { ExportLedgerButton } from './ExportLedgerButton';
+import { spacing } from '@/src/theme';
+import { isFilterActive, useLedger, type LedgerFilter } from '../hooks/useLedger';
 import { LedgerEntryFormSheet } from './LedgerEntryFormSheet';
 import { LedgerEntryRow } from './LedgerEntryRow';
 import { LedgerEntrySheet } from './LedgerEntrySheet';
-import { LedgerFilterBar, LedgerFilterSheet } from './LedgerFilters';
+import { LedgerFilterBar, LedgerFilterCard } from './LedgerFilters';
 import { LedgerTotalsCard } from './LedgerTotalsCard';
 import { QueuedEntries } from './QueuedEntries';
 
 export function AccountsScreen(): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [selection, setSelection] = useState<PeriodSelection>({ periodType: 'month' });
   const [filter, setFilter] = useState<LedgerFilter>({});
-  const [openSheet, setOpenSheet] = useState<'newExpense' | 'filters' | null>(null);
+  const [isAddingExpense, setIsAddingExpense] = useState(false);
   const [selectedEntry, setSelectedEntry] = useState<LedgerEntry | null>(null);
   const ledger = useLedger({ ...selection, ...filter });
   const { queuedEntries } = useQueuedLedgerEntries();
-  const isFiltered = Object.values(filter).some((value) => value !== undefined);
+  const isFiltered = isFilterActive(filter);
+  const hasFilters = isFiltered || ledger.data?.entries.length !== 0;
 
   const queuedSection = queuedEntries.length > 0 && <QueuedEntries entries={queuedEntries} />;
   const emptyState = isFiltered ? (
@@ -44,40 +49,53 @@ export function AccountsScreen(): ReactNode {
       title={t('accounts.title')}
       selection={selection}
       period={ledger.data?.period}
-      primaryAction={{ label: t('accounts.addExpense'), onPress: () => setOpenSheet('newExpense') }}
+      primaryAction={{ label: t('accounts.addExpense'), onPress: () => setIsAddingExpense(true) }}
       onSelect={setSelection}
     >
-      {!ledger.data && queuedSection && <ScrollContent>{queuedSection}</ScrollContent>}
-      <QueryState query={ledger}>
-        {({ period, totals, entries }) => (
-          <CardList
-            entries={entries}
-            header={
-              entries.length === 0 && !isFiltered ? (
-                queuedSection
-              ) : (
-                <>
-                  <LedgerTotalsCard totals={totals} isFiltered={isFiltered}>
-                    <ExportLedgerButton range={period} filter={filter} />
-                  </LedgerTotalsCard>
-                  {queuedSection}
-                  <LedgerFilterBar filter={filter} onChange={setFilter} onOpenSheet={() => setOpenSheet('filters')} />
-                </>
-              )
-            }
-            emptyState={emptyState}
-            footer={<ShowMoreButton list={ledger} />}
-            renderRow={(entry) => <LedgerEntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />}
-            onRefresh={ledger.refetch}
-            onEndReached={ledger.loadMore}
-          />
+      <View style={styles.panes}>
+        {/* The filters stay outside QueryState, so that one whose request fails can be cleared. */}
+        {hasFilters && isWide && (
+          <View style={styles.filterPane}>
+            <ScrollContent>
+              <LedgerFilterCard filter={filter} onChange={setFilter} />
+            </ScrollContent>
+          </View>
         )}
-      </QueryState>
-      {openSheet === 'newExpense' && <LedgerEntryFormSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'filters' && (
-        <LedgerFilterSheet filter={filter} onChange={setFilter} onClose={() => setOpenSheet(null)} />
-      )}
+        <Column grow>
+          {hasFilters && !isWide && <LedgerFilterBar filter={filter} onChange={setFilter} />}
+          {!ledger.data && queuedSection && <ScrollContent>{queuedSection}</ScrollContent>}
+          <QueryState query={ledger}>
+            {({ period, totals, entries }) => (
+              <CardList
+                entries={entries}
+                header={
+                  entries.length === 0 ? (
+                    queuedSection
+                  ) : (
+                    <>
+                      <LedgerTotalsCard period={period} totals={totals} filter={filter} />
+                      {queuedSection}
+                    </>
+                  )
+                }
+                emptyState={emptyState}
+                footer={<ShowMoreButton list={ledger} />}
+                renderRow={(entry) => <LedgerEntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />}
+                onRefresh={ledger.refetch}
+                onEndReached={ledger.loadMore}
+              />
+            )}
+          </QueryState>
+        </Column>
+      </View>
+      {isAddingExpense && <LedgerEntryFormSheet onClose={() => setIsAddingExpense(false)} />}
       {selectedEntry && <LedgerEntrySheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />}
     </PeriodScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, width: '100%', maxWidth: 1000, alignSelf: 'center', flexDirection: 'row' },
+  // The list brings its own margin.
+  filterPane: { width: '38%', marginRight: -spacing.lg },
+});

@@ -6,6 +6,7 @@ import { Chips } from '@/src/components/Chips';
 import { AmountField } from '@/src/components/form/AmountField';
 import { DateTimeField } from '@/src/components/form/DateTimeField';
 import { FormSheet } from '@/src/components/form/FormSheet';
+import { ReasonField } from '@/src/components/form/ReasonField';
 import { TextField } from '@/src/components/form/TextField';
 import { Column } from '@/src/components/layout/Column';
 import { PaymentMethodField } from '@/src/components/orders/PaymentMethodField';
@@ -48,7 +49,7 @@ export function LedgerEntryFormSheet({ entry, onClose }: { entry?: LedgerEntry; 
         onChange={(date) => form.setFieldValue('businessDate', date)}
       />
       <TextField label={t('accounts.optionalNote')} maxLength={200} {...bindTextField(form, 'note')} />
-      {isAutomatic && <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />}
+      {isAutomatic && <ReasonField {...bindTextField(form, 'reason')} />}
     </FormSheet>
   );
 }

@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteLedgerEntryMutation, type LedgerEntry } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
 import { ReasonSheet } from '@/src/components/form/ReasonSheet';
 import { AmountHero } from '@/src/components/Hero';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { ValueRow } from '@/src/components/ValueRow';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { useSubmit } from '@/src/hooks/useSubmit';
 import { getEntryTitle, getNetAmount } from '../utils/ledgerAppearance';
 import { LedgerEntryFormSheet } from './LedgerEntryFormSheet';
 
 export function LedgerEntrySheet({ entry, onClose }: { entry: LedgerEntry; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDate, formatDateTime } = useFormatters();
-  const confirm = useConfirm();
   const [deleteLedgerEntry] = useDeleteLedgerEntryMutation();
   const [step, setStep] = useState<'detail' | 'edit' | 'deleteReason'>('detail');
   const { orderId } = entry;
@@ -33,22 +31,10 @@ export function LedgerEntrySheet({ entry, onClose }: { entry: LedgerEntry; onClo
     onClose();
   }
 
-  const deletion = useSubmit(() => deleteEntry());
-
-  async function requestDeletion(): Promise<void> {
-    if (isAutomatic) {
-      setStep('deleteReason');
-    } else if (
-      await confirm({
-        title: t('accounts.deleteTitle'),
-        message: deleteMessage,
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
-      await deletion.submit();
-    }
-  }
+  const deletion = useConfirmedSubmit(
+    { title: t('accounts.deleteTitle'), message: deleteMessage, confirmLabel: t('common.delete'), isDestructive: true },
+    () => deleteEntry(),
+  );
 
   function openOrder(id: string): void {
     onClose();
@@ -65,7 +51,7 @@ export function LedgerEntrySheet({ entry, onClose }: { entry: LedgerEntry; onClo
         message={deleteMessage}
         confirmLabel={t('common.delete')}
         onSubmit={deleteEntry}
-        onClose={onClose}
+        onClose={() => setStep('detail')}
       >
         <AppText color="textSecondary">{t('accounts.automaticEditMessage')}</AppText>
       </ReasonSheet>
@@ -84,7 +70,7 @@ export function LedgerEntrySheet({ entry, onClose }: { entry: LedgerEntry; onClo
             icon="delete-outline"
             label={t('common.delete')}
             isLoading={deletion.isSubmitting}
-            onPress={requestDeletion}
+            onPress={isAutomatic ? () => setStep('deleteReason') : deletion.submit}
           />
           <Button grow={1} icon="pencil-outline" label={t('common.edit')} onPress={() => setStep('edit')} />
         </>

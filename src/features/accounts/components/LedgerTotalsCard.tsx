@@ -8,26 +8,28 @@ import { Column } from '@/src/components/layout/Column';
 import { Divider } from '@/src/components/layout/Divider';
 import { Row } from '@/src/components/layout/Row';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { spacing } from '@/src/theme';
+import { isFilterActive, type LedgerFilter } from '../hooks/useLedger';
+import { ExportLedgerButton } from './ExportLedgerButton';
 
 export function LedgerTotalsCard({
+  period,
   totals,
-  isFiltered,
-  children,
-}: {
-  totals: LedgerPage['totals'];
-  isFiltered: boolean;
-  children: ReactNode;
-}): ReactNode {
+  filter,
+}: Pick<LedgerPage, 'period' | 'totals'> & { filter: LedgerFilter }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
     <Card stripeTone={totals.net < 0 ? 'error' : 'success'}>
-      <Column>
-        <AppText variant="detail" color="textSecondary">
-          {isFiltered ? t('accounts.filteredNet') : t('accounts.net')}
-        </AppText>
-        <AppText variant="headline">{formatMoney(totals.net)}</AppText>
-      </Column>
+      <Row gap="xs" style={styles.netRow}>
+        <Column grow>
+          <AppText variant="detail" color="textSecondary">
+            {isFilterActive(filter) ? t('accounts.filteredNet') : t('accounts.net')}
+          </AppText>
+          <AppText variant="headline">{formatMoney(totals.net)}</AppText>
+        </Column>
+        <ExportLedgerButton range={period} filter={filter} />
+      </Row>
       <Divider />
       <Row wrap>
         <Column style={styles.total}>
@@ -45,11 +47,11 @@ export function LedgerTotalsCard({
           <AppText variant="amount">{formatMoney(totals.expenses)}</AppText>
         </Column>
       </Row>
-      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  netRow: { marginRight: -spacing.sm },
   total: { minWidth: '45%', flexGrow: 1 },
 });

@@ -5,6 +5,10 @@ import { usePolling } from '@/src/hooks/usePolling';
 
 export type LedgerFilter = Pick<ListLedgerEntriesApiArg, 'kind' | 'category' | 'paymentMethod'>;
 
+export function isFilterActive(filter: LedgerFilter): boolean {
+  return Object.values(filter).some((value) => value !== undefined);
+}
+
 interface LedgerQuery extends QueryResult<Omit<LedgerPage, 'nextOffset'>> {
   hasMore: boolean;
   isLoadingMore: boolean;

@@ -16,7 +16,7 @@ import { useDaySummary, type RelativeDay } from '../hooks/useDaySummary';
 import { CashCountCard } from './CashCountCard';
 import { DayClosingList } from './DayClosingList';
 import { DayWarnings } from './DayWarnings';
-import { PaymentTotalsByMethod, PaymentTotalsByStaff } from './PaymentTotals';
+import { PaymentTotalCards } from './PaymentTotals';
 import { SavedCount } from './SavedCount';
 
 type Section = RelativeDay | 'history';
@@ -74,7 +74,7 @@ export function CloseDayScreen(): ReactNode {
             icon="lock-outline"
             label={t(`dayClosing.close.${summaryQuery.selectedDay}`)}
             isLoading={form.isSubmitting}
-            onPress={cashCount.submitCount}
+            onPress={form.submitForm}
           />
         )
       }
@@ -82,7 +82,7 @@ export function CloseDayScreen(): ReactNode {
       {isHistoryShown ? (
         <DayClosingList onShowToday={() => showSection('today')} />
       ) : (
-        <QueryState query={summaryQuery} skeleton="cards">
+        <QueryState query={summaryQuery} skeleton="cardGrid">
           {(summary) => (
             <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={summaryQuery.refetch}>
               <DayWarnings summary={summary} onShowYesterday={() => showSection('yesterday')} />
@@ -96,16 +96,7 @@ export function CloseDayScreen(): ReactNode {
                     <CashCountCard summary={summary} cashCount={cashCount} />
                   )
                 }
-                second={
-                  <>
-                    <Card title={t('dayClosing.byMethod')}>
-                      <PaymentTotalsByMethod totals={summary.totals} />
-                    </Card>
-                    <Card title={t('dayClosing.byStaff')}>
-                      <PaymentTotalsByStaff totals={summary.totals} />
-                    </Card>
-                  </>
-                }
+                second={<PaymentTotalCards totals={summary.totals} />}
               />
             </ScrollContent>
           )}

@@ -6,16 +6,16 @@ import { AppText } from '@/src/components/AppText';
 import { CardList } from '@/src/components/CardList';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
+import { IconTile } from '@/src/components/IconTile';
 import { Column } from '@/src/components/layout/Column';
-import { SectionTitle } from '@/src/components/layout/SectionTitle';
-import { Sheet } from '@/src/components/layout/Sheet';
+import { ListAndDetail } from '@/src/components/layout/ListAndDetail';
 import { ListRow } from '@/src/components/ListRow';
 import { useDateRangeFormatter } from '@/src/components/period/useDateRangeFormatter';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { usePolling } from '@/src/hooks/usePolling';
 import { DifferencePill } from './DifferencePill';
-import { PaymentTotalsByMethod, PaymentTotalsByStaff } from './PaymentTotals';
-import { SavedCount } from './SavedCount';
+import { PastClosingPane, PastClosingSheet } from './PastClosingDetail';
 
 const { useDayClosingPagesInfiniteQuery } = staffApi.injectEndpoints({
   endpoints: (build) => ({
@@ -31,50 +31,64 @@ export function DayClosingList({ onShowToday }: { onShowToday(): void }): ReactN
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const formatDateRange = useDateRangeFormatter();
+  const isWide = useIsWide();
   const closings = toPagedList(useDayClosingPagesInfiniteQuery(undefined, usePolling()));
   const [selectedClosing, setSelectedClosing] = useState<DayClosing | null>(null);
+  const paneClosing = selectedClosing ?? closings.data?.[0];
   const formatTitle = ({ businessDate }: DayClosing): string =>
     formatDateRange({ startDate: businessDate, endDate: businessDate });
   return (
     <>
       <QueryState query={closings}>
         {(entries) => (
-          <CardList
-            entries={entries}
-            emptyState={
-              <EmptyState
-                icon="cash-register"
-                title={t('dayClosing.emptyTitle')}
-                message={t('dayClosing.emptyMessage')}
-                action={{ label: t('dayClosing.countToday'), onPress: onShowToday }}
+          <ListAndDetail
+            detail={isWide && paneClosing && <PastClosingPane title={formatTitle(paneClosing)} closing={paneClosing} />}
+            list={
+              <CardList
+                entries={entries}
+                emptyState={
+                  <EmptyState
+                    icon="cash-register"
+                    title={t('dayClosing.emptyTitle')}
+                    message={t('dayClosing.emptyMessage')}
+                    action={{ label: t('dayClosing.countToday'), onPress: onShowToday }}
+                  />
+                }
+                renderRow={(closing) => (
+                  <ListRow
+                    title={formatTitle(closing)}
+                    subtitle={closing.staffName}
+                    leading={
+                      isWide && (
+                        <IconTile
+                          size={36}
+                          icon="calendar-check-outline"
+                          tone={closing.id === paneClosing?.id ? 'primary' : 'neutral'}
+                        />
+                      )
+                    }
+                    trailing={
+                      <Column align="flex-end" gap="xs">
+                        <AppText variant="amount">{formatMoney(closing.countedCash)}</AppText>
+                        <DifferencePill difference={closing.difference} />
+                      </Column>
+                    }
+                    onPress={() => setSelectedClosing(closing)}
+                  />
+                )}
+                onRefresh={closings.refetch}
+                onEndReached={closings.loadMore}
               />
             }
-            renderRow={(closing) => (
-              <ListRow
-                title={formatTitle(closing)}
-                subtitle={closing.staffName}
-                trailing={
-                  <Column align="flex-end" gap="xs">
-                    <AppText variant="amount">{formatMoney(closing.countedCash)}</AppText>
-                    <DifferencePill difference={closing.difference} />
-                  </Column>
-                }
-                onPress={() => setSelectedClosing(closing)}
-              />
-            )}
-            onRefresh={closings.refetch}
-            onEndReached={closings.loadMore}
           />
         )}
       </QueryState>
-      {selectedClosing && (
-        <Sheet title={formatTitle(selectedClosing)} onClose={() => setSelectedClosing(null)}>
-          <SavedCount closing={selectedClosing} />
-          <SectionTitle title={t('dayClosing.byMethod')} />
-          <PaymentTotalsByMethod totals={selectedClosing.totals} />
-          <SectionTitle title={t('dayClosing.byStaff')} />
-          <PaymentTotalsByStaff totals={selectedClosing.totals} />
-        </Sheet>
+      {!isWide && selectedClosing && (
+        <PastClosingSheet
+          title={formatTitle(selectedClosing)}
+          closing={selectedClosing}
+          onClose={() => setSelectedClosing(null)}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DayTotals } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
+import { Card } from '@/src/components/Card';
 import { IconTile } from '@/src/components/IconTile';
 import { Column } from '@/src/components/layout/Column';
 import { Divider } from '@/src/components/layout/Divider';
@@ -68,5 +69,19 @@ export function PaymentTotalsByStaff({ totals }: { totals: DayTotals }): ReactNo
         />
       ))}
     </Column>
+  );
+}
+
+export function PaymentTotalCards({ totals }: { totals: DayTotals }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card title={t('dayClosing.byMethod')}>
+        <PaymentTotalsByMethod totals={totals} />
+      </Card>
+      <Card title={t('dayClosing.byStaff')}>
+        <PaymentTotalsByStaff totals={totals} />
+      </Card>
+    </>
   );
 }

@@ -19,7 +19,6 @@ export interface CashCount {
   form: Form<CashCountValues>;
   openingCashText: string;
   expectedCash: number;
-  submitCount(): Promise<void>;
 }
 
 export function useCashCount(summary: DaySummary | undefined): CashCount {
@@ -61,14 +60,6 @@ export function useCashCount(summary: DaySummary | undefined): CashCount {
     },
   });
 
-  async function submitCount(): Promise<void> {
-    // The button is fixed, so a field's own error can be scrolled out of view.
-    if (Object.keys(await form.validateForm()).length > 0) {
-      showToast(t('dayClosing.countInvalid'), 'warning');
-    }
-    await form.submitForm();
-  }
-
   const openingCashText = form.values.openingCash ?? defaultOpeningCashText;
-  return { form, openingCashText, expectedCash: toAmount(openingCashText, currencyDigits) + cashNet, submitCount };
+  return { form, openingCashText, expectedCash: toAmount(openingCashText, currencyDigits) + cashNet };
 }

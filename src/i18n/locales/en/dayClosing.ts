@@ -25,7 +25,6 @@ export const dayClosing = {
   showYesterday: 'Close it',
   changedSinceClosing:
     "This day's cash has changed by {{amount}} since it was closed. The saved count stays as it was.",
-  countInvalid: 'Enter the opening and counted cash first.',
   confirmTitle: 'Close {{date}}?',
   confirmMessage: "You counted {{counted}} against {{expected}} expected. A saved count can't be changed.",
   closed: 'Day closed',

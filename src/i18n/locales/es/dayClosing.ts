@@ -35,7 +35,6 @@ export const dayClosing: typeof en.dayClosing = {
   yesterdayOpen: 'La caja de ayer sigue abierta.',
   showYesterday: 'Cerrarla',
   changedSinceClosing: 'El efectivo de este día ha variado {{amount}} desde el cierre. El recuento guardado no cambia.',
-  countInvalid: 'Indica primero el fondo inicial y el efectivo contado.',
   confirmTitle: '¿Cerrar la caja del {{date}}?',
   confirmMessage: 'Has contado {{counted}} y se esperaban {{expected}}. Un recuento guardado no se puede cambiar.',
   closed: 'Caja cerrada',

@@ -26,7 +26,6 @@ export const dayClosing: typeof en.dayClosing = {
   yesterdayOpen: '昨天还没有日结。',
   showYesterday: '去日结',
   changedSinceClosing: '日结后当天现金变动了 {{amount}}，已保存的盘点不变。',
-  countInvalid: '请先填写备用金和实点现金。',
   confirmTitle: '结算 {{date}}？',
   confirmMessage: '实点 {{counted}}，应有 {{expected}}。保存后不能修改。',
   closed: '日结完成',
