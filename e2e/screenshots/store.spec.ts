@@ -27,10 +27,10 @@ test('create store', async ({ request, openStaffApp }) => {
   await clickButton(page, 'Done');
   await captureScreen(page, 'store/wizard-hours');
   await continueToStep(page, 3);
-  await captureScreen(page, 'store/wizard-position');
+  await captureScreen(page, 'store/wizard-delivery-area');
   await clickButton(page, 'Use my location');
   await clickButton(page, 'Create store');
-  await captureScreen(page, 'store/wizard-position-invalid');
+  await captureScreen(page, 'store/wizard-delivery-area-invalid');
 });
 
 test('settings', async ({ request, openStaffApp }) => {
@@ -111,12 +111,13 @@ for (const locale of ['es-ES', 'zh-CN']) {
     const ownerClient = await getDemoOwnerClient(request);
     for (const [path, client] of [
       ['settings', ownerClient],
+      ['settings/hours', ownerClient],
       ['store-qr', ownerClient],
       ['create-store', await signIn(request)],
     ]) {
       const page = await openStaffApp(client, `/${path}`, { locale });
       await page.getByRole('heading').nth(1).waitFor();
-      await captureScreen(page, `store/${locale}-${path}`);
+      await captureScreen(page, `store/${locale}-${path.replace('/', '-')}`);
     }
   });
 }

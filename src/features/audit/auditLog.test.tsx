@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CURRENT_TIME } from '@/src/test/builders';
 import { mockApi } from '@/src/test/mockApi';
-import { renderApp } from '@/src/test/renderApp';
+import { advanceTime, renderApp } from '@/src/test/renderApp';
 
-function renderAuditEntry(overrides) {
+function mockAuditEntry(overrides) {
   const entry = {
     id: 'entry-1',
     action: 'store.updated',
@@ -16,11 +16,16 @@ function renderAuditEntry(overrides) {
     ...overrides,
   };
   mockApi({ listAuditEntries: { entries: [entry], nextOffset: null } });
+}
+
+function renderAuditEntry(overrides) {
+  mockAuditEntry(overrides);
   return renderApp('/audit-log');
 }
 
 it.each([
   [{ deliveryFee: 300 }, { deliveryFee: 450 }, 'Delivery fee: $3.00 → $4.50'],
+  [{ countryCode: 'US' }, { countryCode: 'CA' }, 'Country: United States → Canada'],
   [{ autoAccept: false }, { autoAccept: true }, 'Auto-accept: No → Yes'],
   [{ permissions: [] }, { permissions: ['reports.view'] }, 'Permissions: None → Reports'],
   [{ modes: ['pickup'] }, { modes: ['pickup', 'dine_in'] }, 'Ways to order: Pickup → Pickup, Dine-in'],
@@ -34,4 +39,15 @@ it('names a deleted member as the target', async () => {
   await renderAuditEntry({ action: 'member.toppedUp', targetName: '' });
 
   expect(await screen.findByText('Balance topped up · Deleted member')).toBeOnTheScreen();
+});
+
+it('shows an entry that was added since the previous poll', async () => {
+  mockApi({ listAuditEntries: { entries: [], nextOffset: null } });
+  await renderApp('/audit-log');
+  await screen.findByText('No changes yet');
+
+  mockAuditEntry({});
+  await advanceTime(10_000);
+
+  expect(await screen.findByText('Settings changed')).toBeOnTheScreen();
 });

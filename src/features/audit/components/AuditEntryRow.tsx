@@ -10,6 +10,7 @@ import { IconTile } from '@/src/components/IconTile';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { getDiningTableName } from '@/src/i18n/getDiningTableName';
 import { createStyles, radius, spacing, type Tone } from '@/src/theme';
 import { useAuditChanges } from '../hooks/useAuditChanges';
@@ -40,6 +41,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
+  const isWide = useIsWide();
   const changes = useAuditChanges(entry);
   const [targetType = ''] = entry.action.split('.');
   return (
@@ -54,7 +56,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
           {entry.staffName} · {formatDateTime(entry.createdAt)}
         </AppText>
         {(changes.length > 0 || Boolean(entry.reason)) && (
-          <View style={styles.changes}>
+          <View style={[styles.changes, isWide && styles.inlineChanges]}>
             {changes.map(({ label, oldText, newText }) => (
               <AppText key={label} variant="detail" color="textSecondary">
                 {label}: <AppText variant="label">{[oldText, newText].filter(Boolean).join(' → ')}</AppText>
@@ -78,4 +80,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.inset,
   },
+  inlineChanges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 }));

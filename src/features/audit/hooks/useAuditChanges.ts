@@ -5,6 +5,7 @@ import { formatClockTime, formatOrderNumber, formatWeekday } from '@/common/form
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { audit as englishAudit } from '@/src/i18n/locales/en/audit';
 import { isPermission, PERMISSION_KEYS } from '@/src/i18n/permissionKeys';
+import { getCountryName, getTimeZoneLabel } from '@/src/i18n/regionNames';
 
 type AuditField = keyof typeof englishAudit.fields;
 
@@ -54,6 +55,10 @@ export function useAuditChanges({ oldValues, newValues }: AuditEntry): AuditChan
         return formatClockTime(text, i18n.language);
       case 'openingHours':
         return text.replace(/^\d/, (weekday) => formatWeekday(Number(weekday), i18n.language, 'short'));
+      case 'countryCode':
+        return getCountryName(text, i18n.language);
+      case 'timeZone':
+        return getTimeZoneLabel(text);
       case 'phone':
         return formatPhone(text);
       default:

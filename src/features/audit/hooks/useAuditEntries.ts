@@ -6,6 +6,7 @@ import {
   type ListAuditEntriesApiArg,
   type ListAuditEntriesApiResponse,
 } from '@/common/api/staffApi.generated';
+import { usePolling } from '@/src/hooks/usePolling';
 
 const { useListAuditPagesInfiniteQuery } = staffApi.injectEndpoints({
   endpoints: (build) => ({
@@ -18,6 +19,6 @@ const { useListAuditPagesInfiniteQuery } = staffApi.injectEndpoints({
 });
 
 export function useAuditEntries(topic: AuditTopic | undefined): PagedList<AuditEntry> {
-  const result = useListAuditPagesInfiniteQuery({ topic });
+  const result = useListAuditPagesInfiniteQuery({ topic }, usePolling());
   return toPagedList({ ...result, data: result.currentData });
 }

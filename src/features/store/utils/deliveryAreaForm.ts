@@ -35,7 +35,10 @@ export const deliveryAreaSchema = object({
 });
 
 export function toDeliveryAreaValues({ coordinates, radiusKm }: DeliveryArea): DeliveryAreaValues {
-  return { coordinates: coordinates ? formatCoordinates(coordinates) : '', radiusKm: String(radiusKm) };
+  return {
+    coordinates: coordinates ? formatCoordinates(coordinates) : '',
+    radiusKm: new Intl.NumberFormat(i18n.language).format(radiusKm),
+  };
 }
 
 export function toDeliveryArea({ coordinates, radiusKm }: DeliveryAreaValues): DeliveryArea {

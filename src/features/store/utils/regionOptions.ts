@@ -3,6 +3,7 @@ import { getCountryDataList } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
 import { isSupportedCountry } from 'libphonenumber-js';
 import type { Option } from '@/src/components/Chips';
+import { getCityName, getCountryName, getTimeZoneLabel } from '@/src/i18n/regionNames';
 
 /** The server accepts only countries that have a phone numbering plan. */
 const COUNTRIES = getCountryDataList().filter(({ iso2 }) => isSupportedCountry(iso2));
@@ -19,10 +20,6 @@ const DEFAULT_TIME_ZONES: Record<string, string> = {
   VN: 'Asia/Ho_Chi_Minh',
 };
 
-function getCityName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 function listTimeZones(countryCode: string): string[] {
   return (
     getCountry(countryCode)?.timezones ??
@@ -32,19 +29,15 @@ function listTimeZones(countryCode: string): string[] {
   );
 }
 
-function sortByLabel(options: Option<string>[]): Option<string>[] {
-  const collator = new Intl.Collator('en');
+function sortByLabel(options: Option<string>[], locale = 'en'): Option<string>[] {
+  const collator = new Intl.Collator(locale);
   return options.sort((first, second) => collator.compare(first.label, second.label));
 }
 
-/** Hermes has no Intl.DisplayNames, so a name is native where `locale` is the country's language, and otherwise English. */
 export function listCountryOptions(locale: string): Option<string>[] {
-  const [language] = locale.split('-');
   return sortByLabel(
-    COUNTRIES.map(({ iso2, name, native, languages }) => ({
-      value: iso2,
-      label: language !== 'en' && languages[0] === language ? native : name,
-    })),
+    COUNTRIES.map(({ iso2 }) => ({ value: iso2, label: getCountryName(iso2, locale) })),
+    locale,
   );
 }
 
@@ -57,15 +50,6 @@ export function listCurrencyOptions(locale: string, selectedCode: string): Optio
         label: `${code} (${locale.startsWith('en') ? name : symbolNative})`,
       })),
   );
-}
-
-function getTimeZoneLabel(timeZone: string): string {
-  const details = getTimezone(timeZone);
-  if (!details) {
-    return timeZone;
-  }
-  const offset = `UTC${details.utcOffsetStr.replace('-', '−')}`;
-  return details.countries.length > 0 ? `${getCityName(timeZone)} (${offset})` : offset;
 }
 
 export function listTimeZoneOptions(countryCode: string, selectedTimeZone: string): Option<string>[] {

@@ -112,7 +112,7 @@ export const store = {
     voice: 'Call numbers aloud',
     voiceDescription: 'Speaks the number when you tap Call',
     repeatCount: 'Say each number',
-    repeatOption_one: '{{count}} time',
+    repeatOption_one: 'Once',
     repeatOption_other: '{{count}} times',
     deviceSection: 'This device',
     language: 'Language',

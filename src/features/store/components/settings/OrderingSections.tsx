@@ -16,8 +16,7 @@ import { useOptimisticStore } from '../../hooks/useOptimisticStore';
 const MODES: OrderMode[] = ['pickup', 'delivery', 'dine_in'];
 const REPEAT_COUNTS = [1, 2, 3];
 
-/** The settings that save as soon as they are changed. */
-export function OrderingSections(): ReactNode {
+export function OrdersSection(): ReactNode {
   const { t } = useTranslation();
   const { store, changeStore } = useOptimisticStore();
 
@@ -59,6 +58,15 @@ export function OrderingSections(): ReactNode {
           onChange={(autoAccept) => changeStore({ autoAccept })}
         />
       </ListCard>
+    </>
+  );
+}
+
+export function VoiceCallSection(): ReactNode {
+  const { t } = useTranslation();
+  const { store, changeStore } = useOptimisticStore();
+  return (
+    <>
       <SectionTitle title={t('store.settings.voiceSection')} />
       <ListCard>
         <SwitchRow
