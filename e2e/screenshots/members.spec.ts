@@ -2,6 +2,7 @@ import { createStore } from '../support/factories';
 import { test } from '../support/fixtures';
 import { issueCoupon } from '../support/memberPage';
 import { chooseMemberAction, createMemberWithOrder } from '../support/members';
+import { disconnectFromServer } from '../support/network';
 import { captureLoadingAndError, captureScreen, getDemoOwnerClient } from './capture';
 
 const WIDE_VIEWPORT = { width: 1280, height: 800 };
@@ -27,6 +28,14 @@ test('member list', async ({ request, openStaffApp }) => {
   await captureSheet(page, 'lookup-invalid');
 });
 
+test('member list while offline', async ({ request, openStaffApp }) => {
+  const page = await openStaffApp(await getDemoOwnerClient(request), '/members');
+  await page.getByText('Mara Quill').waitFor();
+  await disconnectFromServer(page);
+  await page.getByText(/^Offline/).waitFor({ timeout: 20_000 });
+  await captureScreen(page, 'members/list-offline');
+});
+
 test('empty member list', async ({ request, openStaffApp }) => {
   const page = await openStaffApp((await createStore(request)).ownerClient, '/members');
   await page.getByText('No members yet').waitFor();
@@ -43,6 +52,8 @@ test('member detail and its money sheets', async ({ request, openStaffApp }) => 
   const page = await openStaffApp(ownerClient, memberPath);
   await page.getByRole('button', { name: 'Top up' }).waitFor();
   await captureScreen(page, 'members/detail');
+  await captureLoadingAndError(page, 'members/detail', '**/api/v1/members/*');
+  await page.reload();
   await page.getByRole('button', { name: 'Top up' }).click();
   await page.getByLabel('Amount').fill('100');
   await page.getByLabel('Bonus').fill('10');

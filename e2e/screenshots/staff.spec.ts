@@ -27,7 +27,25 @@ test('roles and staff sheets', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'staff/roles');
   await page.getByText('Cashier').click();
   await captureScreen(page, 'staff/role');
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await captureScreen(page, 'staff/role-delete');
   await captureLoadingAndError(page, 'staff/people', '**/api/v1/staff');
+});
+
+test('audit log of changed settings', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  await ownerClient.callOperation('updateStore', {
+    body: {
+      deliveryFee: 450,
+      autoAccept: true,
+      timeZone: 'America/Los_Angeles',
+      coordinates: { latitude: 40.7128, longitude: -74.006 },
+      openingHours: [{ weekday: 5, startTime: '18:00', endTime: '02:00' }],
+    },
+  });
+  const page = await openStaffApp(ownerClient, '/audit-log');
+  await page.getByText('Settings changed').first().waitFor();
+  await captureScreen(page, 'staff/audit-log-settings');
 });
 
 test('invites', async ({ request, openStaffApp }) => {
@@ -35,6 +53,7 @@ test('invites', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(ownerClient, '/audit-log');
   await page.getByText('No changes yet').waitFor();
   await captureScreen(page, 'staff/audit-log-empty');
+  await captureLoadingAndError(page, 'staff/audit-log', '**/api/v1/audit-entries*');
   await page.goto('/staff/team');
   await page.getByRole('button', { name: 'Invite someone' }).click();
   await page.getByRole('radio', { name: 'Cashier' }).waitFor();
@@ -46,6 +65,12 @@ test('invites', async ({ request, openStaffApp }) => {
   await captureScreen(page, 'staff/invite-code');
   await page.getByRole('button', { name: 'Done' }).click();
   await captureScreen(page, 'staff/invite-list');
+  await page.getByRole('button', { name: 'Revoke' }).click();
+  await captureScreen(page, 'staff/invite-revoke');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('radio', { name: 'Roles' }).click();
+  await page.getByRole('button', { name: 'New role' }).click();
+  await captureScreen(page, 'staff/role-new');
 });
 
 test('joining, and a role without permissions', async ({ request, openStaffApp }) => {

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressButton, selectRadio } from '@/src/test/interactions';
+import { Linking } from 'react-native';
+import { fillField, pressButton, selectRadio } from '@/src/test/interactions';
 import { createRefusal, getRequests, mockApi } from '@/src/test/mockApi';
 import { renderApp } from '@/src/test/renderApp';
 
@@ -55,6 +56,25 @@ it('requests the selected date', async () => {
   await selectRadio('Tue, Feb 2');
 
   expect(getRequests('listReservations').at(-1).query).toEqual({ businessDate: '2027-02-02' });
+});
+
+it('adds a chip for a past date that is selected in the date sheet', async () => {
+  await openReservations();
+  await pressButton('Go to a date');
+  await fillField('Date', '2027-01-15');
+
+  await pressButton('Show');
+
+  expect(screen.getByRole('radio', { name: 'Fri, Jan 15' })).toBeChecked();
+});
+
+it('explains that a device cannot make calls', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no application handles tel:'));
+  await openReservations();
+
+  await pressButton('Call Mara Quill');
+
+  expect(await screen.findByText("This device can't make calls.")).toBeOnTheScreen();
 });
 
 it('sends expectedStatus with a confirmation', async () => {

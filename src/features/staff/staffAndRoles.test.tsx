@@ -34,6 +34,16 @@ it('shares the code of a new invite', async () => {
   expect(adapters.shareText).toHaveBeenCalledWith(expect.stringContaining('ABCD2345'));
 });
 
+it('returns to the invite when its new role is cancelled', async () => {
+  await renderStaffScreen();
+  await pressButton('Invite someone');
+  await pressButton('New role');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Create invite' })).toBeOnTheScreen();
+});
+
 it('creates a role from the Cashier preset', async () => {
   mockApi({ createRole: role });
   await openNewRole();

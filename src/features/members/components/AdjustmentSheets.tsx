@@ -10,6 +10,7 @@ import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
 import { ChoiceTiles } from '@/src/components/form/ChoiceTiles';
 import { FormSheet } from '@/src/components/form/FormSheet';
+import { ReasonField } from '@/src/components/form/ReasonField';
 import { TextField } from '@/src/components/form/TextField';
 import { createAmountSchema, createRequiredTextSchema, toAmount } from '@/src/components/form/validation';
 import { ValueRow } from '@/src/components/ValueRow';
@@ -74,7 +75,7 @@ function AdjustmentSheet({
         onChange={setDirection}
       />
       <AmountInput {...bindTextField(form, 'amount')} />
-      <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />
+      <ReasonField {...bindTextField(form, 'reason')} />
       <ValueRow
         isTotal
         color={newAmount < 0 ? 'error' : 'primary'}

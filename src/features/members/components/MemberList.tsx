@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MemberSummary } from '@/common/api/staffApi.generated';
+import type { MemberSummary, MemberTotals } from '@/common/api/staffApi.generated';
 import { CardList } from '@/src/components/CardList';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
@@ -17,11 +17,12 @@ import { MemberRow } from './MemberRow';
 import { MemberTotalsCard } from './MemberTotalsCard';
 
 interface MemberListProps {
+  totals: MemberTotals | undefined;
   selectedMemberId: string | undefined;
   onSelect(member: MemberSummary): void;
 }
 
-export function MemberList({ selectedMemberId, onSelect }: MemberListProps): ReactNode {
+export function MemberList({ totals, selectedMemberId, onSelect }: MemberListProps): ReactNode {
   const { t } = useTranslation();
   const canImport = useHasPermission('members.adjust');
   const [text, setText] = useState('');
@@ -30,7 +31,7 @@ export function MemberList({ selectedMemberId, onSelect }: MemberListProps): Rea
 
   const header = (
     <>
-      {searchText === '' && <MemberTotalsCard />}
+      {searchText === '' && <MemberTotalsCard totals={totals} />}
       <SectionTitle title={t(searchText === '' ? 'members.recentVisits' : 'members.results')} />
     </>
   );

@@ -5,6 +5,7 @@ import type { MemberDetail } from '@/common/api/staffApi.generated';
 import { formatBirthday } from '@/common/birthdays';
 import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
+import { CallButton } from '@/src/components/CallButton';
 import { Card } from '@/src/components/Card';
 import { IconButton } from '@/src/components/IconButton';
 import { Column } from '@/src/components/layout/Column';
@@ -14,7 +15,6 @@ import { Pill } from '@/src/components/Pill';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useHasPermission } from '@/src/hooks/useMembership';
 import { spacing } from '@/src/theme';
-import { CallMemberButton } from './CallMemberButton';
 
 export function MemberProfileCard({
   member,
@@ -53,7 +53,7 @@ export function MemberProfileCard({
               : t('members.noVisit')}
           </AppText>
         </Column>
-        <CallMemberButton member={member} />
+        <CallButton name={member.name} phone={member.phone} />
       </Row>
       <Row wrap>
         {member.verifiedDeviceCount > 0 ? (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { MemberSummary } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
@@ -9,6 +9,9 @@ import { Row } from '@/src/components/layout/Row';
 import { Touchable } from '@/src/components/Touchable';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { createStyles, radius, spacing } from '@/src/theme';
+
+/** In a narrower window the last visit goes under the phone. */
+const MIN_SINGLE_LINE_WIDTH = 375;
 
 interface MemberRowProps {
   member: MemberSummary;
@@ -20,6 +23,8 @@ export function MemberRow({ member, isSelected, onPress }: MemberRowProps): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney, formatPhone, formatRelativeDate, getBusinessDate } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const separator = width / fontScale < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · ';
   const visitText = member.lastVisitAt && formatRelativeDate(getBusinessDate(member.lastVisitAt));
   return (
     <Touchable style={[styles.row, isSelected && styles.selectedRow]} onPress={onPress}>
@@ -32,16 +37,9 @@ export function MemberRow({ member, isSelected, onPress }: MemberRowProps): Reac
           <AppText variant="amount">{formatMoney(member.balance)}</AppText>
         </Row>
         <Row align="baseline">
-          <View style={styles.details}>
-            <AppText variant="detail" color="textSecondary">
-              {formatPhone(member.phone)}
-            </AppText>
-            {visitText ? (
-              <AppText variant="detail" color="textSecondary">
-                {visitText}
-              </AppText>
-            ) : null}
-          </View>
+          <AppText grow variant="detail" color="textSecondary">
+            {[formatPhone(member.phone), visitText].filter(Boolean).join(separator)}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {t('common.points', { count: member.points })}
           </AppText>
@@ -62,6 +60,5 @@ const useStyles = createStyles(({ tones }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
   },
-  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   selectedRow: { backgroundColor: tones.primary.tint },
 }));

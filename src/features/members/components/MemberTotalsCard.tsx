@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useGetMemberTotalsQuery } from '@/common/api/staffApi.generated';
+import type { MemberTotals } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { Column } from '@/src/components/layout/Column';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { usePolling } from '@/src/hooks/usePolling';
 import { spacing } from '@/src/theme';
 
 /** A dash holds the space of a value that has not loaded. */
@@ -21,10 +20,9 @@ function Total({ label, value = '–' }: { label: string; value: string | undefi
   );
 }
 
-export function MemberTotalsCard(): ReactNode {
+export function MemberTotalsCard({ totals }: { totals: MemberTotals | undefined }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, formatShortMoney } = useFormatters();
-  const { data: totals } = useGetMemberTotalsQuery(undefined, usePolling());
   return (
     <Card style={styles.card}>
       <Total label={t('members.totals.members')} value={totals && formatNumber(totals.memberCount)} />

@@ -1,27 +1,27 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import type { MemberSummary } from '@/common/api/staffApi.generated';
+import { Keyboard } from 'react-native';
+import { useGetMemberTotalsQuery, type MemberSummary } from '@/common/api/staffApi.generated';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { IconButton } from '@/src/components/IconButton';
-import { Column } from '@/src/components/layout/Column';
 import { HeaderButton } from '@/src/components/layout/HeaderButton';
+import { ListAndDetail } from '@/src/components/layout/ListAndDetail';
 import { Screen } from '@/src/components/layout/Screen';
 import { MemberLookupSheet } from '@/src/components/members/MemberLookupSheet';
 import { useActionMenu } from '@/src/hooks/useActionMenu';
 import { useExport } from '@/src/hooks/useExport';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { useHasPermission, useMembership } from '@/src/hooks/useMembership';
-import { createStyles } from '@/src/theme';
+import { usePolling } from '@/src/hooks/usePolling';
 import { MemberDetailPane } from './MemberDetailPane';
 import { MemberFormSheet } from './MemberFormSheet';
 import { MemberList } from './MemberList';
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { store } = useMembership();
+  const { data: totals } = useGetMemberTotalsQuery(undefined, usePolling());
   const isWide = useIsWide();
   const canAdjust = useHasPermission('members.adjust');
   const showActionMenu = useActionMenu();
@@ -46,6 +46,22 @@ export function MembersScreen(): ReactNode {
     ]);
   }
 
+  const detail =
+    selectedMemberId === undefined ? (
+      <EmptyState
+        icon="card-account-details-outline"
+        tone="neutral"
+        title={t('members.chooseTitle')}
+        message={t('members.chooseMessage')}
+      />
+    ) : (
+      <MemberDetailPane
+        key={selectedMemberId}
+        memberId={selectedMemberId}
+        onDeleted={() => setSelectedMemberId(undefined)}
+      />
+    );
+
   return (
     <Screen
       isRoot
@@ -66,29 +82,12 @@ export function MembersScreen(): ReactNode {
       }
       primaryAction={canAdjust ? { label: t('members.add'), onPress: () => setOpenSheet('add') } : undefined}
     >
-      <View style={styles.panes}>
-        <Column grow={!isWide} style={isWide && styles.listPane}>
-          <MemberList selectedMemberId={isWide ? selectedMemberId : undefined} onSelect={openMember} />
-        </Column>
-        {isWide && (
-          <Column grow>
-            {selectedMemberId === undefined ? (
-              <EmptyState
-                icon="card-account-details-outline"
-                tone="neutral"
-                title={t('members.chooseTitle')}
-                message={t('members.chooseMessage')}
-              />
-            ) : (
-              <MemberDetailPane
-                key={selectedMemberId}
-                memberId={selectedMemberId}
-                onDeleted={() => setSelectedMemberId(undefined)}
-              />
-            )}
-          </Column>
-        )}
-      </View>
+      <ListAndDetail
+        list={
+          <MemberList totals={totals} selectedMemberId={isWide ? selectedMemberId : undefined} onSelect={openMember} />
+        }
+        detail={isWide && (selectedMemberId !== undefined || totals?.memberCount !== 0) && detail}
+      />
       {openSheet === 'add' && <MemberFormSheet onCreated={openMember} onClose={closeSheet} />}
       {openSheet === 'scan' && (
         <MemberLookupSheet initialMethod="memberCode" onSelect={openMember} onClose={closeSheet} />
@@ -96,8 +95,3 @@ export function MembersScreen(): ReactNode {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '48%', maxWidth: 440, borderRightWidth: 1, borderColor: colors.divider },
-}));

@@ -6,7 +6,7 @@ import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { AmountField } from '@/src/components/form/AmountField';
 import { FormSheet } from '@/src/components/form/FormSheet';
-import { TextField } from '@/src/components/form/TextField';
+import { ReasonField } from '@/src/components/form/ReasonField';
 import { createAmountSchema, createRequiredTextSchema, toAmount, toAmountText } from '@/src/components/form/validation';
 import { AmountHero } from '@/src/components/Hero';
 import { PaymentMethodField } from '@/src/components/orders/PaymentMethodField';
@@ -61,7 +61,7 @@ export function PayoutSheet({ member, onClose }: MemberActionSheetProps): ReactN
       )}
       <AmountField label={t('members.amount')} {...bindTextField(form, 'amount')} />
       <PaymentMethodField label={t('members.returnedBy')} value={paymentMethod} onChange={setPaymentMethod} />
-      <TextField label={t('common.reason')} maxLength={200} {...bindTextField(form, 'reason')} />
+      <ReasonField {...bindTextField(form, 'reason')} />
     </FormSheet>
   );
 }

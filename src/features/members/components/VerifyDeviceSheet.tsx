@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useVerifyMemberDeviceMutation } from '@/common/api/staffApi.generated';
+import { CallButton } from '@/src/components/CallButton';
 import { Banner } from '@/src/components/feedback/Banner';
 import { showToast } from '@/src/components/feedback/toast';
 import { FormSheet } from '@/src/components/form/FormSheet';
@@ -10,7 +11,6 @@ import { ListRow } from '@/src/components/ListRow';
 import { MemberCodeField } from '@/src/components/members/MemberCodeField';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { CallMemberButton } from './CallMemberButton';
 import type { MemberActionSheetProps } from './memberActionSheetProps';
 
 export function VerifyDeviceSheet({ member, onClose }: MemberActionSheetProps): ReactNode {
@@ -33,7 +33,7 @@ export function VerifyDeviceSheet({ member, onClose }: MemberActionSheetProps): 
       <ListRow
         title={t('members.verify.callStep', { phone: formatPhone(member.phone) })}
         subtitle={t('members.verify.callStepMessage')}
-        trailing={<CallMemberButton member={member} />}
+        trailing={<CallButton name={member.name} phone={member.phone} />}
       />
       <MemberCodeField {...bindTextField(form, 'memberCode')} onSubmitEditing={form.submitForm} />
       <Banner icon="cellphone-lock" tone="primary" message={t('members.verify.consequence')} />

@@ -1,80 +1,100 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUpdateReservationStatusMutation, type Reservation } from '@/common/api/staffApi.generated';
 import { Button } from '@/src/components/Button';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { playHaptic } from '@/src/components/feedback/toast';
 import { Row } from '@/src/components/layout/Row';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { useSubmit } from '@/src/hooks/useSubmit';
+import { useSubmit, type IdempotencyHeader } from '@/src/hooks/useSubmit';
+import { spacing } from '@/src/theme';
 
 /** In the sequence of their buttons. */
 const TARGET_STATUSES = ['cancelled', 'declined', 'no_show', 'confirmed', 'seated'] as const;
 
-interface StatusButtonProps {
+type TargetStatus = (typeof TARGET_STATUSES)[number];
+
+interface StatusButtonProps<Status> {
   reservation: Reservation;
-  status: (typeof TARGET_STATUSES)[number];
+  status: Status;
 }
 
-function StatusButton({ reservation, status }: StatusButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { formatDateTime } = useFormatters();
+function useStatusUpdate({
+  reservation,
+  status,
+}: StatusButtonProps<TargetStatus>): (idempotencyHeader: IdempotencyHeader) => Promise<void> {
   const [updateStatus] = useUpdateReservationStatusMutation();
-  const label = t(`reservations.actions.${status}`);
-  const { submit, isSubmitting } = useSubmit(async (idempotencyHeader) => {
+  return async (idempotencyHeader) => {
     const body = { status, expectedStatus: reservation.status };
     await updateStatus({ ...idempotencyHeader, reservationId: reservation.id, body }).unwrap();
     playHaptic('success');
-  });
+  };
+}
 
-  async function confirmAndSubmit(title: string): Promise<void> {
-    const summary = `${reservation.name ?? t('common.deletedMember')} · ${formatDateTime(reservation.startsAt)}`;
-    const consequence = t(
-      reservation.memberId === null ? 'reservations.guestConsequence' : 'reservations.memberConsequence',
-    );
-    if (
-      await confirm({
-        title,
-        message: `${summary}\n${consequence}`,
-        confirmLabel: label,
-        cancelLabel: t('common.back'),
-        isDestructive: true,
-      })
-    ) {
-      await submit();
-    }
-  }
+function AdvanceButton({ reservation, status }: StatusButtonProps<'confirmed' | 'seated'>): ReactNode {
+  const { t } = useTranslation();
+  const { submit, isSubmitting } = useSubmit(useStatusUpdate({ reservation, status }));
+  return (
+    <Button
+      grow={2}
+      variant={reservation.status === 'no_show' ? 'tinted' : 'filled'}
+      tone={status === 'seated' ? 'success' : 'primary'}
+      label={t(`reservations.actions.${status}`)}
+      isLoading={isSubmitting}
+      style={styles.button}
+      onPress={submit}
+    />
+  );
+}
 
-  if (status === 'confirmed' || status === 'seated') {
-    return (
-      <Button
-        grow={2}
-        variant={reservation.status === 'no_show' ? 'tinted' : 'filled'}
-        tone={status === 'seated' ? 'success' : 'primary'}
-        label={label}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    );
-  }
+/** Releases the reservation's seats, after a confirmation. */
+function ReleaseButton({ reservation, status }: StatusButtonProps<'cancelled' | 'declined' | 'no_show'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const label = t(`reservations.actions.${status}`);
+  const summary = `${reservation.name ?? t('common.deletedMember')} · ${formatDateTime(reservation.startsAt)}`;
+  const consequence = t(
+    reservation.memberId === null ? 'reservations.guestConsequence' : 'reservations.memberConsequence',
+  );
+  const { submit, isSubmitting } = useConfirmedSubmit(
+    {
+      title: t(`reservations.confirmTitles.${status}`),
+      message: `${summary}\n${consequence}`,
+      confirmLabel: label,
+      cancelLabel: t('common.back'),
+      isDestructive: true,
+    },
+    useStatusUpdate({ reservation, status }),
+  );
   return (
     <Button
       grow={1}
       variant="neutral"
       label={status === 'cancelled' ? t('common.cancel') : label}
       isLoading={isSubmitting}
-      onPress={() => confirmAndSubmit(t(`reservations.confirmTitles.${status}`))}
+      style={styles.button}
+      onPress={submit}
     />
   );
 }
 
 export function ReservationButtons({ reservation }: { reservation: Reservation }): ReactNode {
   return (
-    <Row wrap>
-      {TARGET_STATUSES.filter((status) => reservation.nextStatuses.includes(status)).map((status) => (
-        <StatusButton key={status} reservation={reservation} status={status} />
-      ))}
+    <Row wrap style={styles.row}>
+      {TARGET_STATUSES.filter((status) => reservation.nextStatuses.includes(status)).map((status) =>
+        status === 'confirmed' || status === 'seated' ? (
+          <AdvanceButton key={status} reservation={reservation} status={status} />
+        ) : (
+          <ReleaseButton key={status} reservation={reservation} status={status} />
+        ),
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginTop: 'auto' },
+  // Three buttons fit in one row at 320 points.
+  button: { paddingHorizontal: spacing.sm },
+});

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import type { Reservation, ReservationStatus } from '@/common/api/staffApi.generated';
 import { AppText } from '@/src/components/AppText';
+import { CallButton } from '@/src/components/CallButton';
 import { Card } from '@/src/components/Card';
-import { showErrorToast } from '@/src/components/feedback/toast';
-import { IconButton } from '@/src/components/IconButton';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { Pill } from '@/src/components/Pill';
@@ -31,7 +30,7 @@ export function ReservationCard({ reservation }: { reservation: Reservation }): 
   const { phone, status, note } = reservation;
   const name = reservation.name ?? t('common.deletedMember');
   return (
-    <View role="article" aria-label={name}>
+    <View role="article" aria-label={name} style={styles.article}>
       <Card stripeTone={STATUS_TONES[status]} style={styles.card}>
         <Row>
           <Row wrap align="baseline" style={styles.heading}>
@@ -55,14 +54,7 @@ export function ReservationCard({ reservation }: { reservation: Reservation }): 
               </AppText>
             )}
           </Column>
-          {phone !== null && canSeePhone && (
-            <IconButton
-              icon="phone-outline"
-              color="primary"
-              label={t('reservations.call', { name })}
-              onPress={() => Linking.openURL(`tel:${phone}`).catch(showErrorToast)}
-            />
-          )}
+          {phone !== null && canSeePhone && <CallButton name={name} phone={phone} />}
         </Row>
         {note !== '' && (
           <View style={styles.note}>
@@ -76,7 +68,8 @@ export function ReservationCard({ reservation }: { reservation: Reservation }): 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.sm, paddingVertical: 14 },
+  article: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: spacing.sm, paddingVertical: 14 },
   heading: { flex: 1, rowGap: 0 },
   note: {
     paddingHorizontal: spacing.md,

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useListReservationsQuery, type Reservation, type ReservationStatus } from '@/common/api/staffApi.generated';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState, type QueryResult } from '@/src/components/feedback/QueryState';
+import { CardGrid } from '@/src/components/layout/CardGrid';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
+import { TWO_COLUMN_MAX_WIDTH } from '@/src/components/layout/TwoColumns';
 import { usePolling } from '@/src/hooks/usePolling';
 import { useDayLabel } from '../hooks/useDayLabel';
 import { ReservationCard } from './ReservationCard';
@@ -22,13 +24,23 @@ function DayTotals({ reservations }: { reservations: Reservation[] }): ReactNode
   );
 }
 
+function ReservationGrid({ reservations }: { reservations: Reservation[] }): ReactNode {
+  return (
+    <CardGrid>
+      {reservations.map((reservation) => (
+        <ReservationCard key={reservation.id} reservation={reservation} />
+      ))}
+    </CardGrid>
+  );
+}
+
 export function DayReservationList({ businessDate, header }: { businessDate: string; header: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const reservationsQuery = useListReservationsQuery({ businessDate }, usePolling());
   return (
-    <QueryState query={reservationsQuery} skeleton="cards">
+    <QueryState query={reservationsQuery} skeleton="cardGrid">
       {(reservations) => (
-        <ScrollContent onRefresh={reservationsQuery.refetch}>
+        <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={reservationsQuery.refetch}>
           {header}
           {reservations.length > 0 ? (
             <DayTotals reservations={reservations} />
@@ -39,9 +51,7 @@ export function DayReservationList({ businessDate, header }: { businessDate: str
               message={t('reservations.emptyMessage')}
             />
           )}
-          {reservations.map((reservation) => (
-            <ReservationCard key={reservation.id} reservation={reservation} />
-          ))}
+          <ReservationGrid reservations={reservations} />
         </ScrollContent>
       )}
     </QueryState>
@@ -52,9 +62,9 @@ export function PendingReservationList({ query }: { query: QueryResult<Reservati
   const { t } = useTranslation();
   const getDayLabel = useDayLabel();
   return (
-    <QueryState query={query} skeleton="cards">
+    <QueryState query={query} skeleton="cardGrid">
       {(reservations) => (
-        <ScrollContent onRefresh={query.refetch}>
+        <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={query.refetch}>
           {reservations.length === 0 && (
             <EmptyState
               icon="calendar-check-outline"
@@ -63,12 +73,10 @@ export function PendingReservationList({ query }: { query: QueryResult<Reservati
               message={t('reservations.nonePendingMessage')}
             />
           )}
-          {reservations.map((reservation, index) => (
-            <Fragment key={reservation.id}>
-              {reservation.businessDate !== reservations[index - 1]?.businessDate && (
-                <SectionTitle title={getDayLabel(reservation.businessDate)} />
-              )}
-              <ReservationCard reservation={reservation} />
+          {[...new Set(reservations.map(({ businessDate }) => businessDate))].map((date) => (
+            <Fragment key={date}>
+              <SectionTitle title={getDayLabel(date)} />
+              <ReservationGrid reservations={reservations.filter(({ businessDate }) => businessDate === date)} />
             </Fragment>
           ))}
         </ScrollContent>

@@ -35,12 +35,14 @@ export function ReservationsScreen(): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const businessDate = filter === PENDING_FILTER ? store.businessDate : filter;
   const pendingCount = pendingQuery.data?.length ?? 0;
-  const dayOptions = (daysQuery.data ?? [{ businessDate: store.businessDate, reservationCount: 0 }])
-    .filter((day, index) => index < ALWAYS_LISTED_DAY_COUNT || day.reservationCount > 0)
-    .map((day) => ({
-      value: day.businessDate,
-      label: appendCount(getDayLabel(day.businessDate), day.reservationCount),
-    }));
+  const days = daysQuery.data ?? [];
+  const listedDays = days.filter((day, index) => index < ALWAYS_LISTED_DAY_COUNT || day.reservationCount > 0);
+  const listedDates = new Set([store.businessDate, businessDate, ...listedDays.map((day) => day.businessDate)]);
+  const findDay = (date: string): (typeof days)[number] | undefined => days.find((day) => day.businessDate === date);
+  const dayOptions = [...listedDates].sort().map((date) => ({
+    value: date,
+    label: appendCount(getDayLabel(date), findDay(date)?.reservationCount ?? 0),
+  }));
 
   function showDate(date: string): void {
     setSelectedFilter(date);
@@ -95,7 +97,7 @@ export function ReservationsScreen(): ReactNode {
       {openSheet === 'date' && <DateSheet initialDate={businessDate} onSelect={showDate} onClose={closeSheet} />}
       {openSheet === 'reservation' && (
         <ReservationSheet
-          initialDate={daysQuery.data?.find((day) => day.businessDate === filter)?.businessDate ?? store.businessDate}
+          initialDate={findDay(businessDate) ? businessDate : store.businessDate}
           onCreated={(reservation) => showDate(reservation.businessDate)}
           onClose={closeSheet}
         />

@@ -2,37 +2,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListInvitesQuery, useRevokeInviteMutation, type Invite } from '@/common/api/staffApi.generated';
 import { Button } from '@/src/components/Button';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { QueryState } from '@/src/components/feedback/QueryState';
+import { showToast } from '@/src/components/feedback/toast';
 import { IconTile } from '@/src/components/IconTile';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
 import { ListCard } from '@/src/components/ListCard';
 import { ListRow } from '@/src/components/ListRow';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { usePolling } from '@/src/hooks/usePolling';
-import { useSubmit } from '@/src/hooks/useSubmit';
 import { getRoleName } from '@/src/i18n/getRoleName';
 
 function InviteRow({ invite }: { invite: Invite }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const confirm = useConfirm();
   const [revokeInvite] = useRevokeInviteMutation();
-  const revocation = useSubmit(() => revokeInvite({ inviteId: invite.id }).unwrap());
   const roleName = getRoleName(t, invite.role);
-
-  async function confirmRevocation(): Promise<void> {
-    if (
-      await confirm({
-        title: t('staff.invite.revokeTitle', { roleName }),
-        message: t('staff.invite.revokeMessage', { name: invite.createdByName }),
-        confirmLabel: t('staff.invite.revoke'),
-        isDestructive: true,
-      })
-    ) {
-      await revocation.submit();
-    }
-  }
+  const revocation = useConfirmedSubmit(
+    {
+      title: t('staff.invite.revokeTitle', { roleName }),
+      message: t('staff.invite.revokeMessage', { name: invite.createdByName }),
+      confirmLabel: t('staff.invite.revoke'),
+      isDestructive: true,
+    },
+    async () => {
+      await revokeInvite({ inviteId: invite.id }).unwrap();
+      showToast(t('staff.invite.revoked'));
+    },
+  );
 
   return (
     <ListRow
@@ -46,7 +43,7 @@ function InviteRow({ invite }: { invite: Invite }): ReactNode {
             tone="error"
             label={t('staff.invite.revoke')}
             isLoading={revocation.isSubmitting}
-            onPress={confirmRevocation}
+            onPress={revocation.submit}
           />
         )
       }

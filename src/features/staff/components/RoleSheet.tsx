@@ -10,16 +10,43 @@ import {
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Chips } from '@/src/components/Chips';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
 import { TextField } from '@/src/components/form/TextField';
 import { createRequiredTextSchema } from '@/src/components/form/validation';
 import { Column } from '@/src/components/layout/Column';
 import { Sheet } from '@/src/components/layout/Sheet';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
-import { useSubmit } from '@/src/hooks/useSubmit';
 import { useRolePresets } from '../hooks/useRolePresets';
 import { PermissionSwitches } from './PermissionSwitches';
+
+function DeleteRoleButton({ role, onDeleted }: { role: Role; onDeleted(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [deleteRole] = useDeleteRoleMutation();
+  const { submit, isSubmitting } = useConfirmedSubmit(
+    {
+      title: t('staff.role.deleteTitle', { name: role.name }),
+      message: t('staff.role.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    async () => {
+      await deleteRole({ roleId: role.id }).unwrap();
+      showToast(t('staff.role.deleted'));
+      onDeleted();
+    },
+  );
+  return (
+    <Button
+      grow={1}
+      variant="tinted"
+      tone="error"
+      label={t('common.delete')}
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
+  );
+}
 
 export function RoleSheet({
   role,
@@ -31,12 +58,9 @@ export function RoleSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const presets = useRolePresets();
   const [createRole] = useCreateRoleMutation();
   const [updateRole] = useUpdateRoleMutation();
-  const [deleteRole] = useDeleteRoleMutation();
-
   const form = useForm({
     initialValues: { name: role?.name ?? '', permissions: role?.permissions ?? [] },
     validationSchema: object({ name: createRequiredTextSchema() }),
@@ -48,23 +72,6 @@ export function RoleSheet({
       showToast(t('common.saved'));
     },
   });
-  const deletion = useSubmit(async (_idempotencyHeader, roleId: string) => {
-    await deleteRole({ roleId }).unwrap();
-    onClose();
-  });
-
-  async function confirmDeletion({ id, name }: Role): Promise<void> {
-    if (
-      await confirm({
-        title: t('staff.role.deleteTitle', { name }),
-        message: t('staff.role.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
-      await deletion.submit(id);
-    }
-  }
 
   function applyPreset(presetId: string): void {
     const preset = presets.find(({ id }) => id === presetId);
@@ -80,16 +87,7 @@ export function RoleSheet({
       onClose={onClose}
       footer={
         <>
-          {role && (
-            <Button
-              grow={1}
-              variant="tinted"
-              tone="error"
-              label={t('common.delete')}
-              isLoading={deletion.isSubmitting}
-              onPress={() => confirmDeletion(role)}
-            />
-          )}
+          {role && <DeleteRoleButton role={role} onDeleted={onClose} />}
           <Button grow={3} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
         </>
       }

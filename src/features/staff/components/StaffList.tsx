@@ -19,7 +19,7 @@ export function StaffList({ staffList, onSelect }: { staffList: Staff[]; onSelec
         key={staff.id}
         leading={<Avatar name={staff.displayName} />}
         title={staff.id === ownStaffId ? t('staff.you', { name: staff.displayName }) : staff.displayName}
-        subtitle={`${getRoleName(t, staff.role)} · ${staff.email}`}
+        subtitle={`${getRoleName(t, staff.role)}\n${staff.email}`}
         onPress={staff.role.isManageable ? () => onSelect(staff) : undefined}
       />
     );

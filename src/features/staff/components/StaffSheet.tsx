@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useUpdateStaffMutation, type Role, type Staff, type UpdateStaffApiArg } from '@/common/api/staffApi.generated';
 import { Button } from '@/src/components/Button';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
 import { getChangedFields } from '@/src/components/form/getChangedFields';
 import { TextField } from '@/src/components/form/TextField';
 import { createRequiredTextSchema } from '@/src/components/form/validation';
 import { Sheet } from '@/src/components/layout/Sheet';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { bindTextField, useForm } from '@/src/hooks/useForm';
 import { useSubmit } from '@/src/hooks/useSubmit';
 import { RoleChips } from './RoleChips';
 
 export function StaffSheet({ staff, roles, onClose }: { staff: Staff; roles: Role[]; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const [updateStaff] = useUpdateStaffMutation();
 
   async function saveStaff(body: UpdateStaffApiArg['body']): Promise<void> {
@@ -30,22 +29,17 @@ export function StaffSheet({ staff, roles, onClose }: { staff: Staff; roles: Rol
     validationSchema: object({ displayName: createRequiredTextSchema() }),
     onSubmit: (values) => saveStaff(getChangedFields(initialValues, values)),
   });
-  const activationChange = useSubmit(() =>
-    saveStaff({ ...getChangedFields(initialValues, form.values), active: !staff.active }),
+  const deactivation = useConfirmedSubmit(
+    {
+      title: t('staff.deactivateTitle', { name: staff.displayName }),
+      message: t('staff.deactivateMessage'),
+      confirmLabel: t('staff.deactivate'),
+      isDestructive: true,
+    },
+    () => saveStaff({ ...getChangedFields(initialValues, form.values), active: false }),
   );
-
-  async function confirmDeactivation(): Promise<void> {
-    if (
-      await confirm({
-        title: t('staff.deactivateTitle', { name: staff.displayName }),
-        message: t('staff.deactivateMessage'),
-        confirmLabel: t('staff.deactivate'),
-        isDestructive: true,
-      })
-    ) {
-      await activationChange.submit();
-    }
-  }
+  const reactivation = useSubmit(() => saveStaff({ ...getChangedFields(initialValues, form.values), active: true }));
+  const activationChange = staff.active ? deactivation : reactivation;
 
   return (
     <Sheet
@@ -60,7 +54,7 @@ export function StaffSheet({ staff, roles, onClose }: { staff: Staff; roles: Rol
             tone={staff.active ? 'error' : 'success'}
             label={t(staff.active ? 'staff.deactivate' : 'staff.reactivate')}
             isLoading={activationChange.isSubmitting}
-            onPress={staff.active ? confirmDeactivation : activationChange.submit}
+            onPress={activationChange.submit}
           />
           <Button grow={3} label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
         </>

@@ -6,12 +6,11 @@ import {
   type DiningTable,
 } from '@/common/api/staffApi.generated';
 import { Button } from '@/src/components/Button';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { useActionMenu } from '@/src/hooks/useActionMenu';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { useHasPermission, useMembership } from '@/src/hooks/useMembership';
-import { useSubmit } from '@/src/hooks/useSubmit';
 import { toDiningTableCard } from '../utils/toDiningTableCard';
 import { RenameDiningTableSheet } from './RenameDiningTableSheet';
 import { ShareableQr } from './ShareableQr';
@@ -20,39 +19,38 @@ export function DiningTableSheet({ diningTable, onClose }: { diningTable: Dining
   const { t } = useTranslation();
   const { store } = useMembership();
   const canManage = useHasPermission('staff.manage');
-  const confirm = useConfirm();
   const showActionMenu = useActionMenu();
   const [isRenaming, setIsRenaming] = useState(false);
-  const [replaceToken, { isLoading: isReplacing }] = useReplaceDiningTableTokenMutation();
-  const [deleteDiningTable, { isLoading: isDeleting }] = useDeleteDiningTableMutation();
+  const [replaceToken] = useReplaceDiningTableTokenMutation();
+  const [deleteDiningTable] = useDeleteDiningTableMutation();
   const card = toDiningTableCard(t, store.name, diningTable);
   const name = card.title;
 
-  const replacement = useSubmit(async () => {
-    const isConfirmed = await confirm({
+  const replacement = useConfirmedSubmit(
+    {
       title: t('storeQr.tables.replaceTitle', { name }),
       message: t('storeQr.tables.replaceMessage'),
       confirmLabel: t('storeQr.tables.replace'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await replaceToken({ diningTableId: diningTable.id }).unwrap();
       showToast(t('storeQr.tables.replaced'));
-    }
-  });
-  const deletion = useSubmit(async () => {
-    const isConfirmed = await confirm({
+    },
+  );
+  const deletion = useConfirmedSubmit(
+    {
       title: t('storeQr.tables.removeTitle', { name }),
       message: t('storeQr.tables.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await deleteDiningTable({ diningTableId: diningTable.id }).unwrap();
       showToast(t('storeQr.tables.removed', { name }));
       onClose();
-    }
-  });
+    },
+  );
 
   function showEditMenu(): void {
     showActionMenu(
@@ -81,7 +79,7 @@ export function DiningTableSheet({ diningTable, onClose }: { diningTable: Dining
           variant="text"
           icon="pencil-outline"
           label={t('storeQr.tables.edit')}
-          isLoading={isReplacing || isDeleting}
+          isLoading={replacement.isSubmitting || deletion.isSubmitting}
           onPress={showEditMenu}
         />
       )}

@@ -5,41 +5,35 @@ import { useReplaceDisplayTokenMutation } from '@/common/api/staffApi.generated'
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showErrorToast, showToast } from '@/src/components/feedback/toast';
 import { IconTile } from '@/src/components/IconTile';
 import { Column } from '@/src/components/layout/Column';
 import { Row } from '@/src/components/layout/Row';
 import { Sheet } from '@/src/components/layout/Sheet';
 import { QrCode } from '@/src/components/QrCode';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { useHasPermission } from '@/src/hooks/useMembership';
-import { useSubmit } from '@/src/hooks/useSubmit';
 import { createStyles, radius, spacing } from '@/src/theme';
 import { CopyLinkButton } from './CopyLinkButton';
 
 export function DisplayLinkCard({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const confirm = useConfirm();
   const canManage = useHasPermission('staff.manage');
   const [isQrVisible, setIsQrVisible] = useState(false);
   const [replaceDisplayToken] = useReplaceDisplayTokenMutation();
-  const replacement = useSubmit(async () => {
-    await replaceDisplayToken().unwrap();
-    showToast(t('storeQr.display.replaced'));
-  });
-
-  async function confirmReplacement(): Promise<void> {
-    const isConfirmed = await confirm({
+  const replacement = useConfirmedSubmit(
+    {
       title: t('storeQr.display.replaceTitle'),
       message: t('storeQr.display.replaceMessage'),
       confirmLabel: t('storeQr.display.replace'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await replacement.submit();
-    }
-  }
+    },
+    async () => {
+      await replaceDisplayToken().unwrap();
+      showToast(t('storeQr.display.replaced'));
+    },
+  );
 
   return (
     <Card>
@@ -77,7 +71,7 @@ export function DisplayLinkCard({ url }: { url: string }): ReactNode {
             tone="error"
             label={t('storeQr.display.replace')}
             isLoading={replacement.isSubmitting}
-            onPress={confirmReplacement}
+            onPress={replacement.submit}
           />
         )}
       </Column>

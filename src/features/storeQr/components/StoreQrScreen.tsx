@@ -7,6 +7,7 @@ import { QueryState } from '@/src/components/feedback/QueryState';
 import { Column } from '@/src/components/layout/Column';
 import { Screen } from '@/src/components/layout/Screen';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { TWO_COLUMN_MAX_WIDTH } from '@/src/components/layout/TwoColumns';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { useHasPermission, useMembership } from '@/src/hooks/useMembership';
 import { usePolling } from '@/src/hooks/usePolling';
@@ -76,5 +77,5 @@ export function StoreQrScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, width: '100%', maxWidth: 1040, alignSelf: 'center', flexDirection: 'row' },
+  columns: { flex: 1, width: '100%', maxWidth: TWO_COLUMN_MAX_WIDTH, alignSelf: 'center', flexDirection: 'row' },
 });

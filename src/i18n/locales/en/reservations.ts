@@ -14,7 +14,6 @@ export const reservations = {
   emptyMessage: 'Members book from your ordering page. You can add the ones you take by phone.',
   nonePendingTitle: 'Nothing to confirm',
   nonePendingMessage: 'New reservation requests appear here.',
-  call: 'Call {{name}}',
   member: 'Member',
   statuses: {
     pending: 'To confirm',

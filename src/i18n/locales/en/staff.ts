@@ -31,6 +31,7 @@ export const staff = {
     revoke: 'Revoke',
     revokeTitle: 'Revoke this {{roleName}} invite?',
     revokeMessage: 'The code that {{name}} made will stop working.',
+    revoked: 'Invite revoked',
   },
   role: {
     label: 'Role',
@@ -43,6 +44,7 @@ export const staff = {
     ownerWarning: 'An owner can do everything, including deactivating other owners.',
     deleteTitle: 'Delete the role {{name}}?',
     deleteMessage: 'Open invites for this role will stop working.',
+    deleted: 'Role deleted',
   },
   presets: { cashier: 'Cashier', kitchen: 'Kitchen', runner: 'Runner', rider: 'Rider' },
   permissions: {

@@ -14,7 +14,6 @@ export const reservations = {
   emptyMessage: 'Los socios reservan en tu página de pedidos. Puedes añadir las que tomes por teléfono.',
   nonePendingTitle: 'Nada por confirmar',
   nonePendingMessage: 'Aquí aparecen las nuevas solicitudes de reserva.',
-  call: 'Llamar a {{name}}',
   member: 'Socio',
   statuses: {
     pending: 'Por confirmar',

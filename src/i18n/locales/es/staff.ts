@@ -33,6 +33,7 @@ export const staff: typeof en.staff = {
     revoke: 'Anular',
     revokeTitle: '¿Anular esta invitación de {{roleName}}?',
     revokeMessage: 'El código que creó {{name}} dejará de servir.',
+    revoked: 'Invitación revocada',
   },
   role: {
     label: 'Rol',
@@ -45,6 +46,7 @@ export const staff: typeof en.staff = {
     ownerWarning: 'Un propietario puede hacerlo todo, incluso desactivar a otros propietarios.',
     deleteTitle: '¿Eliminar el rol {{name}}?',
     deleteMessage: 'Las invitaciones abiertas de este rol dejarán de servir.',
+    deleted: 'Rol eliminado',
   },
   presets: { cashier: 'Caja', kitchen: 'Cocina', runner: 'Sala', rider: 'Reparto' },
   permissions: {

@@ -14,7 +14,6 @@ export const reservations = {
   emptyMessage: '会员可在点餐页订座，电话订座可由您添加。',
   nonePendingTitle: '没有待确认的订座',
   nonePendingMessage: '新的订座请求会显示在这里。',
-  call: '致电{{name}}',
   member: '会员',
   statuses: {
     pending: '待确认',

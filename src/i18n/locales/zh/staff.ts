@@ -28,6 +28,7 @@ export const staff: typeof en.staff = {
     revoke: '撤销',
     revokeTitle: '撤销此“{{roleName}}”邀请？',
     revokeMessage: '{{name}} 生成的邀请码将失效。',
+    revoked: '邀请已撤销',
   },
   role: {
     label: '角色',
@@ -40,6 +41,7 @@ export const staff: typeof en.staff = {
     ownerWarning: '店主拥有全部权限，包括停用其他店主。',
     deleteTitle: '删除角色“{{name}}”？',
     deleteMessage: '此角色未使用的邀请码将失效。',
+    deleted: '角色已删除',
   },
   presets: { cashier: '收银员', kitchen: '后厨', runner: '传菜员', rider: '骑手' },
   permissions: {
