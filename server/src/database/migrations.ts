@@ -25,11 +25,15 @@ async function countAppliedMigrations(client: pg.Client): Promise<number> {
   return tableResult.rows.length === 0 ? 0 : (await client.query(`select from ${MIGRATIONS_TABLE}`)).rows.length;
 }
 
-/** A database that is ahead is accepted, because an upgrade migrates it before it replaces the servers. */
 export async function requireMigratedDatabase(databaseUrl: string): Promise<void> {
   const appliedCount = await withConnection(databaseUrl, countAppliedMigrations);
   const requiredCount = readMigrationFiles(MIGRATION_CONFIG).length;
   if (appliedCount < requiredCount) {
     throw new StartupError(`The database has ${appliedCount} of ${requiredCount} migrations. Run "npm run migrate".`);
+  }
+  if (appliedCount > requiredCount) {
+    throw new StartupError(
+      `The database has ${appliedCount} migrations and this release has ${requiredCount}. Start the newer release.`,
+    );
   }
 }

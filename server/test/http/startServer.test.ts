@@ -31,3 +31,13 @@ it('refuses to start on a database that lacks the latest migration', async () =>
 
   await expect(startServerOn(databaseUrl)).rejects.toThrow('npm run migrate');
 });
+
+it('refuses to start on a database that a newer release has migrated', async () => {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
+  await withConnection(databaseUrl, (client) =>
+    client.query("insert into drizzle.__drizzle_migrations (hash) values ('newer')"),
+  );
+
+  await expect(startServerOn(databaseUrl)).rejects.toThrow('newer release');
+});
