@@ -1,4 +1,4 @@
-import { and, count, like, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, like, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { countWhere, sumWhere } from '../../database/aggregates.js';
 import type { Executor } from '../../database/connection.js';
 import { definePreparedQuery, getOnlyRow, toContainsPattern } from '../../database/queryHelpers.js';
@@ -8,6 +8,8 @@ import { isStoreMember } from './members.repository.js';
 import type { MemberSummary, MemberTotals } from './members.schemas.js';
 
 const MIN_SELECTIVE_FRAGMENT_LENGTH = 4;
+/** From this many matches on, reading the members in order fills a page sooner than sorting the matches does. */
+const MAX_SORTED_MATCH_COUNT = 5000;
 
 const SUMMARY_COLUMNS = {
   id: members.id,
@@ -18,26 +20,32 @@ const SUMMARY_COLUMNS = {
   lastVisitAt: members.lastVisitAt,
 };
 
-const LATEST_VISIT_FIRST = [
-  sql`${members.lastVisitAt} desc nulls last`,
-  sql`${members.registeredAt} desc nulls last`,
-  members.id,
-];
+function sortByLatestVisit(columns: Record<'lastVisitAt' | 'registeredAt' | 'id', SQLWrapper>): SQL {
+  return sql`${columns.lastVisitAt} desc nulls last, ${columns.registeredAt} desc nulls last, ${columns.id}`;
+}
 
-const getPhoneSearchQuery = definePreparedQuery((executor) =>
-  executor
-    .select(SUMMARY_COLUMNS)
+/** Sorts at most `maxMatchCount` matches, which the trigram index finds. */
+const getPhoneSearchQuery = definePreparedQuery((executor) => {
+  const matches = executor
+    .select({ ...SUMMARY_COLUMNS, registeredAt: members.registeredAt })
     .from(members)
     .where(
       and(isStoreMember(sql.placeholder('storeId')), sql`${members.phone} like any(${sql.placeholder('patterns')})`),
     )
-    // The first key does not change the order. It keeps the planner on the trigram index: filtering
-    // members_last_visit_index would read every member of the store for a fragment with few matches.
-    .orderBy(sql`${members.lastVisitAt} is null`, ...LATEST_VISIT_FIRST)
+    .limit(sql.placeholder('maxMatchCount'))
+    .as('matches');
+  const { id, name, phone, points, balance, lastVisitAt } = matches;
+  return executor
+    .select({
+      member: { id, name, phone, points, balance, lastVisitAt },
+      matchCount: sql`count(*) over ()`.mapWith(Number),
+    })
+    .from(matches)
+    .orderBy(sortByLatestVisit(matches))
     .limit(PAGE_SIZE + 1)
     .offset(sql.placeholder('offset'))
-    .prepare('search_members_by_phone'),
-);
+    .prepare('search_members_by_phone');
+});
 
 function listMemberPage(
   executor: Executor,
@@ -49,23 +57,32 @@ function listMemberPage(
     .select(SUMMARY_COLUMNS)
     .from(members)
     .where(and(isStoreMember(storeId), condition))
-    .orderBy(...LATEST_VISIT_FIRST)
+    .orderBy(sortByLatestVisit(members))
     .limit(PAGE_SIZE + 1)
     .offset(offset);
 }
 
-export function searchMembersByPhone(
+export async function searchMembersByPhone(
   executor: Executor,
   storeId: string,
   phoneFragments: string[],
   offset: number,
 ): Promise<MemberSummary[]> {
   const patterns = phoneFragments.map(toContainsPattern);
-  // A short fragment matches so many members that reading them in order fills a page sooner than sorting them all.
-  if (phoneFragments.some((fragment) => fragment.length < MIN_SELECTIVE_FRAGMENT_LENGTH)) {
-    return listMemberPage(executor, storeId, or(...patterns.map((pattern) => like(members.phone, pattern))), offset);
+  if (phoneFragments.every((fragment) => fragment.length >= MIN_SELECTIVE_FRAGMENT_LENGTH)) {
+    const maxMatchCount = offset + MAX_SORTED_MATCH_COUNT;
+    const rows = await getPhoneSearchQuery(executor).execute({ storeId, patterns, maxMatchCount, offset });
+    const hasSortedAllMatches = (rows[0]?.matchCount ?? 0) < maxMatchCount;
+    if (hasSortedAllMatches) {
+      return rows.map((row) => row.member);
+    }
   }
-  return getPhoneSearchQuery(executor).execute({ storeId, patterns, offset });
+  return listMemberPage(executor, storeId, or(...patterns.map((pattern) => like(members.phone, pattern))), offset);
+}
+
+/** Matches the names that contain `text`, whatever their letter case and diacritics. */
+export function matchName(text: string): SQL {
+  return like(toSearchableName(members.name), toSearchableName(toContainsPattern(text)));
 }
 
 /** Matches names that contain all of `words`, in any sequence. Without words it lists every member. */
@@ -75,10 +92,7 @@ export function searchMembersByName(
   words: string[],
   offset: number,
 ): Promise<MemberSummary[]> {
-  const wordConditions = words.map((word) =>
-    like(toSearchableName(members.name), toSearchableName(toContainsPattern(word))),
-  );
-  return listMemberPage(executor, storeId, and(...wordConditions), offset);
+  return listMemberPage(executor, storeId, and(...words.map(matchName)), offset);
 }
 
 export async function sumMemberTotals(

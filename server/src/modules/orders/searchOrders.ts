@@ -1,28 +1,21 @@
-import { and, eq, inArray, like, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import type { Executor } from '../../database/connection.js';
-import { toContainsPattern } from '../../database/queryHelpers.js';
-import { members, orders, toSearchableName } from '../../database/schema/index.js';
+import { orders } from '../../database/schema/index.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { getMember, isStoreMember } from '../members/members.repository.js';
+import { getMember } from '../members/members.repository.js';
+import { buildMemberNameCondition } from './orderSearch.repository.js';
 import { toOrder } from './orders.mappers.js';
 import { listOrderPage } from './orders.repository.js';
 import type { Order, OrderSearchQuery } from './orders.schemas.js';
 
 const ORDER_NUMBER_PATTERN = /^#?(\d{1,9})$/;
 
-function buildTextCondition(executor: Executor, storeId: string, text: string): SQL {
-  const digits = ORDER_NUMBER_PATTERN.exec(text)?.[1];
-  if (digits !== undefined) {
-    return eq(orders.number, Number(digits));
-  }
-  const namePattern = toSearchableName(toContainsPattern(text));
-  const matchingMemberIds = executor
-    .select({ id: members.id })
-    .from(members)
-    .where(and(isStoreMember(storeId), like(toSearchableName(members.name), namePattern)));
-  return inArray(orders.memberId, matchingMemberIds);
+async function buildTextCondition(executor: Executor, storeId: string, text: string): Promise<SQL> {
+  // NFKC converts the full-width digits of a Chinese keyboard.
+  const digits = ORDER_NUMBER_PATTERN.exec(text.normalize('NFKC'))?.[1];
+  return digits === undefined ? buildMemberNameCondition(executor, storeId, text) : eq(orders.number, Number(digits));
 }
 
 export async function searchOrders(
@@ -33,7 +26,7 @@ export async function searchOrders(
   const member = memberId === undefined ? undefined : await getMember(database, store.id, memberId);
   const condition = and(
     member && eq(orders.memberId, member.id),
-    text ? buildTextCondition(database, store.id, text) : undefined,
+    text ? await buildTextCondition(database, store.id, text) : undefined,
   );
   const records = await listOrderPage(database, store.id, condition, offset);
   return toPage(
