@@ -7,7 +7,7 @@ import type { ServerConfiguration } from './configuration.js';
 import { createDatabase, type Database } from './database/connection.js';
 
 /** The dependencies that an entry point injects. */
-export interface AppDependencies {
+interface AppDependencies {
   configuration: ServerConfiguration;
   clock: Clock;
   logger: Logger;

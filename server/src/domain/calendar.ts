@@ -11,7 +11,7 @@ export interface StoreCalendar {
 }
 
 /** A wall-clock reading: `date` is YYYY-MM-DD and `time` is HH:mm. */
-export interface LocalDateTime {
+interface LocalDateTime {
   date: string;
   time: string;
 }

@@ -8,7 +8,7 @@ export interface PaymentTotals {
   net: number;
 }
 
-export interface CashTotals {
+interface CashTotals {
   payments: number;
   topUps: number;
   refunds: number;

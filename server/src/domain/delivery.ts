@@ -1,6 +1,6 @@
 import { calculateDistanceMeters, type Coordinates } from './distance.js';
 
-export interface DeliveryTerms {
+interface DeliveryTerms {
   coordinates: Coordinates | null;
   radiusKm: number;
   minOrderSubtotal: number;

@@ -13,7 +13,7 @@ export const BALANCE_TRANSACTION_KINDS = [
   'opening',
 ] as const;
 
-export interface BalanceChange {
+interface BalanceChange {
   kind: (typeof BALANCE_TRANSACTION_KINDS)[number];
   /** Signed. */
   amount: number;

@@ -16,13 +16,13 @@ export interface OpeningSchedule {
   closedDates: string[];
 }
 
-export interface OrderingSchedule extends OpeningSchedule {
+interface OrderingSchedule extends OpeningSchedule {
   preparationMinutes: number;
   pausedUntil: Date | null;
 }
 
 /** `start` is included and `end` is excluded. */
-export interface TimeRange {
+interface TimeRange {
   start: Date;
   end: Date;
 }
@@ -106,27 +106,4 @@ export function listOrderSlots(schedule: OrderingSchedule, now: Date): Date[] {
     slots = lastRange ? listSlotsInRange(lastRange, earliestTimestamp) : [];
   }
   return slots;
-}
-
-const DAY_MINUTES = 24 * 60;
-const WEEK_MINUTES = 7 * DAY_MINUTES;
-
-function toMinuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-/** Returns an interval that starts inside another one, across midnight and the end of the week too. */
-export function findOverlappingInterval(openingHours: OpeningInterval[]): OpeningInterval | undefined {
-  const spans = openingHours.map((interval) => ({
-    interval,
-    startMinute: (interval.weekday - 1) * DAY_MINUTES + toMinuteOfDay(interval.startTime),
-    duration:
-      (toMinuteOfDay(interval.endTime) - toMinuteOfDay(interval.startTime) + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES,
-  }));
-  return spans.find((span) =>
-    spans.some(
-      (other) =>
-        other !== span && (span.startMinute - other.startMinute + WEEK_MINUTES) % WEEK_MINUTES < other.duration,
-    ),
-  )?.interval;
 }

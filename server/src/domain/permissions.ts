@@ -13,7 +13,7 @@ export const PERMISSIONS = [
 
 export type Permission = (typeof PERMISSIONS)[number];
 
-export interface RoleGrants {
+interface RoleGrants {
   isOwner: boolean;
   permissions: readonly Permission[];
 }

@@ -3,7 +3,7 @@ import { MAX_AMOUNT } from './money.js';
 
 export const COUPON_TYPES = ['amount', 'percent'] as const;
 
-export interface CouponTerms {
+interface CouponTerms {
   type: (typeof COUPON_TYPES)[number];
   value: number;
   minSpend: number;
@@ -24,7 +24,7 @@ export interface OptionGroup {
   choices: OptionChoice[];
 }
 
-export interface PriceableItem {
+interface PriceableItem {
   id: string;
   name: string;
   price: number;

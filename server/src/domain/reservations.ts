@@ -29,7 +29,7 @@ const STAFF_TRANSITIONS: Record<ReservationStatus, ReservationStatus[]> = {
   cancelled: [],
 };
 
-export interface ReservationSchedule extends OpeningSchedule, StoreCalendar {
+interface ReservationSchedule extends OpeningSchedule, StoreCalendar {
   preparationMinutes: number;
 }
 

@@ -16,7 +16,7 @@ export class RawResponse {
   ) {}
 }
 
-export interface RouteDefinition<Rule extends AccessRule, Params, Query, Body, Result> {
+interface RouteDefinition<Rule extends AccessRule, Params, Query, Body, Result> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   operationId: string;

@@ -28,7 +28,7 @@ export const errorDefinitions = {
   ...storesErrors,
 } satisfies Record<string, ErrorDefinition>;
 
-export type ErrorCode = keyof typeof errorDefinitions;
+type ErrorCode = keyof typeof errorDefinitions;
 
 type DetailsArgument<Code extends ErrorCode> = (typeof errorDefinitions)[Code] extends { detailsSchema: infer Schema }
   ? [details: z.output<Schema>]

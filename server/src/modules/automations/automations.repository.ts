@@ -8,7 +8,7 @@ import {
 } from '../../database/schema/index.js';
 import type { AutomationTrigger } from '../../domain/marketing.js';
 
-export interface AutomationRecord {
+interface AutomationRecord {
   trigger: AutomationTrigger;
   enabled: boolean;
   template: CouponTemplateRow;

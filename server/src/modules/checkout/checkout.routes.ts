@@ -13,7 +13,7 @@ import {
 } from './checkout.schemas.js';
 import { createManualOrder } from './createManualOrder.js';
 import { createMemberOrder, getOrderSubmission } from './createMemberOrder.js';
-import { quoteGuestOrder, quoteManualOrder, quoteMemberOrder } from './priceOrder.js';
+import { quoteGuestOrder, quoteManualOrder, quoteMemberOrder } from './quoteOrder.js';
 
 export const checkoutRoutes = [
   defineRoute(

@@ -1,19 +1,15 @@
-import type { AppContext } from '../../context.js';
 import type { Executor } from '../../database/connection.js';
 import type { CouponRow, ItemRow, StoreRow } from '../../database/schema/index.js';
 import { getDeliveryEligibility, type DeliveryEligibility } from '../../domain/delivery.js';
 import { DomainError } from '../../domain/errors/DomainError.js';
 import { canAccessRewards } from '../../domain/memberAccess.js';
-import { calculatePoints } from '../../domain/money.js';
 import { calculateTotals, priceLines, type OrderTotals, type PricedLine } from '../../domain/pricing.js';
-import type { MemberCaller, StaffCaller } from '../../http/callers.js';
-import { getMember } from '../members/members.repository.js';
+import type { MemberCaller } from '../../http/callers.js';
 import { countDeletedItems, listItemsByIds } from '../menu/menu.repository.js';
 import { lockCoupon } from '../orders/orderCoupons.repository.js';
-import { getStoreBySlug } from '../stores/stores.repository.js';
-import type { Quote, QuoteInput } from './checkout.schemas.js';
+import type { QuoteInput } from './checkout.schemas.js';
 
-export interface PricedOrder {
+interface PricedOrder {
   lines: PricedLine[];
   coupon: CouponRow | null;
   totals: OrderTotals;
@@ -72,23 +68,4 @@ export function requireCouponAccess(caller: MemberCaller, couponId: string | und
   if (couponId !== undefined && !canAccessRewards(caller)) {
     throw new DomainError('DEVICE_NOT_VERIFIED', `device ${caller.device.id} must be verified to use a coupon`);
   }
-}
-
-async function getQuote(context: AppContext, store: StoreRow, input: QuoteInput): Promise<Quote> {
-  const { totals, delivery } = await priceOrder(context.database, store, input, context.clock.now());
-  return { ...totals, points: calculatePoints(totals.total, store.currencyDigits), delivery };
-}
-
-export async function quoteGuestOrder(context: AppContext, storeSlug: string, input: QuoteInput): Promise<Quote> {
-  return getQuote(context, await getStoreBySlug(context.database, storeSlug), input);
-}
-
-export async function quoteMemberOrder(context: AppContext, caller: MemberCaller, input: QuoteInput): Promise<Quote> {
-  requireCouponAccess(caller, input.couponId);
-  return getQuote(context, caller.store, { ...input, memberId: caller.member.id });
-}
-
-export async function quoteManualOrder(context: AppContext, { store }: StaffCaller, input: QuoteInput): Promise<Quote> {
-  const member = input.memberId === undefined ? undefined : await getMember(context.database, store.id, input.memberId);
-  return getQuote(context, store, { ...input, memberId: member?.id });
 }

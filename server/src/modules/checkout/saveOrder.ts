@@ -10,7 +10,7 @@ import { insertOrder, recordMemberVisit } from './checkout.repository.js';
 import type { OrderInput } from './checkout.schemas.js';
 import { priceOrder } from './priceOrder.js';
 
-export interface NewOrder extends OrderInput {
+interface NewOrder extends OrderInput {
   id: string;
   memberId?: string;
   memberDeviceId?: string;

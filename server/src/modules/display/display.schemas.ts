@@ -10,5 +10,5 @@ export const numberDisplaySchema = z
   })
   .meta({ id: 'NumberDisplay' });
 
-export type DisplayParams = z.infer<typeof displayParamsSchema>;
-export type NumberDisplay = z.infer<typeof numberDisplaySchema>;
+export type DisplayParams = z.output<typeof displayParamsSchema>;
+export type NumberDisplay = z.output<typeof numberDisplaySchema>;

@@ -3,7 +3,7 @@ import type { Executor } from '../../database/connection.js';
 import { getOnlyRow } from '../../database/queryHelpers.js';
 import { roles, staff, users, type RoleRow, type StaffRow } from '../../database/schema/index.js';
 
-export type StaffRecord = Pick<StaffRow, 'id' | 'displayName' | 'active'> & { email: string; role: RoleRow };
+type StaffRecord = Pick<StaffRow, 'id' | 'displayName' | 'active'> & { email: string; role: RoleRow };
 
 export function listStaff(executor: Executor, storeId: string): Promise<StaffRecord[]> {
   return executor

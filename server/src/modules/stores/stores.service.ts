@@ -1,11 +1,11 @@
 import type { AppContext } from '../../context.js';
-import { DomainError } from '../../domain/errors/DomainError.js';
 import { getCurrencyDigits } from '../../domain/money.js';
-import { findOverlappingInterval, listOrderSlots, type OpeningInterval } from '../../domain/openingHours.js';
+import { listOrderSlots } from '../../domain/openingHours.js';
 import { PERMISSIONS } from '../../domain/permissions.js';
 import { normalizePhone } from '../../domain/phone.js';
 import { generateCode, UNAMBIGUOUS_CHARACTERS } from '../../domain/secrets.js';
 import { getPauseEnd, type PauseDuration } from '../../domain/storePause.js';
+import { validateOpeningHours } from '../../domain/validateOpeningHours.js';
 import type { StaffCaller, UserCaller } from '../../http/callers.js';
 import { runIdempotent, type IdempotencyScope } from '../../http/idempotency.js';
 import { MAP_ARCHIVE_URL_PATH } from '../../http/webRouter.js';
@@ -25,16 +25,6 @@ function generateSlug(storeName: string): string {
       .replace(/\p{Mark}/gu, '')
       .match(/[a-z0-9]{1,15}/gi) ?? [];
   return [...words.slice(0, 3), generateCode(8, UNAMBIGUOUS_CHARACTERS)].join('-').toLowerCase();
-}
-
-export function validateOpeningHours(openingHours: OpeningInterval[]): void {
-  const interval = findOverlappingInterval(openingHours);
-  if (interval) {
-    const { weekday, startTime } = interval;
-    throw new DomainError('OPENING_HOURS_OVERLAP', `interval at ${startTime} on weekday ${weekday} overlaps another`, {
-      weekday,
-    });
-  }
 }
 
 export async function createStore(

@@ -7,12 +7,12 @@ import { DomainError } from '../../domain/errors/DomainError.js';
 import { getCurrencyDigits } from '../../domain/money.js';
 import { ORDER_MODES } from '../../domain/orderStatus.js';
 import { normalizePhone } from '../../domain/phone.js';
+import { validateOpeningHours } from '../../domain/validateOpeningHours.js';
 import type { StaffCaller } from '../../http/callers.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { toAuditValues, toStore } from './stores.mappers.js';
 import * as storesRepository from './stores.repository.js';
 import type { Store, StoreChanges } from './stores.schemas.js';
-import { validateOpeningHours } from './stores.service.js';
 
 function applyChanges(store: StoreRow, changes: StoreChanges): StoreRow {
   const newStore = { ...store, ...changes };
