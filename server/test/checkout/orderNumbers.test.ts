@@ -18,7 +18,7 @@ it("gives an order placed on Monday for Tuesday Tuesday's number 1", async () =>
   expect(response.body).toMatchObject({ businessDate: '2027-02-02', number: 1 });
 });
 
-it("gives Tuesday's first walk-in number 2 after an order placed on Monday for Tuesday", async () => {
+it("gives Tuesday's first manual order number 2 after an order placed on Monday for Tuesday", async () => {
   const fixture = await createOrderingStore();
   await submitOrder(fixture, { scheduledFor: TUESDAY_NOON });
   clock.setTime('2027-02-02T09:00:00-05:00');

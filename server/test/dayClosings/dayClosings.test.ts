@@ -67,6 +67,19 @@ describe('getDaySummary', () => {
     expect((await getDaySummary(ownerClient)).totals.cash.refunds).toBe(3000);
   });
 
+  it('counts a voided top-up as a refund, without its bonus', async () => {
+    const { ownerClient, member } = await createLedgerStore();
+    await createTopUp(ownerClient, member, { amount: 10_000, bonus: 1000 });
+    const { entries } = await ownerClient.callOperation('listBalanceTransactions', { params: { memberId: member.id } });
+
+    await ownerClient.callOperation('voidTopUp', {
+      params: { memberId: member.id, topUpId: entries.find(({ kind }) => kind === 'top_up').id },
+      body: { paymentMethod: 'cash', reason: 'Wrong member' },
+    });
+
+    expect((await getDaySummary(ownerClient)).totals.cash).toMatchObject({ refunds: 10_000, net: 0 });
+  });
+
   it('counts open and unpaid orders', async () => {
     const { ownerClient, item } = await createLedgerStore();
     const createOrder = () => ownerClient.callOperation('createManualOrder', { body: buildOrderInput(item) });

@@ -12,7 +12,7 @@ import {
 } from '../support/memberFactories.js';
 import { database } from '../support/testServer.js';
 
-/** The member has a PIN, a verified `memberClient` and an unverified `secondClient`. */
+/** The member has a memberPin, a verified `memberClient` and an unverified `secondClient`. */
 async function createTwoDevices() {
   const fixture = await createMemberStore();
   await setMemberPin(fixture.memberClient);
@@ -23,7 +23,7 @@ function submitMemberPin(memberClient, memberPin) {
   return memberClient.sendRequest('verifyDeviceByPin', { body: { memberPin } });
 }
 
-function submitFiveIncorrectPins(memberClient) {
+function submitFiveIncorrectMemberPins(memberClient) {
   return Promise.all(Array.from({ length: 5 }, () => submitMemberPin(memberClient, '000000')));
 }
 
@@ -83,8 +83,8 @@ describe('signing in', () => {
   });
 });
 
-describe('verification by PIN', () => {
-  it('shows the stored name after the correct PIN', async () => {
+describe('verification by memberPin', () => {
+  it('shows the stored name after the correct memberPin', async () => {
     const { secondClient } = await createTwoDevices();
 
     await submitMemberPin(secondClient, MEMBER_PIN);
@@ -95,35 +95,35 @@ describe('verification by PIN', () => {
     });
   });
 
-  it('refuses an incorrect PIN', async () => {
+  it('refuses an incorrect memberPin', async () => {
     const { secondClient } = await createTwoDevices();
 
     expect((await submitMemberPin(secondClient, '000000')).body.code).toBe('MEMBER_PIN_INVALID');
   });
 
-  it('refuses any PIN while none is set', async () => {
+  it('refuses any memberPin while none is set', async () => {
     const secondClient = await signInSecondDevice((await createMemberStore()).store);
 
     expect((await submitMemberPin(secondClient, MEMBER_PIN)).body.code).toBe('MEMBER_PIN_INVALID');
   });
 
-  it('refuses the correct PIN on a new device after 5 failed attempts on another', async () => {
+  it('refuses the correct memberPin on a new device after 5 failed attempts on another', async () => {
     const { store, secondClient } = await createTwoDevices();
-    await submitFiveIncorrectPins(secondClient);
+    await submitFiveIncorrectMemberPins(secondClient);
 
     expect((await submitMemberPin(await signInSecondDevice(store), MEMBER_PIN)).body.code).toBe('RATE_LIMITED');
   });
 
-  it('allows attempts again once the member sets a new PIN', async () => {
+  it('allows attempts again once the member sets a new memberPin', async () => {
     const { memberClient, secondClient } = await createTwoDevices();
-    await submitFiveIncorrectPins(secondClient);
+    await submitFiveIncorrectMemberPins(secondClient);
 
     await setMemberPin(memberClient, '902714');
 
     expect((await submitMemberPin(secondClient, '902714')).status).toBe(204);
   });
 
-  it('stores different hashes for two members with the same PIN', async () => {
+  it('stores different hashes for two members with the same memberPin', async () => {
     const { store } = await createTwoDevices();
     await setMemberPin((await registerMember(store)).memberClient);
 
@@ -137,7 +137,7 @@ describe('verification by PIN', () => {
 });
 
 describe('verification by staff', () => {
-  it('verifies the device that shows the code and clears the PIN', async () => {
+  it('verifies the device that shows the code and clears the memberPin', async () => {
     const fixture = await createTwoDevices();
 
     await verifyByStaff(fixture, fixture.secondClient);
@@ -171,7 +171,7 @@ describe('verification by staff', () => {
     expect((await verifyByStaff(fixture, memberClient)).body.code).toBe('MEMBER_CODE_INVALID');
   });
 
-  it('leaves no PIN when a device sets one while it is being signed out', async () => {
+  it('leaves no memberPin when a device sets one while it is being signed out', async () => {
     const fixture = await createTwoDevices();
 
     await Promise.all([

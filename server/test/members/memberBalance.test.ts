@@ -91,7 +91,7 @@ describe('createTopUp', () => {
     expect((await topUpBalance(fixture, {}, { idempotencyKey: 'key-1' })).body.balance).toBe(11_000);
   });
 
-  it('signs every device out and clears the PIN on a first top-up without a code', async () => {
+  it('signs every device out and clears the memberPin on a first top-up without a code', async () => {
     const fixture = await createMemberStore();
     await setMemberPin(fixture.memberClient);
 

@@ -91,7 +91,28 @@ it('shows an unverified device the typed name and the points', async () => {
   expect(await secondClient.callOperation('getMemberAccount')).toMatchObject({ name: 'Typed Name', points: 8 });
 });
 
-it('hides the points from an unverified device once a PIN is set', async () => {
+it('lists for an unverified device the orders that it made, and no others', async () => {
+  const { ownerClient, store } = await createMemberWithHistory();
+  const secondClient = await signInSecondDevice(store);
+
+  await secondClient.callOperation('createOrder', { body: buildOrderInput(await createItem(ownerClient)) });
+
+  expect((await secondClient.callOperation('listMemberOrders')).entries).toMatchObject([{ number: 2 }]);
+});
+
+it('adds the points of an order from an unverified device to the member', async () => {
+  const { ownerClient, store, memberClient } = await createMemberStore();
+  const secondClient = await signInSecondDevice(store);
+  const order = await secondClient.callOperation('createOrder', {
+    body: buildOrderInput(await createItem(ownerClient, { price: 4800 })),
+  });
+
+  await advanceOrder(ownerClient, await payOrder(ownerClient, order), 'accepted', 'ready', 'completed');
+
+  expect((await memberClient.callOperation('getMemberAccount')).points).toBe(48);
+});
+
+it('hides the points from an unverified device once a memberPin is set', async () => {
   const { store, memberClient } = await createMemberStore();
   const secondClient = await signInSecondDevice(store);
 

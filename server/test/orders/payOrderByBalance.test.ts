@@ -64,7 +64,7 @@ describe('the amount', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
 
-  it('is refused for a walk-in order', async () => {
+  it('is refused for an order without a member', async () => {
     const fixture = await createOrderingStore();
 
     const response = await payByBalance(fixture.ownerClient, await createManualOrder(fixture));

@@ -24,6 +24,12 @@ it('adds 1280 points for a total of 1280 in JPY', async () => {
   expect((await advanceOrder(ownerClient, order, 'completed')).member.points).toBe(1280);
 });
 
+it('adds 4 points for a total of 4800 in KWD, which has 3 decimals', async () => {
+  const { ownerClient, order } = await createReadyOrder({ total: 4800, paymentMethod: 'cash', currencyCode: 'KWD' });
+
+  expect((await advanceOrder(ownerClient, order, 'completed')).member.points).toBe(4);
+});
+
 it('writes no income for a completed order that is unpaid', async () => {
   const { ownerClient, order } = await createReadyOrder();
 

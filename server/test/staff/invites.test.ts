@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { invites } from '../../src/database/schema/index.js';
 import { HOUR_MS } from '../../src/domain/calendar.js';
+import { PERMISSIONS } from '../../src/domain/permissions.js';
 import { createStaff, createStore, signIn } from '../support/factories.js';
 import { clock, database } from '../support/testServer.js';
 
@@ -85,6 +86,16 @@ it('refuses a code whose creator was deactivated', async () => {
   await ownerClient.callOperation('updateStaff', { params: { staffId: staff.id }, body: { active: false } });
 
   expect((await sendRedemption(staffClient, invite.code)).body.code).toBe('INVITE_INVALID');
+});
+
+it('refuses an invite to the Owner role from a caller who holds every permission but is no owner', async () => {
+  const { ownerClient, store } = await createStore();
+  const { staffClient } = await createStaff(store, PERMISSIONS);
+  const [ownerRole] = await ownerClient.callOperation('listRoles');
+
+  const response = await staffClient.sendRequest('createInvite', { body: { roleId: ownerRole.id } });
+
+  expect(response.body.code).toBe('ROLE_EXCEEDS_CALLER');
 });
 
 it('refuses an invite from a user who is already on staff', async () => {

@@ -42,6 +42,20 @@ it('keeps one owner when two owners deactivate themselves concurrently', async (
   expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
 });
 
+it('keeps one owner when two owners demote themselves concurrently', async () => {
+  const { ownerClient, owner, store } = await createStore();
+  const { staffClient, staff, role } = await createStaff(store, []);
+  const [ownerRole] = await ownerClient.callOperation('listRoles');
+  await sendStaffUpdate(ownerClient, staff, { roleId: ownerRole.id });
+
+  const responses = await Promise.all([
+    sendStaffUpdate(ownerClient, owner, { roleId: role.id }),
+    sendStaffUpdate(staffClient, staff, { roleId: role.id }),
+  ]);
+
+  expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+});
+
 it('refuses the Owner role from a caller who holds every permission but is no owner', async () => {
   const { ownerClient, store } = await createStore();
   const { staffClient, staff } = await createStaff(store, PERMISSIONS);

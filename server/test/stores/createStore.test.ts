@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { signIn, STORE_INPUT } from '../support/factories.js';
+import { registerMember, signIn, STORE_INPUT } from '../support/factories.js';
 
 async function sendCreateStore(overrides = {}) {
   const client = await signIn();
@@ -86,4 +86,18 @@ it.each([
   ['name', '   '],
 ])('names the invalid field %s', async (field, value) => {
   expect((await sendCreateStore({ [field]: value })).response.body.details.issues[0].path).toBe(`body.${field}`);
+});
+
+it('reports no setup step as done in a new store', async () => {
+  const { client } = await sendCreateStore();
+
+  expect(await client.callOperation('getSetupProgress')).toEqual({ hasItems: false, hasSharedQr: false });
+});
+
+it('reports the QR code as shared once a member has registered', async () => {
+  const { client, response } = await sendCreateStore();
+
+  await registerMember(response.body);
+
+  expect((await client.callOperation('getSetupProgress')).hasSharedQr).toBe(true);
 });
