@@ -23,6 +23,7 @@ export interface Formatters {
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
 const DATE_OPTIONS: Intl.DateTimeFormatOptions = { month: 'short', day: 'numeric' };
+export const WEEKDAY_DATE_OPTIONS: Intl.DateTimeFormatOptions = { weekday: 'short', ...DATE_OPTIONS };
 
 // Constructing an Intl formatter is far slower than using one, especially on Hermes.
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();

@@ -1,6 +1,7 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { brotliCompressSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 import { getThemeTags } from './theme/themeTags.ts';
@@ -46,14 +47,16 @@ const compileHintPlugin: Plugin = {
   },
 };
 
+async function writeBrotliFile(filePath: string): Promise<void> {
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(await readFile(filePath)));
+}
+
 /** Writes `<file>.br` for the server. Maximum quality is 15% smaller than gzip, and too slow to run per request. */
 const brotliPlugin: Plugin = {
   name: 'brotli',
-  writeBundle({ dir = '' }, bundle) {
-    for (const fileName of Object.keys(bundle).filter((name) => /\.(js|css)$/.test(name))) {
-      const filePath = resolve(dir, fileName);
-      writeFileSync(`${filePath}.br`, brotliCompressSync(readFileSync(filePath)));
-    }
+  async writeBundle({ dir = '' }, bundle) {
+    const fileNames = Object.keys(bundle).filter((fileName) => /\.(js|css)$/.test(fileName));
+    await Promise.all(fileNames.map((fileName) => writeBrotliFile(resolve(dir, fileName))));
   },
 };
 

@@ -139,6 +139,16 @@ test('a price that changes at submit is flagged and creates no order', async ({ 
   expect(await listStoreOrders(ownerClient)).toEqual([]);
 });
 
+test('a coupon issued during checkout becomes available', async ({ request, openMemberPage }) => {
+  const { ownerClient, store, memberClient } = await createOrderingFixture(request);
+  const page = await openMemberPage(store, memberClient);
+  await openCheckoutWithItem(page);
+
+  await issueCoupon(ownerClient);
+
+  await expect(page.getByText('You have 1 coupon')).toBeVisible();
+});
+
 test('the end of a session removes the address and the coupon from localStorage', async ({
   request,
   openMemberPage,

@@ -1,6 +1,6 @@
 import { buildOptionGroup, createItem, createOrderingFixture, createPendingOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { addItemToCart } from '../support/memberPage';
+import { addItemToCart, clickButton } from '../support/memberPage';
 
 const optionGroups = [buildOptionGroup('Size', 1, 1, { Regular: 0, Large: 200 })];
 
@@ -70,6 +70,47 @@ test('a category tab scrolls to its section', async ({ request, openMemberPage }
   await expect(page.getByRole('heading', { name: 'Drinks' })).toBeInViewport();
 });
 
+test('a return from the cart restores the scroll position', async ({ request, openMemberPage }) => {
+  const page = await openMemberPage(await createStoreWithCategories(request));
+  await addItemToCart(page, 'Drinks 2');
+  await page.getByRole('link', { name: 'View cart' }).click();
+
+  await clickButton(page, 'Add more');
+  await page.getByRole('link', { name: 'View cart' }).waitFor();
+
+  await expect(page.getByRole('button', { name: 'Drinks 2' })).toBeInViewport();
+});
+
+test("the browser's Back from the cart restores the scroll position", async ({ request, openMemberPage }) => {
+  const page = await openMemberPage(await createStoreWithCategories(request));
+  await addItemToCart(page, 'Rice 8');
+  await page.getByRole('link', { name: 'View cart' }).click();
+  await page.getByRole('button', { name: 'Add more' }).waitFor();
+
+  await page.goBack();
+  await page.getByRole('link', { name: 'View cart' }).waitFor();
+
+  await expect(page.getByRole('button', { name: 'Rice 8' })).toBeInViewport();
+});
+
+test('the first cart line preloads the checkout chunk', async ({ request, openMemberPage }) => {
+  const page = await openMemberPage((await createOrderingFixture(request)).store);
+
+  const [response] = await Promise.all([page.waitForResponse('**/CheckoutPage-*.js'), addItemToCart(page)]);
+
+  expect(response.status()).toBe(200);
+});
+
+test('the store details list the delivery terms', async ({ request, openMemberPage }) => {
+  const { ownerClient, store } = await createOrderingFixture(request);
+  await ownerClient.callOperation('updateStore', { body: { deliveryFee: 350, minOrderSubtotal: 1500 } });
+  const page = await openMemberPage(store);
+
+  await clickButton(page, '48 Harborne Street');
+
+  await expect(page.getByRole('dialog')).toContainText('$3.50 delivery fee · $15 minimum');
+});
+
 test('the menu is requested before the storefront has responded', async ({ request, page }) => {
   const { store } = await createOrderingFixture(request);
   await page.route(`**/public/stores/${store.slug}`, () => {});
@@ -102,7 +143,7 @@ test('the chosen language persists across a reload', async ({ request, openMembe
   await expect(page.getByRole('link', { name: 'Carta' })).toBeVisible();
 });
 
-// These two use `page`, because `openPage` fails a test on the console error that React logs.
+// The next two tests use `page`, because `openPage` fails a test on the console error that React logs.
 
 test('Reload recovers from a page chunk that failed to load', async ({ request, page }) => {
   const { store } = await createOrderingFixture(request);

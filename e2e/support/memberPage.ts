@@ -4,9 +4,14 @@ export function issueCoupon(ownerClient, overrides = {}) {
   return issueCouponToAll(ownerClient, { minSpend: 3000, ...overrides });
 }
 
+/** `scope` is a page or a locator. */
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name }).click();
+}
+
 export async function addItemToCart(page, itemName = 'Pork dumplings') {
-  await page.getByRole('button', { name: itemName }).click();
-  await page.getByRole('button', { name: 'Add to cart' }).click();
+  await clickButton(page, itemName);
+  await clickButton(page, 'Add to cart');
 }
 
 export async function openCheckoutWithItem(page, itemName?) {

@@ -1,4 +1,4 @@
-import { mdiAlertCircleOutline } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiCheckCircleOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import styles from './Banner.module.css';
@@ -27,4 +27,12 @@ export function ErrorBanner({ error }: { error: unknown }): ReactNode {
       {getErrorMessage(error)}
     </Banner>
   ) : null;
+}
+
+export function SuccessBanner({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Banner tone="primary" icon={mdiCheckCircleOutline}>
+      {children}
+    </Banner>
+  );
 }

@@ -9,6 +9,7 @@
   border-radius: var(--radius-control);
   font-weight: 600;
   text-align: center;
+  text-wrap-style: balance;
   overflow-wrap: normal;
   color: var(--color-on-filled);
   background: var(--color-primary);

@@ -22,6 +22,12 @@
   min-height: 48px;
   padding: var(--space-md) 0;
 }
+.row > button {
+  justify-content: flex-end;
+}
+.row:focus-visible {
+  border-radius: var(--radius-md);
+}
 .rowText {
   flex: 1;
   display: grid;
@@ -38,4 +44,10 @@
   margin-top: var(--space-xs);
   font-size: 17px;
   line-height: 24px;
+}
+
+@media (width < 360px) {
+  .row {
+    gap: var(--space-sm);
+  }
 }

@@ -13,12 +13,6 @@
   color: var(--color-text-muted);
   cursor: default;
 }
-.row input {
-  flex: none;
-  width: 22px;
-  height: 22px;
-  margin: 0;
-}
 .text {
   flex: 1;
   display: grid;

@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ChoiceInput, type ChoiceInputProps } from './ChoiceInput';
 import styles from './ChoiceRow.module.css';
 
-interface ChoiceRowProps extends Omit<ComponentProps<'input'>, 'className' | 'children'> {
-  type: 'radio' | 'checkbox';
+interface ChoiceRowProps extends ChoiceInputProps {
   label: string;
   description?: ReactNode;
   trailing?: ReactNode;
@@ -11,7 +11,7 @@ interface ChoiceRowProps extends Omit<ComponentProps<'input'>, 'className' | 'ch
 export function ChoiceRow({ label, description, trailing, ...inputProps }: ChoiceRowProps): ReactNode {
   return (
     <label className={styles.row}>
-      <input {...inputProps} />
+      <ChoiceInput {...inputProps} />
       <span className={styles.text}>
         <span className={styles.label}>{label}</span>
         {description && <span className={styles.detail}>{description}</span>}

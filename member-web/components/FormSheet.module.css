@@ -2,6 +2,6 @@
   display: grid;
   gap: var(--space-md);
 }
-.message {
-  color: var(--color-text-secondary);
+.form:empty {
+  display: none;
 }

@@ -50,6 +50,7 @@ export function FormSheet({
       }
       onClose={onClose}
     >
+      {message && <p>{message}</p>}
       <form
         id={formId}
         noValidate
@@ -59,7 +60,6 @@ export function FormSheet({
           onSubmit();
         }}
       >
-        {message && <p className={styles.message}>{message}</p>}
         {children}
         <ErrorBanner error={error} />
       </form>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { MenuItem } from '@/common/api/memberApi.generated';
 import styles from './ItemPhoto.module.css';
 
-/** A square thumbnail. It is decorative, because the item's name always stands beside it. */
+/** A square thumbnail. It is decorative, because the item's name is always next to it. */
 export function ItemPhoto({ item, size }: { item: MenuItem | undefined; size: number }): ReactNode {
   return (
     item?.photo && (

@@ -11,6 +11,9 @@
   font-weight: 600;
   color: var(--color-primary);
 }
+.languageSwitch[data-variant='text'] {
+  margin-block: calc(-1 * var(--space-sm));
+}
 .languageSwitch[data-variant='header'] {
   color: var(--color-on-header);
   background: var(--color-header-control);

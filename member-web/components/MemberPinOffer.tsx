@@ -1,10 +1,10 @@
-import { mdiCheckCircleOutline, mdiShieldLockOutline } from '@mdi/js';
+import { mdiShieldLockOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetMemberAccountQuery } from '@/common/api/memberApi.generated';
 import { useIsSignedIn } from '../hooks/useIsSignedIn';
 import { readStoredValue, writeStoredValue } from '../state/storage';
-import { Banner } from './Banner';
+import { SuccessBanner } from './Banner';
 import { Button } from './Button';
 import { ListCard, ListRow } from './Card';
 import { IconTile } from './Icon';
@@ -25,11 +25,7 @@ export function MemberPinOffer(): ReactNode {
   }
 
   if (isSaved) {
-    return (
-      <Banner tone="primary" icon={mdiCheckCircleOutline}>
-        {t('account.memberPin.saved')}
-      </Banner>
-    );
+    return <SuccessBanner>{t('account.memberPin.saved')}</SuccessBanner>;
   }
   if (isDeclined || !account?.isVerified || account.hasMemberPin) {
     return null;

@@ -21,9 +21,11 @@
   font-weight: 700;
   color: var(--color-primary);
 }
-.total {
+.total:not(:first-child) {
   padding-top: var(--space-sm);
   border-top: 1px solid var(--color-divider);
+}
+.total {
   font-weight: 700;
   line-height: 28px;
 }

@@ -33,7 +33,9 @@ export function OrderTotals({ totals, couponTitle }: OrderTotalsProps): ReactNod
   const { discount = 0, deliveryFee = 0 } = totals ?? {};
   return (
     <dl className={styles.totals}>
-      <AmountRow label={t('checkout.totals.subtotal')} amount={totals?.subtotal} />
+      {(discount > 0 || deliveryFee > 0) && (
+        <AmountRow label={t('checkout.totals.subtotal')} amount={totals?.subtotal} />
+      )}
       {discount > 0 && (
         <AmountRow
           label={couponTitle ?? t('checkout.totals.discount')}

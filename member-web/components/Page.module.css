@@ -46,3 +46,11 @@
   padding: var(--space-md) var(--space-lg);
   border-top: 1px solid var(--color-divider);
 }
+
+/* In landscape or above a keyboard, a sticky header and footer would leave no space for the content. */
+@media (height < 420px) {
+  .header,
+  .footer {
+    position: static;
+  }
+}

@@ -5,15 +5,20 @@ import { getErrorMessage } from '../i18n/getErrorMessage';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonVariant } from './Skeleton';
 
 interface QueryStateProps<Data> {
   query: { data?: Data; error?: unknown; refetch(): unknown };
+  skeletonVariant?: SkeletonVariant;
   children(data: Data): ReactNode;
 }
 
 /** Renders a query's first load, its failure or its data. Loaded data stays through a failed refresh. */
-export function QueryState<Data>({ query: { data, error, refetch }, children }: QueryStateProps<Data>): ReactNode {
+export function QueryState<Data>({
+  query: { data, error, refetch },
+  skeletonVariant,
+  children,
+}: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (data !== undefined) {
     return (
@@ -34,5 +39,5 @@ export function QueryState<Data>({ query: { data, error, refetch }, children }: 
       />
     );
   }
-  return <Skeleton />;
+  return <Skeleton variant={skeletonVariant} />;
 }

@@ -14,9 +14,3 @@
   min-height: 44px;
   cursor: pointer;
 }
-.consent input {
-  flex: none;
-  width: 22px;
-  height: 22px;
-  margin: 0;
-}

@@ -8,6 +8,7 @@ import { useAppDispatch } from '../state/reduxStore';
 import { startSession } from '../state/sessionSlice';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
+import { ChoiceInput } from './ChoiceInput';
 import styles from './RegistrationForm.module.css';
 import { FieldError, TextField } from './TextField';
 
@@ -20,7 +21,7 @@ export function RegistrationForm({ submitLabel, onRegistered }: RegistrationForm
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const storefront = useStorefront();
-  const [registerMember] = useRegisterMemberMutation();
+  const [registerMember, { originalArgs }] = useRegisterMemberMutation();
   const [phone, setPhone] = useState('');
   const [name, setName] = useState('');
   const [hasConsent, setHasConsent] = useState(false);
@@ -35,6 +36,8 @@ export function RegistrationForm({ submitLabel, onRegistered }: RegistrationForm
     onRegistered?.();
   });
   const isPhoneRefused = hasErrorCode(registration.error, 'PHONE_INVALID');
+  const isPhoneInvalid = (isPhoneRefused && phone === originalArgs?.body.phone) || (isValidationShown && !phone.trim());
+  const isConsentMissing = isValidationShown && !hasConsent;
 
   return (
     <form
@@ -55,7 +58,7 @@ export function RegistrationForm({ submitLabel, onRegistered }: RegistrationForm
         autoComplete="tel"
         maxLength={40}
         value={phone}
-        errorMessage={isPhoneRefused || (isValidationShown && !phone.trim()) ? t('errors.PHONE_INVALID') : undefined}
+        errorMessage={isPhoneInvalid ? t('errors.PHONE_INVALID') : undefined}
         onChangeText={setPhone}
       />
       <TextField
@@ -67,10 +70,15 @@ export function RegistrationForm({ submitLabel, onRegistered }: RegistrationForm
         onChangeText={setName}
       />
       <label className={styles.consent}>
-        <input type="checkbox" checked={hasConsent} onChange={(event) => setHasConsent(event.target.checked)} />
+        <ChoiceInput
+          type="checkbox"
+          aria-invalid={isConsentMissing}
+          checked={hasConsent}
+          onChange={(event) => setHasConsent(event.target.checked)}
+        />
         {t('common.registration.consent', { storeName: storefront.name })}
       </label>
-      <FieldError message={isValidationShown && !hasConsent ? t('common.registration.consentRequired') : undefined} />
+      <FieldError message={isConsentMissing ? t('common.registration.consentRequired') : undefined} />
       {!isPhoneRefused && <ErrorBanner error={registration.error} />}
       <Button
         type="submit"

@@ -1,51 +1,45 @@
-import { mdiClose } from '@mdi/js';
-import { useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from './Button';
-import styles from './Sheet.module.css';
+import { Button } from './Button';
+import { SheetDialog, type SheetContentProps } from './SheetDialog';
 
-interface SheetProps {
-  title: string;
-  /** Shown edge to edge above the title. */
-  media?: ReactNode;
-  /** Controls in a row, fixed under the scrolling content. */
-  footer?: ReactNode;
-  children: ReactNode;
-  onClose(): void;
-}
+/** The fields whose input is protected by a confirmation. A selection or a memberPin is quick to enter again. */
+const PROTECTED_FIELD_SELECTOR = 'select, input:not([type=radio], [type=checkbox], [type=password])';
 
-/** A modal bottom sheet that is open while it is mounted. */
-export function Sheet({ title, media, footer, children, onClose }: SheetProps): ReactNode {
+/** A modal bottom sheet that is open while it is mounted. Dismissing it after an edit needs a confirmation. */
+export function Sheet({ onClose, ...contentProps }: SheetContentProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const titleId = useId();
-  const dialogRef = useRef<HTMLDialogElement>(null);
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+  const closeConfirmation = (): void => setIsConfirmationOpen(false);
 
-  useLayoutEffect(() => {
-    const dialog = dialogRef.current;
-    dialog?.showModal();
-    return () => dialog?.close();
-  }, []);
+  function handleChange({ target }: SyntheticEvent): void {
+    if (target instanceof Element && target.matches(PROTECTED_FIELD_SELECTOR)) {
+      setIsDirty(true);
+    }
+  }
 
   return (
-    <dialog
-      ref={dialogRef}
-      className={styles.sheet}
-      aria-labelledby={titleId}
-      onCancel={onClose}
-      // The dialog's children fill it, so an event on the dialog itself comes from the backdrop.
-      onMouseDown={(event) => event.target === event.currentTarget && onClose()}
-    >
-      <div className={styles.closeButton}>
-        <IconButton variant="raised" icon={mdiClose} label={t('common.close')} onClick={onClose} />
-      </div>
-      <div className={styles.scrollArea}>
-        {media}
-        <div className={styles.content}>
-          <h2 id={titleId}>{title}</h2>
-          {children}
-        </div>
-      </div>
-      {footer && <div className={styles.footer}>{footer}</div>}
-    </dialog>
+    <>
+      <SheetDialog
+        {...contentProps}
+        onChange={handleChange}
+        onDismiss={isDirty ? () => setIsConfirmationOpen(true) : onClose}
+      />
+      {isConfirmationOpen && (
+        <SheetDialog
+          title={t('common.discard.title')}
+          footer={
+            <>
+              <Button variant="neutral" label={t('common.discard.keepEditing')} onClick={closeConfirmation} />
+              <Button variant="danger" label={t('common.discard.action')} onClick={onClose} />
+            </>
+          }
+          onDismiss={closeConfirmation}
+        >
+          <p>{t('common.discard.message')}</p>
+        </SheetDialog>
+      )}
+    </>
   );
 }

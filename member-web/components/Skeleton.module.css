@@ -1,16 +1,28 @@
+.memberCard {
+  height: 164px;
+  margin-bottom: var(--space-md);
+  border-radius: var(--radius-sheet);
+  background: var(--color-primary-tint);
+  animation: pulse 0.8s alternate infinite;
+}
 .row {
   display: grid;
-  grid-template: 16px 12px 20px / 1fr 72px;
-  gap: var(--space-md) var(--space-xxxl);
-  padding: var(--space-lg) 0;
+  grid-template: 'image .' 16px 'image .' 16px / 44px 1fr;
+  gap: var(--space-md);
+  padding: var(--space-md) 0;
   animation: pulse 0.8s alternate infinite;
+}
+.row[data-variant='menu'] {
+  grid-template: '. image' 16px '. image' 12px '. image' 20px / 1fr 72px;
+  column-gap: var(--space-xxxl);
+  padding: var(--space-lg) 0;
 }
 .row span {
   border-radius: var(--radius-md);
   background: var(--color-neutral-tint);
 }
 .row span:first-child {
-  grid-area: 1 / 2 / span 3;
+  grid-area: image;
 }
 .row span:last-child {
   width: 60%;

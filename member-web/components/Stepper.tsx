@@ -1,4 +1,4 @@
-import { mdiMinus, mdiPlus } from '@mdi/js';
+import { mdiDeleteOutline, mdiMinus, mdiPlus } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './Button';
@@ -8,6 +8,7 @@ interface StepperProps {
   /** What is counted, for the buttons' accessibility labels. */
   name: string;
   value: number;
+  /** With 0, the last decrement shows a delete icon. */
   min: number;
   max: number;
   onChange(value: number): void;
@@ -18,7 +19,7 @@ export function Stepper({ name, value, min, max, onChange }: StepperProps): Reac
   return (
     <span className={styles.stepper}>
       <IconButton
-        icon={mdiMinus}
+        icon={min === 0 && value === 1 ? mdiDeleteOutline : mdiMinus}
         label={t('common.decrease', { name })}
         disabled={value <= min}
         onClick={() => onChange(value - 1)}

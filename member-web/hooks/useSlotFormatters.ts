@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { addDaysToDate } from '@/common/dates';
+import { WEEKDAY_DATE_OPTIONS } from '@/common/formatters';
 import { useCurrentTimestamp } from './useCurrentTimestamp';
 import { useFormatters } from './useFormatters';
 
@@ -14,8 +15,7 @@ export function useSlotFormatters(): SlotFormatters {
   const { t } = useTranslation();
   const { formatDate, formatTime, getLocalDate } = useFormatters();
   const today = getLocalDate(useCurrentTimestamp());
-  const formatDateWithWeekday = (date: string): string =>
-    formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
+  const formatDateWithWeekday = (date: string): string => formatDate(date, WEEKDAY_DATE_OPTIONS);
 
   return {
     formatDay(date) {

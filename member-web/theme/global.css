@@ -1,5 +1,6 @@
 :root {
   --height-tab-bar: 60px;
+  --scroll-padding-bottom: 180px;
   color-scheme: light dark;
   font:
     400 16px/22px -apple-system,
@@ -11,10 +12,10 @@
     sans-serif;
   color: var(--color-text);
   background: var(--color-page);
-  accent-color: var(--color-primary);
+  text-wrap-style: pretty;
   -webkit-tap-highlight-color: transparent;
   /* Keeps a focused control clear of the sticky header and footer. */
-  scroll-padding: 64px 0 140px;
+  scroll-padding: 64px 0 var(--scroll-padding-bottom);
 }
 
 *,
@@ -65,6 +66,7 @@ button {
   border: 0;
   background: none;
   text-align: inherit;
+  text-wrap-style: inherit;
   cursor: pointer;
   touch-action: manipulation;
 }
@@ -88,7 +90,7 @@ header * {
   scroll-margin-top: -64px;
 }
 footer * {
-  scroll-margin-bottom: -140px;
+  scroll-margin-bottom: calc(-1 * var(--scroll-padding-bottom));
 }
 /* A placeholder for the header until the first render. */
 body:not(:has(div > *))::before {
@@ -101,6 +103,13 @@ body:not(:has(div > *))::before {
 }
 html:has(dialog[open]) {
   overflow: hidden;
+}
+
+/* Page.module.css releases the sticky footer at this height. */
+@media (height < 420px) {
+  :root {
+    --scroll-padding-bottom: 0px;
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {

@@ -6,9 +6,9 @@ import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectCoupon } from '../../state/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../state/reduxStore';
+import { ErrorBanner } from '../Banner';
 import { Button } from '../Button';
 import { ListCard, ListRow, SectionTitle } from '../Card';
-import { ErrorBanner } from '../Banner';
 import { Pill } from '../Pill';
 import { Sheet } from '../Sheet';
 import { CouponValueTile } from './CouponValueTile';
@@ -26,7 +26,7 @@ function CouponRow({ coupon, trailing }: { coupon: Coupon; trailing?: ReactNode 
   );
 }
 
-/** Renders nothing while the member holds no coupon. */
+/** Renders nothing while the member has no issued or reserved coupon. */
 export function CouponsSection(): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
@@ -34,9 +34,9 @@ export function CouponsSection(): ReactNode {
   const isCartEmpty = useAppSelector((state) => state.cart.lines.length === 0);
   const { data, error } = useListMemberCouponsQuery(undefined, POLLING_OPTIONS);
   const [selectedCoupon, setSelectedCoupon] = useState<Coupon>();
-  const heldCoupons = data?.filter(({ status }) => status === 'issued' || status === 'reserved');
+  const activeCoupons = data?.filter(({ status }) => status === 'issued' || status === 'reserved');
 
-  function handleUse(coupon: Coupon): void {
+  function applyCoupon(coupon: Coupon): void {
     dispatch(selectCoupon(coupon.id));
     if (isCartEmpty) {
       setSelectedCoupon(coupon);
@@ -45,17 +45,17 @@ export function CouponsSection(): ReactNode {
     }
   }
 
-  if (!heldCoupons) {
+  if (!activeCoupons) {
     return <ErrorBanner error={error} />;
   }
-  if (heldCoupons.length === 0) {
+  if (activeCoupons.length === 0) {
     return null;
   }
   return (
     <>
       <SectionTitle>{t('coupons.title')}</SectionTitle>
       <ListCard>
-        {heldCoupons.map((coupon) => (
+        {activeCoupons.map((coupon) => (
           <CouponRow
             key={coupon.id}
             coupon={coupon}
@@ -67,7 +67,7 @@ export function CouponsSection(): ReactNode {
                   variant="text"
                   label={t('coupons.use')}
                   aria-label={t('coupons.useCoupon', { title: coupon.title })}
-                  onClick={() => handleUse(coupon)}
+                  onClick={() => applyCoupon(coupon)}
                 />
               )
             }
@@ -77,7 +77,7 @@ export function CouponsSection(): ReactNode {
       {selectedCoupon && (
         <Sheet
           title={t('coupons.selectedTitle')}
-          footer={<Button label={t('coupons.browseMenu')} onClick={() => navigate('/')} />}
+          footer={<Button label={t('common.browseMenu')} onClick={() => navigate('/')} />}
           onClose={() => setSelectedCoupon(undefined)}
         >
           <CouponRow coupon={selectedCoupon} />

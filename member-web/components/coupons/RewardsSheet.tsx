@@ -1,10 +1,10 @@
-import { mdiCheckCircleOutline, mdiLockOutline } from '@mdi/js';
+import { mdiLockOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRedeemRewardMutation, type Reward, type RewardCatalog } from '@/common/api/memberApi.generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubmit } from '../../hooks/useSubmit';
-import { Banner, ErrorBanner } from '../Banner';
+import { Banner, ErrorBanner, SuccessBanner } from '../Banner';
 import { Button } from '../Button';
 import { ListRow } from '../Card';
 import { Pill } from '../Pill';
@@ -105,9 +105,7 @@ export function RewardsSheet({ points, rewards, redemptionAccess, onClose }: Rew
         <Banner icon={mdiLockOutline}>{t(`coupons.rewards.${redemptionAccess}`)}</Banner>
       )}
       {redeemedCoupon && (
-        <Banner tone="primary" icon={mdiCheckCircleOutline}>
-          {t('coupons.rewards.redeemed', { title: redeemedCoupon.title })}
-        </Banner>
+        <SuccessBanner>{t('coupons.rewards.redeemed', { title: redeemedCoupon.title })}</SuccessBanner>
       )}
       <div>
         {rewards.map((reward) => (

@@ -10,7 +10,6 @@
   margin-top: calc(-1 * var(--space-sm));
   font-size: 14px;
   line-height: 20px;
-  color: var(--color-text-secondary);
 }
 .group {
   outline: 0;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberReservation } from '@/common/api/memberApi.generated';
+import { WEEKDAY_DATE_OPTIONS } from '@/common/formatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ListRow } from '../Card';
 import { IconTile } from '../Icon';
@@ -21,7 +22,7 @@ export function ReservationRow({
   return (
     <ListRow
       leading={<IconTile path={icon} tone={tone} />}
-      title={formatDate(getLocalDate(startsAt), { weekday: 'short', month: 'short', day: 'numeric' })}
+      title={formatDate(getLocalDate(startsAt), WEEKDAY_DATE_OPTIONS)}
       subtitle={`${formatTime(startsAt)} · ${t('reservations.guests', { count: partySize })}`}
       trailing={<Pill tone={tone} label={t(`reservations.statuses.${status}`)} />}
       onClick={onClick}

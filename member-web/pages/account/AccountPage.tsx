@@ -1,9 +1,9 @@
-import { mdiCheckCircleOutline, mdiStarOutline } from '@mdi/js';
+import { mdiStarOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
 import { useGetMemberAccountQuery } from '@/common/api/memberApi.generated';
-import { Banner } from '../../components/Banner';
+import { SuccessBanner } from '../../components/Banner';
 import { Card, ListCard, ListRow } from '../../components/Card';
 import { CouponsSection } from '../../components/coupons/CouponsSection';
 import { RewardsSection } from '../../components/coupons/RewardsSection';
@@ -26,7 +26,7 @@ import { UnverifiedDeviceCard } from './UnverifiedDeviceCard';
 function SignedInAccount({ onDeleted }: { onDeleted(): void }): ReactNode {
   const accountQuery = useGetMemberAccountQuery(undefined, POLLING_OPTIONS);
   return (
-    <QueryState query={accountQuery}>
+    <QueryState query={accountQuery} skeletonVariant="account">
       {(account) => (
         <>
           <MemberCard account={account} />
@@ -63,11 +63,7 @@ export default function AccountPage(): ReactNode {
           <SignedInAccount onDeleted={() => setSearchParams({ deleted: 'true' }, { replace: true })} />
         ) : (
           <>
-            {searchParams.has('deleted') && (
-              <Banner tone="primary" icon={mdiCheckCircleOutline}>
-                {t('account.deletion.done')}
-              </Banner>
-            )}
+            {searchParams.has('deleted') && <SuccessBanner>{t('account.deletion.done')}</SuccessBanner>}
             <ListCard>
               <ListRow
                 leading={<IconTile path={mdiStarOutline} />}

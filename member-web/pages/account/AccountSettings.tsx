@@ -1,10 +1,10 @@
-import { mdiCheckCircleOutline, mdiChevronRight } from '@mdi/js';
+import { mdiChevronRight } from '@mdi/js';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { memberApi, useUpdateMemberAccountMutation, type MemberAccount } from '@/common/api/memberApi.generated';
 import { formatBirthday } from '@/common/birthdays';
 import { getLanguage } from '@/common/languages';
-import { Banner, ErrorBanner } from '../../components/Banner';
+import { ErrorBanner, SuccessBanner } from '../../components/Banner';
 import { ListCard, ListRow, SectionTitle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
@@ -19,13 +19,13 @@ function useLanguageSync({ isVerified, language: storedLanguage }: MemberAccount
   const { i18n } = useTranslation();
   const [updateAccount, { originalArgs }] = useUpdateMemberAccountMutation();
   const language = getLanguage(i18n.language);
-  // A language is sent once, or two open devices with different languages would overwrite each other forever.
-  const isUpdateDue = isVerified && language !== storedLanguage && language !== originalArgs?.body.language;
+  // A language is sent once, or two open devices with different languages would overwrite each other in an infinite loop.
+  const isUpdateRequired = isVerified && language !== storedLanguage && language !== originalArgs?.body.language;
   useEffect(() => {
-    if (isUpdateDue) {
+    if (isUpdateRequired) {
       void updateAccount({ body: { language } });
     }
-  }, [isUpdateDue, language, updateAccount]);
+  }, [isUpdateRequired, language, updateAccount]);
 }
 
 export function AccountSettings({ account }: { account: MemberAccount }): ReactNode {
@@ -34,9 +34,9 @@ export function AccountSettings({ account }: { account: MemberAccount }): ReactN
   const [updateAccount] = useUpdateMemberAccountMutation();
   const [openSheet, setOpenSheet] = useState<'profile' | 'memberPin'>();
   const [isMemberPinSaved, setIsMemberPinSaved] = useState(false);
-  const [isSwitchedOn, setIsSwitchedOn] = useState(false);
-  const notificationSwitch = useSubmit(async (_idempotencyHeader, notificationsEnabled: boolean) => {
-    setIsSwitchedOn(notificationsEnabled);
+  const [submittedNotificationsEnabled, setSubmittedNotificationsEnabled] = useState(false);
+  const notificationsUpdate = useSubmit(async (_idempotencyHeader, notificationsEnabled: boolean) => {
+    setSubmittedNotificationsEnabled(notificationsEnabled);
     const updatedAccount = await updateAccount({ body: { notificationsEnabled } }).unwrap();
     dispatch(memberApi.util.updateQueryData('getMemberAccount', undefined, () => updatedAccount));
   });
@@ -47,7 +47,7 @@ export function AccountSettings({ account }: { account: MemberAccount }): ReactN
   return (
     <>
       <SectionTitle>{t('account.settings')}</SectionTitle>
-      <ErrorBanner error={notificationSwitch.error} />
+      <ErrorBanner error={notificationsUpdate.error} />
       <ListCard>
         <label className={styles.switchRow}>
           <ListRow
@@ -58,8 +58,10 @@ export function AccountSettings({ account }: { account: MemberAccount }): ReactN
                 type="checkbox"
                 role="switch"
                 className={styles.switch}
-                checked={notificationSwitch.isSubmitting ? isSwitchedOn : account.notificationsEnabled}
-                onChange={(event) => notificationSwitch.submit(event.target.checked)}
+                checked={
+                  notificationsUpdate.isSubmitting ? submittedNotificationsEnabled : account.notificationsEnabled
+                }
+                onChange={(event) => notificationsUpdate.submit(event.target.checked)}
               />
             }
           />
@@ -86,11 +88,7 @@ export function AccountSettings({ account }: { account: MemberAccount }): ReactN
         )}
         <ListRow title={t('common.language')} trailing={<LanguageSwitch />} />
       </ListCard>
-      {isMemberPinSaved && (
-        <Banner tone="primary" icon={mdiCheckCircleOutline}>
-          {t('account.memberPin.saved')}
-        </Banner>
-      )}
+      {isMemberPinSaved && <SuccessBanner>{t('account.memberPin.saved')}</SuccessBanner>}
       {openSheet === 'profile' && <ProfileSheet account={account} onClose={closeSheet} />}
       {openSheet === 'memberPin' && (
         <SetMemberPinSheet onSaved={() => setIsMemberPinSaved(true)} onClose={closeSheet} />

@@ -36,12 +36,12 @@
   color: var(--color-header);
   background: var(--color-on-header);
 }
-.figures {
+.metrics {
   display: flex;
   flex-wrap: wrap;
   gap: var(--space-sm) var(--space-lg);
 }
-.figure {
+.metric {
   flex: auto;
   display: grid;
   min-width: 40%;

@@ -8,7 +8,7 @@ import styles from './MemberCard.module.css';
 import { MemberCodeSheet } from './MemberCodeSheet';
 import { BalanceHistorySheet, PointHistorySheet } from './TransactionHistorySheets';
 
-function Figure({ label, value, onClick }: { label: string; value: string; onClick?(): void }): ReactNode {
+function Metric({ label, value, onClick }: { label: string; value: string; onClick?(): void }): ReactNode {
   const content = (
     <>
       <span className={styles.value}>{value}</span>
@@ -19,11 +19,11 @@ function Figure({ label, value, onClick }: { label: string; value: string; onCli
     </>
   );
   return onClick ? (
-    <button type="button" aria-haspopup="dialog" className={styles.figure} onClick={onClick}>
+    <button type="button" aria-haspopup="dialog" className={styles.metric} onClick={onClick}>
       {content}
     </button>
   ) : (
-    <p className={styles.figure}>{content}</p>
+    <p className={styles.metric}>{content}</p>
   );
 }
 
@@ -60,14 +60,14 @@ export function MemberCard({ account }: { account: MemberAccount }): ReactNode {
           </button>
         </div>
         {points !== null && (
-          <div className={styles.figures}>
-            <Figure
+          <div className={styles.metrics}>
+            <Metric
               label={t('account.points')}
               value={formatNumber(points)}
               onClick={account.isVerified ? () => setOpenSheet('points') : undefined}
             />
             {balance !== null && (
-              <Figure
+              <Metric
                 label={t('account.balance')}
                 value={formatMoney(balance)}
                 onClick={() => setOpenSheet('balance')}

@@ -1,6 +1,3 @@
-.message {
-  color: var(--color-text-secondary);
-}
 .content {
   display: grid;
   justify-items: center;

@@ -42,18 +42,18 @@ export function MemberCodeSheet({ onClose }: { onClose(): void }): ReactNode {
     data && fulfilledTimeStamp && fulfilledTimeStamp + (data.lifetimeSeconds - RENEWAL_MARGIN_SECONDS) * 1000;
 
   useEffect(() => {
-    // Timers pause while a phone sleeps, so one long timeout would fire after the code has expired.
-    const interval = setInterval(() => {
+    // Timers are suspended while the screen is off, so one long timeout would fire after the code has expired.
+    const intervalId = setInterval(() => {
       if (renewAt && Date.now() >= renewAt) {
         void refetch();
       }
     }, EXPIRY_CHECK_INTERVAL_MS);
-    return () => clearInterval(interval);
+    return () => clearInterval(intervalId);
   }, [renewAt, refetch]);
 
   return (
     <Sheet title={t('account.code.title')} onClose={onClose}>
-      <p className={styles.message}>{t('account.code.message')}</p>
+      <p>{t('account.code.message')}</p>
       {error ? (
         <>
           <ErrorBanner error={error} />

@@ -2,16 +2,17 @@ import { mdiChevronRight, mdiReceiptTextOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
-import { useGetMenuQuery, type MemberOrder, type OrderLine } from '@/common/api/memberApi.generated';
+import type { MemberOrder, MenuItem, OrderLine } from '@/common/api/memberApi.generated';
 import { toPagedList } from '@/common/api/paging';
 import { Button } from '../../components/Button';
 import { ListCard, ListRow, SectionTitle } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
+import { ItemPhoto } from '../../components/ItemPhoto';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
 import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStorefront } from '../../hooks/useStorefront';
+import { useMenuQuery } from '../../hooks/useMenuQuery';
 import { addCartLines, type NamedCartLine } from '../../state/cartSlice';
 import { useAppDispatch } from '../../state/reduxStore';
 import { isOrderOpen } from '../orderStatus/orderStatus';
@@ -25,13 +26,14 @@ function toCartLine({ itemId, name, options, unitPrice, quantity, note }: OrderL
   return { itemId, name, unitPrice, quantity, note, choiceIds: options.map((option) => option.choiceId) };
 }
 
-function OrderRow({ order, photoPath }: { order: MemberOrder; photoPath: string | undefined }): ReactNode {
+function OrderRow({ order, menuItems }: { order: MemberOrder; menuItems: MenuItem[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const { lines, status } = order;
   const name = lines[0]?.name;
+  const firstItem = menuItems.find((item) => item.id === lines[0]?.itemId);
   const isCancelled = status === 'cancelled' || status === 'rejected';
   const details = [
     formatDate(order.businessDate),
@@ -48,11 +50,7 @@ function OrderRow({ order, photoPath }: { order: MemberOrder; photoPath: string 
       <Link to={`/orders/${order.id}`} className={styles.link}>
         <ListRow
           leading={
-            photoPath ? (
-              <img src={photoPath} alt="" loading="lazy" className={styles.photo} />
-            ) : (
-              <IconTile path={mdiReceiptTextOutline} />
-            )
+            firstItem?.photo ? <ItemPhoto item={firstItem} size={44} /> : <IconTile path={mdiReceiptTextOutline} />
           }
           title={lines.length > 1 ? t('account.orders.summary', { name, count: lines.length - 1 }) : name}
           subtitle={details.join(' · ')}
@@ -70,14 +68,10 @@ function OrderRow({ order, photoPath }: { order: MemberOrder; photoPath: string 
 export function OrderHistory({ isVerified }: { isVerified: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { data: menu } = useGetMenuQuery({ storeSlug: useStorefront().slug });
+  const menuItems = useMenuQuery().data?.items ?? [];
   const orderList = toPagedList(accountApi.useListOrderPagesInfiniteQuery(undefined, POLLING_OPTIONS));
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const loadedCount = orderList.data?.length ?? 0;
-
-  function getPhotoPath(order: MemberOrder): string | undefined {
-    return menu?.items.find((item) => item.id === order.lines[0]?.itemId)?.photo?.thumbnailPath;
-  }
 
   function showMoreOrders(): void {
     setRowCount(rowCount + ROW_COUNT_STEP);
@@ -97,13 +91,13 @@ export function OrderHistory({ isVerified }: { isVerified: boolean }): ReactNode
               <ListRow
                 leading={<IconTile path={mdiReceiptTextOutline} tone="neutral" />}
                 title={t(isVerified ? 'account.orders.emptyTitle' : 'account.orders.emptyOnDeviceTitle')}
-                subtitle={t('account.orders.browseMenu')}
+                subtitle={t('common.browseMenu')}
                 trailing={<Icon path={mdiChevronRight} />}
                 onClick={() => navigate('/')}
               />
             )}
             {orders.slice(0, rowCount).map((order) => (
-              <OrderRow key={order.id} order={order} photoPath={getPhotoPath(order)} />
+              <OrderRow key={order.id} order={order} menuItems={menuItems} />
             ))}
           </ListCard>
         )}

@@ -1,8 +1,10 @@
+import { mdiChevronDown } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMemberAccountMutation, type MemberAccount } from '@/common/api/memberApi.generated';
 import { DAY_OPTIONS, isBirthdayValid, joinBirthday, listMonthOptions, splitBirthday } from '@/common/birthdays';
 import { FormSheet } from '../../components/FormSheet';
+import { Icon } from '../../components/Icon';
 import { FieldError, TextField } from '../../components/TextField';
 import { useSubmit } from '../../hooks/useSubmit';
 import styles from './ProfileSheet.module.css';
@@ -50,23 +52,25 @@ export function ProfileSheet({ account, onClose }: { account: MemberAccount; onC
       <fieldset className={styles.birthday}>
         <legend>{t('account.profile.birthday')}</legend>
         {BIRTHDAY_PARTS.map((part) => (
-          <select
-            key={part}
-            aria-label={t(`account.profile.${part}`)}
-            value={birthday[part]}
-            onChange={(event) => setBirthday({ ...birthday, [part]: event.target.value })}
-          >
-            <option value="">{t(`account.profile.${part}`)}</option>
-            {optionsByPart[part].map(({ value, label }) => (
-              <option key={value} value={value}>
-                {label}
-              </option>
-            ))}
-          </select>
+          <span key={part} className={styles.select}>
+            <select
+              aria-label={t(`account.profile.${part}`)}
+              value={birthday[part]}
+              onChange={(event) => setBirthday({ ...birthday, [part]: event.target.value })}
+            >
+              <option value="">{t(`account.profile.${part}`)}</option>
+              {optionsByPart[part].map(({ value, label }) => (
+                <option key={value} value={value}>
+                  {label}
+                </option>
+              ))}
+            </select>
+            <Icon path={mdiChevronDown} />
+          </span>
         ))}
       </fieldset>
       <FieldError message={isValidationShown && !hasValidBirthday ? t('account.profile.birthdayInvalid') : undefined} />
-      <p className={styles.hint}>{t('account.profile.phoneHint', { phone: account.phone })}</p>
+      <p className={styles.hint}>{t('account.profile.phoneHint', { digits: account.phone.slice(-4) })}</p>
     </FormSheet>
   );
 }

@@ -28,7 +28,7 @@ export default function BookPage(): ReactNode {
 
   function showView(nextView: 'form' | 'status'): void {
     setView(nextView);
-    window.scrollTo(0, 0);
+    scrollTo(0, 0);
   }
 
   function handleCreated(reservation: MemberReservation): void {

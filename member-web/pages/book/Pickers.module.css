@@ -21,6 +21,12 @@
   font-size: 20px;
   line-height: 28px;
 }
+.timePicker {
+  scroll-margin-top: 36px;
+}
+.timePicker > [role='alert'] {
+  margin: calc(-1 * var(--space-xs)) 0 var(--space-sm);
+}
 .dayPeriods {
   display: flex;
   gap: var(--space-md);

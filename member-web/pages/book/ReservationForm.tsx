@@ -1,5 +1,5 @@
 import { mdiAccountMultipleOutline, mdiCalendarRemoveOutline, mdiClose } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useCreateReservationMutation,
@@ -9,6 +9,7 @@ import {
 } from '@/common/api/memberApi.generated';
 import { ErrorBanner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
+import { CallStoreLink } from '../../components/CallStoreLink';
 import { Card, ListCard, ListRow } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/Icon';
@@ -16,7 +17,7 @@ import { Page, PageContent, PageHeader } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { RegistrationSheet } from '../../components/RegistrationSheet';
 import { Stepper } from '../../components/Stepper';
-import { FieldError, TextField } from '../../components/TextField';
+import { TextField } from '../../components/TextField';
 import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
@@ -41,13 +42,14 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
   const [note, setNote] = useState('');
   const [isValidationShown, setIsValidationShown] = useState(false);
   const [isRegistering, setIsRegistering] = useState(false);
-  const [createReservation] = useCreateReservationMutation();
+  const [createReservation, { originalArgs }] = useCreateReservationMutation();
+  const timePickerRef = useRef<HTMLFieldSetElement>(null);
   const availabilityQuery = useGetReservationAvailabilityQuery(
     { storeSlug: storefront.slug, businessDate },
     POLLING_OPTIONS,
   );
   const isBookable = availabilityQuery.data?.dates.some((date) => date.hasSlots);
-  // The selection lapses when the date changes, the party outgrows the slot, or the slot fills or passes.
+  // Undefined when the date changes, partySize exceeds the slot's maxPartySize, or the slot is no longer listed.
   const selectedSlot = availabilityQuery.currentData?.slots.find(
     (slot) => slot.startsAt === startsAt && slot.maxPartySize >= partySize,
   );
@@ -60,6 +62,7 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
   function handleSubmit(): void {
     if (!selectedSlot) {
       setIsValidationShown(true);
+      timePickerRef.current?.scrollIntoView({ block: 'start' });
     } else if (isSignedIn) {
       void creation.submit(selectedSlot.startsAt);
     } else {
@@ -90,7 +93,6 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
           <ListRow
             leading={<IconTile path={mdiAccountMultipleOutline} />}
             title={t('reservations.partySize')}
-            subtitle={partySize >= availability.maxPartySize && t('reservations.largePartyHint')}
             trailing={
               <Stepper
                 name={t('reservations.partySize')}
@@ -101,6 +103,9 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
               />
             }
           />
+          {partySize >= availability.maxPartySize && (
+            <ListRow title={t('reservations.largePartyHint')} trailing={<CallStoreLink />} />
+          )}
         </ListCard>
         <Card>
           <DatePicker
@@ -111,10 +116,12 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
         </Card>
         <Card>
           <TimePicker
+            ref={timePickerRef}
             slots={availability.slots}
             partySize={partySize}
             value={selectedSlot?.startsAt}
             disabled={!availabilityQuery.currentData}
+            errorMessage={isValidationShown && !selectedSlot ? t('reservations.timeRequired') : undefined}
             onChange={setStartsAt}
           />
         </Card>
@@ -144,8 +151,7 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
       footer={
         isBookable && (
           <>
-            <ErrorBanner error={creation.error} />
-            <FieldError message={isValidationShown && !selectedSlot ? t('reservations.timeRequired') : undefined} />
+            {originalArgs?.body.startsAt === startsAt && <ErrorBanner error={creation.error} />}
             <Button
               label={t('reservations.submit')}
               trailingText={selectedSlot && formatDateTime(selectedSlot.startsAt)}

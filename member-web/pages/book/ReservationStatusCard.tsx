@@ -57,7 +57,9 @@ export function ReservationStatusCard({ reservation }: { reservation: MemberRese
           {formatTime(startsAt)} <span>{t('reservations.guests', { count: partySize })}</span>
         </p>
         <p className={styles.address}>
-          {storefront.name} · {storefront.address}
+          {storefront.name}
+          <br />
+          {storefront.address}
         </p>
         {note !== '' && <p className={styles.note}>{note}</p>}
       </div>

@@ -1,19 +1,30 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayPeriod, ReservationSlot } from '@/common/api/memberApi.generated';
+import { FieldError } from '../../components/TextField';
 import { useFormatters } from '../../hooks/useFormatters';
 import styles from './Pickers.module.css';
 import { RadioTile } from './RadioTile';
 
 interface TimePickerProps {
+  ref: Ref<HTMLFieldSetElement>;
   slots: ReservationSlot[];
   partySize: number;
   value: string | undefined;
   disabled: boolean;
+  errorMessage: string | undefined;
   onChange(startsAt: string): void;
 }
 
-export function TimePicker({ slots, partySize, value, disabled, onChange }: TimePickerProps): ReactNode {
+export function TimePicker({
+  ref,
+  slots,
+  partySize,
+  value,
+  disabled,
+  errorMessage,
+  onChange,
+}: TimePickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const [preferredPeriod, setPreferredPeriod] = useState<DayPeriod>('evening');
@@ -22,8 +33,9 @@ export function TimePicker({ slots, partySize, value, disabled, onChange }: Time
   const visibleSlots = slots.filter((slot) => slot.dayPeriod === selectedPeriod);
   const isFull = (slot: ReservationSlot): boolean => slot.maxPartySize < partySize;
   return (
-    <fieldset disabled={disabled}>
+    <fieldset ref={ref} className={styles.timePicker} disabled={disabled}>
       <legend className={styles.legend}>{t('reservations.time')}</legend>
+      <FieldError message={errorMessage} />
       {dayPeriods.length > 1 && (
         <div role="radiogroup" aria-label={t('reservations.dayPeriod')} className={styles.dayPeriods}>
           {dayPeriods.map((dayPeriod) => (

@@ -35,7 +35,7 @@ export default function CheckoutPage(): ReactNode {
                 icon={mdiShoppingOutline}
                 title={t('checkout.emptyTitle')}
                 message={t('checkout.emptyMessage')}
-                action={<Button label={t('checkout.browseMenu')} onClick={() => navigate('/')} />}
+                action={<Button label={t('common.browseMenu')} onClick={() => navigate('/')} />}
               />
             )}
           </QueryState>

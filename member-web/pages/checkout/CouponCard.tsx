@@ -7,6 +7,7 @@ import { hasErrorCode } from '@/common/api/requestError';
 import { ListCard, ListRow } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
 import { RegistrationSheet } from '../../components/RegistrationSheet';
+import { POLLING_OPTIONS } from '../../hooks/pollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -19,7 +20,7 @@ export function CouponCard({ quoteState }: { quoteState: QuoteState }): ReactNod
   const { formatMoney } = useFormatters();
   const isSignedIn = useIsSignedIn();
   const couponId = useAppSelector((state) => state.cart.couponId);
-  const { currentData: coupons = [] } = useListMemberCouponsQuery(isSignedIn ? undefined : skipToken);
+  const { currentData: coupons = [] } = useListMemberCouponsQuery(isSignedIn ? undefined : skipToken, POLLING_OPTIONS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const { couponRefusal, displayedQuote } = quoteState;

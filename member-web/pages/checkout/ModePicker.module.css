@@ -6,7 +6,7 @@
   position: relative;
   flex: 1;
   display: grid;
-  align-content: center;
+  align-content: start;
   justify-items: center;
   gap: 2px;
   padding: 10px var(--space-xs);

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildFulfilment, checkLines, findModeIssue, findTimeIssue } from './checkoutRules';
+import { buildFulfilment, checkLines, findCheckoutIssue, findModeIssue, findTimeIssue } from './checkoutRules';
 
 const SLOT = '2027-02-02T16:00:00.000Z';
 const line = { itemId: 'soup', name: 'Soup', choiceIds: ['large'], quantity: 1, note: '' };
@@ -46,6 +46,18 @@ it('accepts a listed slot while the store is paused', () => {
 
 it('refuses a stored slot that is no longer listed', () => {
   expect(findTimeIssue(createStorefront('open'), '2027-02-01T16:00:00.000Z')).toBe('slotUnavailable');
+});
+
+it("ignores the previous delivery quote's isOutsideArea for a pickup", () => {
+  const issue = findCheckoutIssue({
+    storefront: createStorefront('open'),
+    mode: 'pickup',
+    scheduledFor: null,
+    checkedLines: [],
+    quote: { delivery: { isOutsideArea: true } },
+  });
+
+  expect(issue).toBeNull();
 });
 
 it('omits the stored address and table from a pickup', () => {

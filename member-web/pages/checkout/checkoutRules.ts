@@ -96,13 +96,15 @@ export function findCheckoutIssue({
   if (mode !== 'dine_in' && findTimeIssue(storefront, scheduledFor)) {
     return 'timeUnavailable';
   }
-  if (quote?.delivery?.isOutsideArea) {
+  // `quote` can belong to the previous mode while the current one loads.
+  const eligibility = mode === 'delivery' ? quote?.delivery : undefined;
+  if (eligibility?.isOutsideArea) {
     return 'outsideArea';
   }
   if (checkedLines.some(({ issue }) => issue !== null)) {
     return 'linesUnavailable';
   }
-  return quote?.delivery?.isBelowMinimum ? 'belowMinimum' : null;
+  return eligibility?.isBelowMinimum ? 'belowMinimum' : null;
 }
 
 type Fulfilment = Pick<OrderBody, 'mode' | 'scheduledFor' | 'delivery' | 'diningTableToken'>;

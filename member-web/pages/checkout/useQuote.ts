@@ -34,11 +34,10 @@ export function useQuote(body: QuoteGuestOrderApiArg['body'], couponId: string |
   const isCouponApplied = hasLines && couponId !== null && !isCouponRefused;
   const query = isCouponApplied ? couponQuery : baseQuery;
   const hasQuote = hasLines && !isFinalRefusal(query.error);
+  const previousQuote = query.error ? undefined : (query.data ?? baseQuery.data);
   return {
     currentQuote: hasQuote ? query.currentData : undefined,
-    displayedQuote: hasQuote
-      ? (query.currentData ?? (query.error ? undefined : (query.data ?? baseQuery.data)))
-      : undefined,
+    displayedQuote: hasQuote ? (query.currentData ?? previousQuote) : undefined,
     appliedCouponId: isCouponApplied ? couponId : undefined,
     couponRefusal: isCouponRefused ? couponQuery.error : undefined,
     error: query.error,

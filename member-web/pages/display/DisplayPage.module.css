@@ -26,7 +26,7 @@
 :fullscreen .header button {
   display: none;
 }
-.notice {
+.offlineBanner {
   padding: calc(var(--display-gap) / 2) calc(2 * var(--display-gap));
   color: var(--color-warning);
   background: var(--color-warning-tint);
@@ -40,26 +40,10 @@
   gap: var(--display-gap);
   padding: var(--display-gap);
 }
-.skeletonPanel {
-  flex: 2;
-  border-radius: var(--radius-sheet);
-  background: var(--color-card);
-  box-shadow: var(--shadow-card);
-  animation: fade 0.8s ease-in-out infinite alternate;
-}
-.skeletonPanel:last-child {
-  flex: 3;
-}
 .fallback {
   width: min(100%, var(--width-content));
   margin: auto;
   padding: var(--space-lg);
-}
-
-@keyframes fade {
-  to {
-    opacity: 0.4;
-  }
 }
 
 @media (orientation: portrait) {

@@ -14,7 +14,8 @@ import styles from './DisplayPage.module.css';
 import { NumberPanel } from './NumberPanel';
 import { useWakeLock } from './useWakeLock';
 
-function NumberPanels({ numberDisplay }: { numberDisplay: NumberDisplay }): ReactNode {
+/** `numberDisplay` is undefined during the first load. */
+function NumberPanels({ numberDisplay }: { numberDisplay: NumberDisplay | undefined }): ReactNode {
   const { t } = useTranslation();
   return (
     <main className={styles.panels}>
@@ -23,14 +24,14 @@ function NumberPanels({ numberDisplay }: { numberDisplay: NumberDisplay }): Reac
         icon={mdiChefHat}
         title={t('display.preparing')}
         emptyMessage={t('display.nonePreparing')}
-        orderNumbers={numberDisplay.preparingNumbers}
+        orderNumbers={numberDisplay?.preparingNumbers}
       />
       <NumberPanel
         status="ready"
         icon={mdiRoomServiceOutline}
         title={t('display.ready')}
         emptyMessage={t('display.noneReady')}
-        orderNumbers={numberDisplay.readyNumbers}
+        orderNumbers={numberDisplay?.readyNumbers}
       />
     </main>
   );
@@ -52,15 +53,7 @@ function DisplayContent(): ReactNode {
       </main>
     );
   }
-  if (!query.data && !query.error) {
-    return (
-      <div role="progressbar" aria-label={t('common.loading')} className={styles.panels}>
-        <span className={styles.skeletonPanel} />
-        <span className={styles.skeletonPanel} />
-      </div>
-    );
-  }
-  if (!query.data) {
+  if (!query.data && query.error) {
     return (
       <main className={styles.fallback}>
         <QueryState query={query}>{() => null}</QueryState>
@@ -70,7 +63,7 @@ function DisplayContent(): ReactNode {
   return (
     <>
       {query.error && (
-        <p role="status" className={styles.notice}>
+        <p role="status" className={styles.offlineBanner}>
           {t('display.reconnecting')}
         </p>
       )}

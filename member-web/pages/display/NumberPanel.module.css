@@ -46,6 +46,11 @@
   /* For TV browsers without container query units. */
   font-size: calc(20vmin / var(--column-count));
 }
+.skeletonTile {
+  border-radius: var(--radius-card);
+  background: var(--color-neutral-tint);
+  animation: fade 0.8s alternate infinite;
+}
 .number {
   display: grid;
   place-content: center;
@@ -66,6 +71,11 @@
   animation: pulse 0.9s ease-in-out 3;
 }
 
+@keyframes fade {
+  to {
+    opacity: 0.5;
+  }
+}
 @keyframes pulse {
   50% {
     transform: scale(1.06);

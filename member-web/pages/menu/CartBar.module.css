@@ -35,6 +35,12 @@
   flex: 1;
 }
 
+@media (height < 420px) {
+  .cartBar {
+    bottom: calc(var(--space-md) + env(safe-area-inset-bottom));
+  }
+}
+
 @keyframes slide-in {
   from {
     translate: 0 80px;

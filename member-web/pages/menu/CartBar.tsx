@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import type { MenuItem } from '@/common/api/memberApi.generated';
@@ -12,7 +12,16 @@ export function CartBar({ items }: { items: MenuItem[] }): ReactNode {
   const { formatMoney } = useFormatters();
   const { lines, unansweredOrder } = useAppSelector((state) => state.cart);
   const unitCount = countUnits(lines);
-  if (unitCount === 0) {
+  const isCartEmpty = unitCount === 0;
+
+  // The preloaded chunk opens the cart without a delay, and also after the connection is lost.
+  useEffect(() => {
+    if (!isCartEmpty) {
+      import('../checkout/CheckoutPage').catch((error) => console.warn('CheckoutPage did not preload', error));
+    }
+  }, [isCartEmpty]);
+
+  if (isCartEmpty) {
     return null;
   }
   return (

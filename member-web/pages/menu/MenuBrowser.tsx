@@ -15,6 +15,7 @@ import { MenuItemRow } from './MenuItemRow';
 import { MenuBanners } from './MenuBanners';
 import { listMenuSections } from './menuSections';
 import { MenuToolbar } from './MenuToolbar';
+import { useMenuScrollRestoration } from './useMenuScrollRestoration';
 
 const FIRST_RENDER_ITEM_COUNT = 12;
 
@@ -26,12 +27,14 @@ export function MenuBrowser({ menu, refreshError }: { menu: Menu; refreshError: 
   const [openItemId, setOpenItemId] = useState<string>();
   const openItem = menu.items.find((item) => item.id === openItemId);
 
+  // An empty cart starts a new order, which starts at the top of the menu.
+  const isScrollRestored = useMenuScrollRestoration(cartLines.length > 0);
   const matchingSections = useMemo(() => listMenuSections(menu, searchText ?? ''), [menu, searchText]);
   const [firstSections] = useState(() =>
     listMenuSections({ ...menu, items: menu.items.slice(0, FIRST_RENDER_ITEM_COUNT) }, ''),
   );
   // A long menu renders in the background, so it delays neither the first paint nor a keystroke.
-  const sections = useDeferredValue(matchingSections, firstSections);
+  const sections = useDeferredValue(matchingSections, isScrollRestored ? matchingSections : firstSections);
 
   return (
     <>

@@ -14,7 +14,14 @@
   font-size: 24px;
   line-height: 32px;
 }
-.header h1 + p {
+.address {
+  display: flex;
+  align-items: center;
+  /* The padding makes the touch target 44px high, and the margin cancels it in the layout. */
+  margin: calc(-1 * var(--space-md)) 0;
+  padding: var(--space-md) 0;
+  outline-color: currentColor;
+  outline-offset: -4px;
   font-size: 14px;
   line-height: 20px;
 }

@@ -1,5 +1,5 @@
-import { mdiClockOutline, mdiRoomService, mdiSilverwareForkKnife, mdiTimerSand } from '@mdi/js';
-import type { ReactNode } from 'react';
+import { mdiChevronRight, mdiClockOutline, mdiRoomService, mdiSilverwareForkKnife, mdiTimerSand } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSlotFormatters } from '../../hooks/useSlotFormatters';
 import { useStorefront } from '../../hooks/useStorefront';
 import styles from './MenuHeader.module.css';
+import { StoreDetailsSheet } from './StoreDetailsSheet';
 
 function useAvailabilityLabel(): string {
   const { t } = useTranslation();
@@ -38,23 +39,36 @@ export function MenuHeader(): ReactNode {
   const { name, address, availability, preparationMinutes } = useStorefront();
   const availabilityLabel = useAvailabilityLabel();
   const diningTable = useDiningTable();
+  const [isDetailsSheetOpen, setIsDetailsSheetOpen] = useState(false);
   return (
-    <header className={styles.header}>
-      <span className={styles.watermark}>
-        <Icon path={mdiRoomService} size={168} />
-      </span>
-      <div>
-        <h1>{name}</h1>
-        <p>{address}</p>
-      </div>
-      <LanguageSwitch variant="header" />
-      <ul className={styles.pills}>
-        <HeaderPill icon={mdiClockOutline} label={availabilityLabel} />
-        {availability.state === 'open' && preparationMinutes > 0 && (
-          <HeaderPill icon={mdiTimerSand} label={t('menu.preparationTime', { minutes: preparationMinutes })} />
-        )}
-        {diningTable.name && <HeaderPill icon={mdiSilverwareForkKnife} label={diningTable.name} />}
-      </ul>
-    </header>
+    <>
+      <header className={styles.header}>
+        <span className={styles.watermark}>
+          <Icon path={mdiRoomService} size={168} />
+        </span>
+        <div>
+          <h1>{name}</h1>
+          <button
+            type="button"
+            aria-haspopup="dialog"
+            aria-description={t('menu.storeDetails.title')}
+            className={styles.address}
+            onClick={() => setIsDetailsSheetOpen(true)}
+          >
+            {address}
+            <Icon path={mdiChevronRight} size={18} />
+          </button>
+        </div>
+        <LanguageSwitch variant="header" />
+        <ul className={styles.pills}>
+          <HeaderPill icon={mdiClockOutline} label={availabilityLabel} />
+          {availability.state === 'open' && preparationMinutes > 0 && (
+            <HeaderPill icon={mdiTimerSand} label={t('menu.preparationTime', { minutes: preparationMinutes })} />
+          )}
+          {diningTable.name && <HeaderPill icon={mdiSilverwareForkKnife} label={diningTable.name} />}
+        </ul>
+      </header>
+      {isDetailsSheetOpen && <StoreDetailsSheet onClose={() => setIsDetailsSheetOpen(false)} />}
+    </>
   );
 }

@@ -18,7 +18,7 @@ export const MenuItemRow = memo(function MenuItemRow({ item, cartQuantity, onOpe
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
-    <li className={styles.row}>
+    <li id={item.id} className={styles.row}>
       <button type="button" disabled={item.soldOut} onClick={() => onOpen(item.id)}>
         <span className={styles.text}>
           <span className={styles.name}>{item.name}</span>

@@ -21,7 +21,7 @@ export default function MenuPage(): ReactNode {
       ) : (
         <PageContent>
           <MenuBanners />
-          <QueryState query={menuQuery}>
+          <QueryState query={menuQuery} skeletonVariant="menu">
             {() => (
               <EmptyState icon={mdiSilverwareForkKnife} title={t('menu.emptyTitle')} message={t('menu.emptyMessage')} />
             )}

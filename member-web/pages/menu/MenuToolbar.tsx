@@ -56,6 +56,7 @@ export function MenuToolbar({ sections, searchText, onChangeSearchText }: MenuTo
         <input
           autoFocus
           type="search"
+          enterKeyHint="search"
           className={styles.searchField}
           aria-label={t('menu.search')}
           placeholder={t('menu.search')}
@@ -64,6 +65,8 @@ export function MenuToolbar({ sections, searchText, onChangeSearchText }: MenuTo
             onChangeSearchText(event.target.value);
             scrollTo(0, 0);
           }}
+          // The results are already listed, so Enter only closes the keyboard that covers them.
+          onKeyDown={(event) => event.key === 'Enter' && !event.nativeEvent.isComposing && event.currentTarget.blur()}
         />
       ) : (
         <CategoryTabs sections={sections} />

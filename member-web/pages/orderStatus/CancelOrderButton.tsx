@@ -28,7 +28,7 @@ function CancelOrderSheet({ order, onClose }: { order: MemberOrder; onClose(): v
   );
 }
 
-/** The sheet outlives the button, so it can explain a cancellation that lost the race against Accept. */
+/** The sheet stays mounted when the status changes, so it can show the error of a cancellation after Accept. */
 export function CancelOrderButton({ order }: { order: MemberOrder }): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { mdiMapMarkerOutline, mdiPhoneOutline, mdiSilverwareForkKnife, mdiStorefrontOutline } from '@mdi/js';
+import { mdiMapMarkerOutline, mdiSilverwareForkKnife } from '@mdi/js';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -6,13 +6,13 @@ import type { MemberOrder } from '@/common/api/memberApi.generated';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, ListCard, ListRow } from '../../components/Card';
-import { Icon, IconTile } from '../../components/Icon';
+import { IconTile } from '../../components/Icon';
 import { MemberPinOffer } from '../../components/MemberPinOffer';
 import { OrderTotals } from '../../components/OrderTotals';
 import { Page, PageContent } from '../../components/Page';
+import { StoreContactRow } from '../../components/StoreContactRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useReadyChime } from '../../hooks/useReadyChime';
-import { useStorefront } from '../../hooks/useStorefront';
 import { formatDiningTableName } from '../../i18n/formatDiningTableName';
 import { CancelOrderButton } from './CancelOrderButton';
 import styles from './OrderDetails.module.css';
@@ -54,7 +54,6 @@ function OrderLines({ order }: { order: MemberOrder }): ReactNode {
 export function OrderDetails({ order, refreshError }: { order: MemberOrder; refreshError: unknown }): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const storefront = useStorefront();
   useReadyChime(order.status);
 
   // The status is at the top of the page.
@@ -87,21 +86,12 @@ export function OrderDetails({ order, refreshError }: { order: MemberOrder; refr
               subtitle={order.delivery.instructions}
             />
           )}
-          <ListRow
-            leading={<IconTile path={mdiStorefrontOutline} />}
-            title={storefront.name}
-            subtitle={storefront.address}
-            trailing={
-              <a className={styles.phoneLink} href={`tel:${storefront.phone}`} aria-label={t('orderStatus.callStore')}>
-                <Icon path={mdiPhoneOutline} size={24} />
-              </a>
-            }
-          />
+          <StoreContactRow />
         </ListCard>
         {(order.mode === 'dine_in' || !isOrderOpen(order)) && (
           <Button
             variant="tinted"
-            label={t(isOrderOpen(order) ? 'orderStatus.orderMore' : 'checkout.browseMenu')}
+            label={t(isOrderOpen(order) ? 'orderStatus.orderMore' : 'common.browseMenu')}
             onClick={() => navigate('/')}
           />
         )}

@@ -1,7 +1,3 @@
-.progress {
-  position: relative;
-  margin-top: -40px;
-}
 .steps {
   display: flex;
   padding: var(--space-lg) var(--space-xs) 14px;
@@ -31,7 +27,7 @@
   background: linear-gradient(var(--color-primary) 0 0) left / 0 no-repeat var(--color-divider);
   transition: background-size 0.5s;
 }
-.steps li:is([data-done='true'], [aria-current])::before {
+.steps li:is([data-completed='true'], [aria-current])::before {
   background-size: 100%;
 }
 .steps li[aria-current] {
@@ -57,7 +53,14 @@
     inset 0 0 0 3px var(--color-primary),
     0 0 0 4px var(--color-primary-tint);
 }
-[data-done='true'] > .marker {
+[data-completed='true'] > .marker {
   color: var(--color-on-filled);
   background: var(--color-primary);
+}
+
+@media (width < 360px) {
+  .steps li {
+    padding: 0 2px;
+    font-size: 11px;
+  }
 }

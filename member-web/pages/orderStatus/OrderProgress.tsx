@@ -13,11 +13,11 @@ function StatusSteps({ order }: { order: MemberOrder }): ReactNode {
   return (
     <ol className={styles.steps} aria-label={t('orderStatus.progress')}>
       {order.statusSequence.map((status, stepIndex) => {
-        const isDone = stepIndex < currentIndex || order.status === 'completed';
+        const isCompleted = stepIndex < currentIndex || order.status === 'completed';
         return (
-          <li key={status} data-done={isDone} aria-current={stepIndex === currentIndex ? 'step' : undefined}>
+          <li key={status} data-completed={isCompleted} aria-current={stepIndex === currentIndex ? 'step' : undefined}>
             <span className={styles.marker}>
-              <Icon path={isDone ? mdiCheck : STATUS_ICONS[status]} size={18} />
+              <Icon path={isCompleted ? mdiCheck : STATUS_ICONS[status]} size={18} />
             </span>
             {formatOrderStatus({ ...order, status }, t)}
           </li>
@@ -30,24 +30,20 @@ function StatusSteps({ order }: { order: MemberOrder }): ReactNode {
 /** The steps of the order's statusSequence, or the reason why the order left it. */
 export function OrderProgress({ order }: { order: MemberOrder }): ReactNode {
   const { t } = useTranslation();
-  // A write-off's reason is a note for the store's accounts.
-  const reason = order.status === 'written_off' ? null : order.statusReason;
-  if (!isInStatusSequence(order) && !reason) {
+  if (isInStatusSequence(order)) {
+    return <StatusSteps order={order} />;
+  }
+  // The statusReason of a write-off is internal to the store.
+  if (order.status === 'written_off' || !order.statusReason) {
     return null;
   }
   return (
-    <div className={styles.progress}>
-      {isInStatusSequence(order) ? (
-        <StatusSteps order={order} />
-      ) : (
-        <ListCard>
-          <ListRow
-            leading={<IconTile path={STATUS_ICONS[order.status]} tone="error" />}
-            title={t('orderStatus.reason')}
-            subtitle={reason}
-          />
-        </ListCard>
-      )}
-    </div>
+    <ListCard>
+      <ListRow
+        leading={<IconTile path={STATUS_ICONS[order.status]} tone="error" />}
+        title={t('orderStatus.reason')}
+        subtitle={order.statusReason}
+      />
+    </ListCard>
   );
 }

@@ -1,8 +1,8 @@
-import { mdiCash, mdiCashRefund, mdiCheckCircleOutline } from '@mdi/js';
+import { mdiCash, mdiCashRefund } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberOrder } from '@/common/api/memberApi.generated';
-import { Banner } from '../../components/Banner';
+import { Banner, SuccessBanner } from '../../components/Banner';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isInStatusSequence } from './orderStatus';
 
@@ -30,8 +30,8 @@ export function PaymentBanner({ order }: { order: MemberOrder }): ReactNode {
   }
   const hasEarnedPoints = order.status === 'completed' && order.points > 0;
   return (
-    <Banner tone="primary" icon={mdiCheckCircleOutline}>
+    <SuccessBanner>
       {hasEarnedPoints ? t('orderStatus.pointsEarned', { count: order.points }) : t('orderStatus.paid')}
-    </Banner>
+    </SuccessBanner>
   );
 }

@@ -1,4 +1,6 @@
 .header {
+  /* The first card overlaps the header. */
+  margin-bottom: -40px;
   padding: 40px var(--space-xl) 52px;
   border-radius: 0 0 var(--radius-sheet) var(--radius-sheet);
   overflow: hidden;

@@ -67,7 +67,6 @@ export const account = {
     cancelled: 'Cancelled',
     emptyTitle: 'No orders yet',
     emptyOnDeviceTitle: 'No orders on this device yet',
-    browseMenu: 'Browse the menu',
   },
   settings: 'Settings',
   notifications: 'Notices',
@@ -79,7 +78,7 @@ export const account = {
     month: 'Month',
     day: 'Day',
     birthdayInvalid: 'Choose a month and one of its days',
-    phoneHint: 'Your phone is {{phone}}. Ask at the counter to change it.',
+    phoneHint: 'Your phone ends in {{digits}}. Ask at the counter to change it.',
   },
   signOut: {
     action: 'Sign out',

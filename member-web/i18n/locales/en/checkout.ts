@@ -2,7 +2,6 @@ export const checkout = {
   title: 'Your order',
   emptyTitle: 'Your cart is empty',
   emptyMessage: 'Add something from the menu to start an order.',
-  browseMenu: 'Browse the menu',
   mode: 'How to get your order',
   modes: {
     pickup: 'Pickup',
@@ -15,8 +14,8 @@ export const checkout = {
   outcomeUnknown: "We're checking whether your order arrived. Trying again won't order twice.",
   payAtCounter: 'Pay at the counter.',
   payOnDelivery: 'Pay on delivery.',
-  pointsToEarn_one: "You'll earn {{count}} point.",
-  pointsToEarn_other: "You'll earn {{count}} points.",
+  pointsToEarn_one: "You'll earn {{count, number}} point.",
+  pointsToEarn_other: "You'll earn {{count, number}} points.",
   totals: {
     subtotal: 'Subtotal',
     discount: 'Coupon',

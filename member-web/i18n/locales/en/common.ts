@@ -14,6 +14,14 @@ export const common = {
   unknownError: 'Something went wrong. Please try again.',
   storeNotFoundTitle: "We can't find this store",
   storeNotFoundMessage: 'Check the link, or scan the QR code again.',
+  browseMenu: 'Browse the menu',
+  callStore: 'Call the store',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered here won't be kept.",
+    action: 'Discard',
+    keepEditing: 'Keep editing',
+  },
   tabs: { menu: 'Menu', book: 'Book', account: 'My account' },
   registration: {
     title: 'Join {{storeName}}',

@@ -7,7 +7,6 @@ export const coupons = {
   termsWithMinSpend: 'Spend {{minSpend}} · until {{date}}',
   selectedTitle: 'Coupon selected',
   selectedMessage: 'Pick your dishes, and this coupon comes off at checkout.',
-  browseMenu: 'Browse the menu',
   discount: '{{value}} off',
   rewards: {
     title: 'Rewards',

@@ -30,5 +30,3 @@ export const inbox = {
     cancelled: 'Your booking was cancelled',
   },
 };
-
-export const inboxErrors = {};

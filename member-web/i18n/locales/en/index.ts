@@ -4,7 +4,7 @@ import { common, commonErrors } from './common';
 import { coupons, couponsErrors } from './coupons';
 import { display } from './display';
 import { errorPage } from './errorPage';
-import { inbox, inboxErrors } from './inbox';
+import { inbox } from './inbox';
 import { menu } from './menu';
 import { orderStatus, orderStatusErrors } from './orderStatus';
 import { reservations, reservationsErrors } from './reservations';
@@ -25,7 +25,6 @@ export const en = {
     ...checkoutErrors,
     ...commonErrors,
     ...couponsErrors,
-    ...inboxErrors,
     ...orderStatusErrors,
     ...reservationsErrors,
   },

@@ -21,6 +21,16 @@ export const menu = {
   inCart: '{{quantity}} in your cart',
   viewCart: 'View cart',
   checkOrder: 'Check your order',
+  storeDetails: {
+    title: 'Hours and contact',
+    openingHours: 'Opening hours',
+    closed: 'Closed',
+    allDay: 'Open 24 hours',
+    deliveryRadius: 'Delivery up to {{radius}}',
+    deliveryFee: '{{amount}} delivery fee',
+    freeDelivery: 'Free delivery',
+    minOrderSubtotal: '{{amount}} minimum',
+  },
   item: {
     addToCart: 'Add to cart',
     quantity: 'quantity',

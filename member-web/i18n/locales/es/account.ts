@@ -69,7 +69,6 @@ export const account: typeof en.account = {
     cancelled: 'Cancelado',
     emptyTitle: 'Aún no hay pedidos',
     emptyOnDeviceTitle: 'Aún no hay pedidos en este dispositivo',
-    browseMenu: 'Ver la carta',
   },
   settings: 'Ajustes',
   notifications: 'Avisos',
@@ -81,7 +80,7 @@ export const account: typeof en.account = {
     month: 'Mes',
     day: 'Día',
     birthdayInvalid: 'Elige un mes y uno de sus días',
-    phoneHint: 'Tu teléfono es {{phone}}. Para cambiarlo, pregunta en el mostrador.',
+    phoneHint: 'Tu teléfono termina en {{digits}}. Para cambiarlo, pregunta en el mostrador.',
   },
   signOut: {
     action: 'Cerrar sesión',

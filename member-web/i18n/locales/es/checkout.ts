@@ -4,7 +4,6 @@ export const checkout: typeof en.checkout = {
   title: 'Tu pedido',
   emptyTitle: 'Tu carrito está vacío',
   emptyMessage: 'Añade algo de la carta para empezar un pedido.',
-  browseMenu: 'Ver la carta',
   mode: 'Cómo recibir tu pedido',
   modes: {
     pickup: 'Recoger',
@@ -17,8 +16,8 @@ export const checkout: typeof en.checkout = {
   outcomeUnknown: 'Estamos comprobando si llegó tu pedido. Reintentar no lo duplica.',
   payAtCounter: 'Paga en el mostrador.',
   payOnDelivery: 'Paga al recibirlo.',
-  pointsToEarn_one: 'Ganarás {{count}} punto.',
-  pointsToEarn_other: 'Ganarás {{count}} puntos.',
+  pointsToEarn_one: 'Ganarás {{count, number}} punto.',
+  pointsToEarn_other: 'Ganarás {{count, number}} puntos.',
   totals: {
     subtotal: 'Subtotal',
     discount: 'Cupón',

@@ -16,6 +16,14 @@ export const common: typeof en.common = {
   unknownError: 'Algo salió mal. Inténtalo de nuevo.',
   storeNotFoundTitle: 'No encontramos este local',
   storeNotFoundMessage: 'Revisa el enlace o vuelve a escanear el código QR.',
+  browseMenu: 'Ver la carta',
+  callStore: 'Llamar al local',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito aquí no se guardará.',
+    action: 'Descartar',
+    keepEditing: 'Seguir editando',
+  },
   tabs: { menu: 'Carta', book: 'Reservar', account: 'Mi cuenta' },
   registration: {
     title: 'Únete a {{storeName}}',

@@ -7,7 +7,6 @@ export const coupons = {
   termsWithMinSpend: 'Mínimo {{minSpend}} · hasta el {{date}}',
   selectedTitle: 'Cupón seleccionado',
   selectedMessage: 'Elige tus platos y el cupón se descontará al hacer el pedido.',
-  browseMenu: 'Ver la carta',
   discount: '{{value}} de dto.',
   rewards: {
     title: 'Recompensas',

@@ -1,7 +1,7 @@
 export const inbox = {
-  title: 'Avisos',
-  unreadLabel_one: 'Avisos, {{count}} sin leer',
-  unreadLabel_other: 'Avisos, {{count}} sin leer',
+  title: 'Mensajes',
+  unreadLabel_one: 'Mensajes, {{count}} sin leer',
+  unreadLabel_other: 'Mensajes, {{count}} sin leer',
   unread: 'Nuevo',
   emptyTitle: 'Aún no hay nada',
   emptyMessage: 'Aquí verás cupones, novedades y avisos de tus pedidos y reservas.',
@@ -30,5 +30,3 @@ export const inbox = {
     cancelled: 'Tu reserva se ha cancelado',
   },
 };
-
-export const inboxErrors = {};

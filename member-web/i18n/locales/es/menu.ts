@@ -23,6 +23,16 @@ export const menu: typeof en.menu = {
   inCart: '{{quantity}} en tu carrito',
   viewCart: 'Ver carrito',
   checkOrder: 'Revisar tu pedido',
+  storeDetails: {
+    title: 'Horario y contacto',
+    openingHours: 'Horario',
+    closed: 'Cerrado',
+    allDay: 'Abierto 24 horas',
+    deliveryRadius: 'Reparto hasta {{radius}}',
+    deliveryFee: 'Envío de {{amount}}',
+    freeDelivery: 'Envío gratis',
+    minOrderSubtotal: 'mínimo {{amount}}',
+  },
   item: {
     addToCart: 'Añadir',
     quantity: 'cantidad',

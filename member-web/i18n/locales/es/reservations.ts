@@ -34,7 +34,7 @@ export const reservations = {
     cancelled: 'Cancelada',
   },
   statusMessages: {
-    pending: 'Recibimos tu solicitud. Verás la respuesta aquí y en tus avisos.',
+    pending: 'Recibimos tu solicitud. Verás la respuesta aquí y en tus mensajes.',
     confirmed: 'Tu mesa está reservada. ¡Te esperamos!',
     declined: 'Lo sentimos, no podemos aceptar esta reserva. Prueba con otra hora.',
     seated: '¡Buen provecho!',

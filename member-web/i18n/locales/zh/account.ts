@@ -67,7 +67,6 @@ export const account: typeof en.account = {
     cancelled: '已取消',
     emptyTitle: '还没有订单',
     emptyOnDeviceTitle: '此设备上还没有订单',
-    browseMenu: '查看菜单',
   },
   settings: '设置',
   notifications: '通知',
@@ -79,7 +78,7 @@ export const account: typeof en.account = {
     month: '月',
     day: '日',
     birthdayInvalid: '请选择月份和该月的一天',
-    phoneHint: '您的手机号是 {{phone}}，如需更换请联系柜台。',
+    phoneHint: '您的手机尾号是 {{digits}}，如需更换请联系柜台。',
   },
   signOut: {
     action: '退出登录',

@@ -4,7 +4,6 @@ export const checkout: typeof en.checkout = {
   title: '您的订单',
   emptyTitle: '购物车是空的',
   emptyMessage: '从菜单中选些菜品开始点餐吧。',
-  browseMenu: '浏览菜单',
   mode: '取餐方式',
   modes: {
     pickup: '自取',
@@ -17,8 +16,8 @@ export const checkout: typeof en.checkout = {
   outcomeUnknown: '正在确认订单是否已送达门店，重试不会重复下单。',
   payAtCounter: '请到柜台付款。',
   payOnDelivery: '送达时付款。',
-  pointsToEarn_one: '可获得 {{count}} 积分。',
-  pointsToEarn_other: '可获得 {{count}} 积分。',
+  pointsToEarn_one: '可获得 {{count, number}} 积分。',
+  pointsToEarn_other: '可获得 {{count, number}} 积分。',
   totals: {
     subtotal: '小计',
     discount: '优惠券',

@@ -7,7 +7,6 @@ export const coupons = {
   termsWithMinSpend: '满{{minSpend}}可用 · 有效期至{{date}}',
   selectedTitle: '已选择优惠券',
   selectedMessage: '选好菜品后，结算时会自动使用这张优惠券。',
-  browseMenu: '去点餐',
   discount: '立减{{value}}',
   rewards: {
     title: '积分奖励',

@@ -30,5 +30,3 @@ export const inbox = {
     cancelled: '您的订座已取消',
   },
 };
-
-export const inboxErrors = {};

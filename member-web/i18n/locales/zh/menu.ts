@@ -23,6 +23,16 @@ export const menu: typeof en.menu = {
   inCart: '购物车中有 {{quantity}} 份',
   viewCart: '查看购物车',
   checkOrder: '确认订单状态',
+  storeDetails: {
+    title: '营业时间和联系方式',
+    openingHours: '营业时间',
+    closed: '休息',
+    allDay: '全天营业',
+    deliveryRadius: '配送范围 {{radius}}',
+    deliveryFee: '配送费 {{amount}}',
+    freeDelivery: '免配送费',
+    minOrderSubtotal: '{{amount}} 起送',
+  },
   item: {
     addToCart: '加入购物车',
     quantity: '数量',
