@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+// Each worker can grow to `workerIdleMemoryLimit`.
+const MAX_WORKER_COUNT = 4;
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -25,6 +30,8 @@ function createProject(platform) {
 }
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
   projects: [createProject('ios'), createProject('android')],

@@ -10,4 +10,7 @@ const excludedDirectories = ['server', 'dist', 'screenshots', 'test-results'].ma
 });
 config.resolver.blockList = [config.resolver.blockList, excludedDirectories].flat();
 
+// Metro's default is one worker on a 2-core machine.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;
