@@ -48,6 +48,9 @@ console.warn = (message, ...details) => {
   }
 };
 
+// React's development build captures a stack for each element. Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 globalThis.WebSocket = FakeWebSocket;
 
 configure({ asyncUtilTimeout: 3000 });
