@@ -40,6 +40,8 @@ export const members = pgTable(
     /** E.164. Empty once the member is deleted, as is `name`. */
     phone: text().notNull(),
     name: text().notNull(),
+    /** Stored, because a search for one or two characters has no trigram and reads every row. */
+    searchableName: text().generatedAlwaysAs((): SQL => toSearchableName(members.name)),
     /** MM-DD. The year is not collected. */
     birthday: text(),
     points: amount().notNull().default(0),
@@ -66,7 +68,7 @@ export const members = pgTable(
       .where(sql`${table.deletedAt} is null`),
     index('members_phone_search_index').using('gin', table.phone.op('gin_trgm_ops')).with(TRIGRAM_INDEX_OPTIONS),
     index('members_name_search_index')
-      .using('gin', sql`${toSearchableName(table.name)} gin_trgm_ops`)
+      .using('gin', table.searchableName.op('gin_trgm_ops'))
       .with(TRIGRAM_INDEX_OPTIONS),
     check('members_points_check', sql`${table.points} >= 0`),
     check('members_balance_check', sql`${table.balance} >= 0`),

@@ -10,10 +10,11 @@ export async function getSegmentCounts(
 ): Promise<SegmentCounts> {
   const countSegment = (segment: RuleSegment): Promise<number> =>
     countStoreMembers(database, store.id, buildSegmentCondition(database, store, segment, clock.now()));
-  return {
-    all: await countSegment('all'),
-    new: await countSegment('new'),
-    frequent: await countSegment('frequent'),
-    inactive: await countSegment('inactive'),
-  };
+  const [allCount, newCount, frequentCount, inactiveCount] = await Promise.all([
+    countSegment('all'),
+    countSegment('new'),
+    countSegment('frequent'),
+    countSegment('inactive'),
+  ]);
+  return { all: allCount, new: newCount, frequent: frequentCount, inactive: inactiveCount };
 }

@@ -82,7 +82,7 @@ export async function searchMembersByPhone(
 
 /** Matches the names that contain `text`, whatever their letter case and diacritics. */
 export function matchName(text: string): SQL {
-  return like(toSearchableName(members.name), toSearchableName(toContainsPattern(text)));
+  return like(members.searchableName, toSearchableName(toContainsPattern(text)));
 }
 
 /** Matches names that contain all of `words`, in any sequence. Without words it lists every member. */
