@@ -1,6 +1,7 @@
 import { advanceOrder, createOrder, createPendingOrder, createStore, recordCashPayment } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { disconnectFromServer, dropFirstResponse, reconnectToServer, stallServerRequests } from '../support/network';
+import { createTableWithOrders } from '../support/orderFactories';
 
 async function listStatuses(ownerClient) {
   return (await ownerClient.callOperation('listOrders')).orders.map((order) => order.status);
@@ -49,6 +50,24 @@ test('a Complete that is replayed after a dropped response earns income and poin
     { kind: 'income', amount: 4800 },
   ]);
   expect((await ownerClient.callOperation('getOrder', { params })).member.points).toBe(48);
+});
+
+test('an offline table bill pays the orders that no other device has paid', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createTableWithOrders(request);
+  const { orders } = await ownerClient.callOperation('listOrders');
+  const page = await openStaffApp(ownerClient, '/table-bills');
+  await page.getByRole('button', { name: 'Pay $40.90' }).click();
+  await disconnectFromServer(page);
+  await page.getByRole('button', { name: 'Confirm $40.90' }).click();
+  await page.getByText('Offline · 1 change').waitFor();
+
+  await recordCashPayment(ownerClient, orders[0]);
+  await reconnectToServer(page);
+
+  await expect(page.getByText("1 change couldn't be saved")).toBeVisible();
+  await expect
+    .poll(async () => (await ownerClient.callOperation('listOrders')).orders.map((order) => order.paid))
+    .toEqual([true, true, true]);
 });
 
 test('a queued change survives a restart while offline', async ({ request, openStaffApp }) => {

@@ -8,6 +8,7 @@ import {
 } from '../support/factories';
 import { test } from '../support/fixtures';
 import { disconnectFromServer, reconnectToServer } from '../support/network';
+import { createTableWithOrders } from '../support/orderFactories';
 import { captureLoadingAndError, captureScreen, getDemoOwnerClient } from './capture';
 
 function pressButton(page, name) {
@@ -47,11 +48,34 @@ test('offline queue', async ({ request, openStaffApp }) => {
   await reconnectToServer(page);
   await page.getByText(/^Not saved/).waitFor();
   await captureScreen(page, 'sync/queue-refused');
-  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Remove');
   await captureScreen(page, 'sync/queue-dismiss');
   await pressButton(page, 'Remove');
   await page.getByText('Nothing left to sync').waitFor();
   await captureScreen(page, 'sync/queue-empty');
+});
+
+test('queued table bill beside a refused payment', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createTableWithOrders(request);
+  const page = await openStaffApp(ownerClient, '/table-bills');
+  await page.getByRole('checkbox', { name: '002' }).click();
+  await page.getByRole('checkbox', { name: '003' }).click();
+  await disconnectFromServer(page);
+  await pressButton(page, 'Pay $18.50');
+  await pressButton(page, 'Confirm $18.50');
+  const { id: orderId } = (await ownerClient.callOperation('listOrders')).orders.find(({ number }) => number === 1);
+  await ownerClient.callOperation('recordPayment', { params: { orderId }, body: { paymentMethod: 'card' } });
+  await reconnectToServer(page);
+  await page.getByText("1 change couldn't be saved").waitFor();
+  await disconnectFromServer(page);
+  await page.getByRole('checkbox', { name: '002' }).click();
+  await page.getByRole('checkbox', { name: '003' }).click();
+  await pressButton(page, 'Pay $22.40');
+  await pressButton(page, 'Confirm $22.40');
+  await page.getByText('Offline · 1 change').waitFor();
+  await page.getByText('Payment recorded').waitFor({ state: 'hidden' });
+  await pressButton(page, 'View');
+  await captureScreen(page, 'sync/queue-mixed');
 });
 
 test('offline members', async ({ request, openStaffApp }) => {

@@ -10,6 +10,7 @@ function describeRefusal({ payload, refusal }: PendingAction): string {
   if (payload.type === 'ledgerEntry') {
     return i18n.t('sync.refusals.ledgerEntry', { reason });
   }
+  // The queue reports a refused bill as its orders' payments, so a bill needs no text of its own.
   if (payload.type === 'tableBill') {
     return reason;
   }

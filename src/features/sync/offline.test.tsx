@@ -198,14 +198,26 @@ describe('queue', () => {
     expect(screen.getByText('This order is already paid.')).toBeOnTheScreen();
   });
 
-  it('removes a refused payment when staff dismiss it', async () => {
+  it('removes a refused payment after staff confirm', async () => {
     await queueRefusedPayment();
 
     await pressLastButton('View');
-    await pressLastButton('Dismiss');
+    await pressLastButton('Remove');
     await pressLastButton('Remove');
 
     expect(screen.getByText('Nothing left to sync')).toBeOnTheScreen();
+  });
+
+  it('lists a queued table bill with its total', async () => {
+    await renderBoard({ status: 'accepted', diningTableId: 'table-1', diningTableLabel: '6' });
+    await navigateTo('/table-bills');
+    await disconnectNetwork();
+    await pressLastButton('Pay $8.50');
+    await pressLastButton('Confirm $8.50');
+
+    await pressLastButton('View');
+
+    expect(screen.getByText('Table 6 · Cash $8.50')).toBeOnTheScreen();
   });
 
   it('warns about queued actions before signing out', async () => {
