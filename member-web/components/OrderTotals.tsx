@@ -8,6 +8,8 @@ interface OrderTotalsProps {
   /** Undefined until the first quote arrives. */
   totals: Pick<Quote, 'subtotal' | 'discount' | 'deliveryFee' | 'total'> | undefined;
   couponTitle?: string | null;
+  /** Omits a subtotal that has no discount or deliveryFee after it. */
+  isCompact?: boolean;
 }
 
 function AmountRow({
@@ -28,12 +30,12 @@ function AmountRow({
   );
 }
 
-export function OrderTotals({ totals, couponTitle }: OrderTotalsProps): ReactNode {
+export function OrderTotals({ totals, couponTitle, isCompact }: OrderTotalsProps): ReactNode {
   const { t } = useTranslation();
   const { discount = 0, deliveryFee = 0 } = totals ?? {};
   return (
     <dl className={styles.totals}>
-      {(discount > 0 || deliveryFee > 0) && (
+      {(!isCompact || discount > 0 || deliveryFee > 0) && (
         <AmountRow label={t('checkout.totals.subtotal')} amount={totals?.subtotal} />
       )}
       {discount > 0 && (

@@ -69,7 +69,7 @@ export function OrderDetails({ order, refreshError }: { order: MemberOrder; refr
         <PaymentBanner order={order} />
         <Card>
           <OrderLines order={order} />
-          <OrderTotals totals={order} couponTitle={order.couponTitle} />
+          <OrderTotals totals={order} couponTitle={order.couponTitle} isCompact />
         </Card>
         <ListCard>
           {order.diningTableLabel && (
