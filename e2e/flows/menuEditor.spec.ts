@@ -93,3 +93,28 @@ test('deleting the only category returns to the empty state', async ({ request, 
 
   await expect(page.getByText('Add your first category')).toBeVisible();
 });
+
+test('saving an invalid item scrolls to its first error', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  await createItem(ownerClient);
+  const page = await openStaffApp(ownerClient, '/menu/items/new');
+  await page.getByLabel('Sold out', { exact: true }).scrollIntoViewIfNeeded();
+
+  await page.getByRole('button', { name: 'Save item' }).click();
+
+  await expect(page.getByText('Fill this in')).toBeInViewport();
+});
+
+test('the chip bar scrolls to a new category', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  for (const name of ['Cold starters', 'Hand-pulled noodles', 'Rice and congee']) {
+    await ownerClient.callOperation('createCategory', { body: { name } });
+  }
+  const page = await openStaffApp(ownerClient, '/menu');
+
+  await page.getByRole('button', { name: 'Add category' }).click();
+  await page.getByLabel('Category name').fill('Desserts');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Desserts' })).toBeInViewport();
+});

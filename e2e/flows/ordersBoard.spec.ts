@@ -1,6 +1,6 @@
 import { createItem, createPendingOrder, createStore } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { createPaidOrder } from '../support/orderFactories';
+import { createPaidOrder, createTableWithOrders } from '../support/orderFactories';
 import { reloadWithoutTimeouts } from '../support/timers';
 
 const TAP_COOLDOWN_MS = 500;
@@ -33,6 +33,41 @@ test('a board with 200 open orders mounts fewer than 40 cards', async ({ request
   await page.getByRole('article', { name: 'Order 020' }).waitFor();
 
   expect(await page.getByRole('article').count()).toBeLessThan(40);
+});
+
+test('a sheet that fades out is removed from the page', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createPendingOrder(request);
+  const page = await openStaffApp(ownerClient, '/', WITH_MOTION);
+  await page.getByRole('button', { name: 'Reject' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Too busy')).toHaveCount(0);
+});
+
+test("the next kitchen ticket moves to a ready ticket's cell", async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createTableWithOrders(request);
+  const page = await openStaffApp(ownerClient, '/kitchen', WITH_MOTION);
+  const firstTicket = page.getByRole('article', { name: 'Order 001' });
+  await firstTicket.hover();
+  const expectedBox = await firstTicket.boundingBox();
+
+  await firstTicket.getByRole('button', { name: 'Ready' }).click();
+
+  await expect.poll(() => page.getByRole('article', { name: 'Order 002' }).boundingBox()).toEqual(expectedBox);
+});
+
+test('a toast appears under the header', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  const page = await openStaffApp(ownerClient, '/', WITH_MOTION);
+  const headerButtonBox = await page.getByRole('button', { name: 'Search orders' }).boundingBox();
+
+  await page.getByRole('button', { name: 'Online orders: Open' }).click();
+  await page.getByRole('button', { name: '30 minutes' }).click();
+
+  await expect
+    .poll(async () => (await page.getByRole('alert').boundingBox()).y)
+    .toBeGreaterThan(headerButtonBox.y + headerButtonBox.height);
 });
 
 test("a search by a member's name leads to the order", async ({ request, openStaffApp }) => {

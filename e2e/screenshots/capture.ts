@@ -8,7 +8,12 @@ const ALL_VARIANTS = [
   { name: '390-dark', width: 390, height: 844, colorScheme: 'dark' },
 ];
 
-const variants = ALL_VARIANTS.filter(({ name }) => process.env.SCREENSHOT_VARIANTS?.includes(name) ?? true);
+const TABLET_VARIANTS = [
+  { name: '768-light', width: 768, height: 1024, colorScheme: 'light' },
+  { name: '1024-dark', width: 1024, height: 768, colorScheme: 'dark' },
+];
+
+const selectedVariants = ALL_VARIANTS.filter(({ name }) => process.env.SCREENSHOT_VARIANTS?.includes(name) ?? true);
 
 export const DEMO_STORE = { slug: 'demo' };
 
@@ -38,11 +43,30 @@ async function applyVariant(page, { width, height, colorScheme }) {
 }
 
 /** Saves the page as screenshots/<name>.<variant>.png in each size and color scheme. */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, variants = selectedVariants) {
   const viewportSize = page.viewportSize();
   for (const variant of variants) {
     await applyVariant(page, variant);
     await saveStableScreenshot(page, `screenshots/${name}.${variant.name}.png`);
+  }
+  await applyVariant(page, { ...viewportSize, colorScheme: 'light' });
+}
+
+export function captureTabletScreen(page, name) {
+  return captureScreen(page, name, TABLET_VARIANTS);
+}
+
+/** An action menu keeps the colors that it opened with, so `menuButton` opens it once for each variant. */
+export async function captureActionMenu(page, name, menuButton) {
+  const viewportSize = page.viewportSize();
+  const overlay = page.locator('[style*="opacity: 0.32;"]');
+  for (const variant of selectedVariants) {
+    await applyVariant(page, variant);
+    await menuButton.click();
+    await overlay.waitFor();
+    await saveStableScreenshot(page, `screenshots/${name}.${variant.name}.png`);
+    await page.keyboard.press('Escape');
+    await page.getByRole('button', { name: 'Close', exact: true }).waitFor({ state: 'detached' });
   }
   await applyVariant(page, { ...viewportSize, colorScheme: 'light' });
 }

@@ -1,6 +1,6 @@
 import { createItem, createStore, registerMember } from '../support/factories';
 import { test } from '../support/fixtures';
-import { captureLoadingAndError, captureScreen, getDemoOwnerClient } from './capture';
+import { captureLoadingAndError, captureScreen, captureTabletScreen, getDemoOwnerClient } from './capture';
 
 test('manual order', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(await getDemoOwnerClient(request), '/new-order');
@@ -12,6 +12,7 @@ test('manual order', async ({ request, openStaffApp }) => {
   await page.getByRole('button', { name: /^Add ·/ }).click();
   await page.getByRole('button', { name: /^Pork dumplings/ }).click();
   await captureScreen(page, 'manual-order/grid');
+  await captureTabletScreen(page, 'manual-order/grid');
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByLabel('Search items').fill('tea');
   await captureScreen(page, 'manual-order/search');
@@ -22,6 +23,10 @@ test('manual order', async ({ request, openStaffApp }) => {
   await page.getByRole('radio', { name: 'Delivery' }).click();
   await page.getByRole('button', { name: 'Pay later' }).click();
   await captureScreen(page, 'manual-order/delivery-invalid');
+  await page.getByRole('button', { name: 'Clear order' }).click();
+  await captureScreen(page, 'manual-order/discard');
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await captureScreen(page, 'manual-order/cart-empty');
 });
 
 test('manual order with a member and refusals', async ({ request, openStaffApp }) => {
@@ -37,6 +42,7 @@ test('manual order with a member and refusals', async ({ request, openStaffApp }
   await page.getByRole('button', { name: /^Pork dumplings/ }).click();
   await page.getByRole('button', { name: 'Find member' }).click();
   await page.getByLabel('Phone', { exact: true }).fill('202 555 0143');
+  await captureScreen(page, 'manual-order/member-lookup');
   await page.getByRole('button', { name: 'Find', exact: true }).click();
   await page.getByRole('button', { name: 'Review order' }).click();
   await page.getByRole('radio', { name: 'Welcome treat' }).click();
@@ -59,6 +65,17 @@ test('manual order with a member and refusals', async ({ request, openStaffApp }
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'manual-order/leave');
+});
+
+test('payment of a manual order', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  await createItem(ownerClient);
+  const page = await openStaffApp(ownerClient, '/new-order');
+  await page.getByRole('button', { name: /^Pork dumplings/ }).click();
+  await page.getByRole('button', { name: 'Review order' }).click();
+  await page.getByRole('button', { name: 'Take payment' }).click();
+  await page.getByText('Due for order 001').waitFor();
+  await captureScreen(page, 'manual-order/payment');
 });
 
 test('manual order without a menu', async ({ request, openStaffApp }) => {

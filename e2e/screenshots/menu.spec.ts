@@ -1,14 +1,21 @@
 import { chooseMenuAction } from '../support/actionMenu';
 import { createItem, createStore } from '../support/factories';
 import { test } from '../support/fixtures';
-import { captureLoadingAndError, captureScreen, getDemoOwnerClient } from './capture';
+import {
+  captureActionMenu,
+  captureLoadingAndError,
+  captureScreen,
+  captureTabletScreen,
+  getDemoOwnerClient,
+} from './capture';
 
 test('menu editor and item form', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(await getDemoOwnerClient(request), '/menu');
   await page.getByText('Katsu curry').waitFor();
   await captureScreen(page, 'menu/list');
+  await captureTabletScreen(page, 'menu/list');
+  await captureActionMenu(page, 'menu/category-actions', page.getByRole('button', { name: 'Actions for Popular' }));
   await page.getByRole('button', { name: 'Actions for Popular' }).click();
-  await captureScreen(page, 'menu/category-actions');
   await chooseMenuAction(page, 'Reorder items');
   await page.getByLabel('Move Katsu curry up').waitFor();
   await captureScreen(page, 'menu/reorder');
@@ -37,6 +44,9 @@ test('new menu', async ({ request, openStaffApp }) => {
   await page.getByRole('button', { name: 'Add item' }).first().click();
   await page.getByRole('button', { name: 'Save item' }).click();
   await captureScreen(page, 'menu/item-invalid');
+  await page.goto('/staff/menu/items/deleted');
+  await page.getByText('No longer on the menu').waitFor();
+  await captureScreen(page, 'menu/item-missing');
 });
 
 test('menu with long names', async ({ request, openStaffApp }) => {

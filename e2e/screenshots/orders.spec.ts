@@ -5,11 +5,19 @@ import {
   createOrder,
   createPendingOrder,
   createStore,
+  recordCashPayment,
   registerMember,
 } from '../support/factories';
 import { test } from '../support/fixtures';
+import { disconnectFromServer } from '../support/network';
 import { addMemberBalance, createPaidOrder, createTableWithOrders, DELIVERY_INPUT } from '../support/orderFactories';
-import { captureLoadingAndError, captureScreen, getDemoOwnerClient } from './capture';
+import {
+  captureActionMenu,
+  captureLoadingAndError,
+  captureScreen,
+  captureTabletScreen,
+  getDemoOwnerClient,
+} from './capture';
 
 async function captureAfterClick(page, control, expectedText, name) {
   await control.click();
@@ -32,6 +40,7 @@ test('empty board', async ({ request, openStaffApp }) => {
 test('filled board and its sheets', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(await getDemoOwnerClient(request));
   await captureAfterClick(page, page.getByRole('radio', { name: 'All' }), 'No peanuts', 'board');
+  await captureTabletScreen(page, 'orders/board');
   await captureAfterClick(page, getButton(page, 'Online orders: Open'), 'Rest of the day', 'availability');
   await captureAfterClick(page, page.getByText('Sold-out items'), 'Tempura prawns', 'sold-out');
 });
@@ -59,6 +68,8 @@ test('order detail and its sheets', async ({ request, openStaffApp }) => {
   await page.keyboard.press('Escape');
   await getButton(page, 'Accept').click();
   await captureAfterClick(page, getButton(page, 'Ready'), 'Ready · Sam Okoro', 'detail');
+  await captureTabletScreen(page, 'orders/detail');
+  await captureActionMenu(page, 'orders/detail-actions', getButton(page, 'More actions'));
   await captureAfterClick(page, getButton(page, 'Call number'), 'Call again', 'voice-call');
   await page.keyboard.press('Escape');
   await captureAfterClick(page, getButton(page, 'Complete'), 'Pay later', 'complete-unpaid');
@@ -69,6 +80,7 @@ test('order detail and its sheets', async ({ request, openStaffApp }) => {
   await chooseMenuAction(page, 'Write off');
   await page.getByText('Never collected').waitFor();
   await captureScreen(page, 'orders/write-off');
+  await captureLoadingAndError(page, 'orders/detail', '**/api/v1/orders/*');
 });
 
 test('balance payment with a code', async ({ request, openStaffApp }) => {
@@ -89,6 +101,34 @@ test('balance payment with a code', async ({ request, openStaffApp }) => {
   await captureAfterClick(page, getButton(page, 'Confirm $8.50'), 'This code has expired', 'payment-balance');
 });
 
+test('scheduled order', async ({ request, openStaffApp }) => {
+  const page = await openStaffApp(await getDemoOwnerClient(request));
+  await captureAfterClick(page, page.getByText('Ines Halloway').first(), 'Scheduled:', 'detail-scheduled');
+});
+
+test('payment sheet of an order that another device settles', async ({ request, openStaffApp }) => {
+  const { ownerClient, order } = await createPendingOrder(request);
+  await advanceOrder(ownerClient, order, 'accepted');
+  const page = await openStaffApp(ownerClient, `/orders/${order.id}`);
+  await getButton(page, 'Record payment').click();
+  await recordCashPayment(ownerClient, order);
+  await page.getByText('already paid').waitFor();
+  await captureScreen(page, 'orders/payment-already-paid');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'More actions').click();
+  await chooseMenuAction(page, 'Cancel order');
+  await page.getByText('Hand back').waitFor();
+  await captureScreen(page, 'orders/cancel-paid');
+});
+
+test('order detail while offline', async ({ request, openStaffApp }) => {
+  const { ownerClient, order } = await createPendingOrder(request);
+  const page = await openStaffApp(ownerClient, `/orders/${order.id}`);
+  await getButton(page, 'Accept').waitFor();
+  await disconnectFromServer(page);
+  await captureAfterClick(page, getButton(page, 'Accept'), 'Waiting to sync', 'detail-offline');
+});
+
 test('refund', async ({ request, openStaffApp }) => {
   const { ownerClient, order } = await createPaidOrder(request, 'accepted', 'ready', 'completed');
   const page = await openStaffApp(ownerClient, `/orders/${order.id}`);
@@ -103,6 +143,7 @@ test('order search', async ({ request, openStaffApp }) => {
     viewport: { width: 1280, height: 800 },
   });
   await captureAfterClick(page, page.getByText('Teo Varn').first(), 'History', 'search');
+  await captureTabletScreen(page, 'orders/search');
   await page.getByRole('textbox').fill('Nobody');
   await page.getByText('No orders match').waitFor();
   await captureScreen(page, 'orders/search-no-match');
@@ -137,11 +178,15 @@ test('long names', async ({ request, openStaffApp }) => {
   await captureAfterClick(page, page.getByText('Slow-braised'), 'Open in maps', 'detail-long-names');
 });
 
-for (const locale of ['es-ES', 'zh-CN']) {
+for (const [locale, paymentLabel] of Object.entries({ 'es-ES': 'Registrar pago', 'zh-CN': '收款' })) {
   test(`board and detail in ${locale}`, async ({ request, openStaffApp }) => {
     const page = await openStaffApp(await getDemoOwnerClient(request), '/', { locale });
     await page.getByText('No peanuts').waitFor();
     await captureScreen(page, `orders/board-${locale}`);
+    await captureTabletScreen(page, `orders/board-${locale}`);
+    await getButton(page, paymentLabel).click();
+    await captureScreen(page, `orders/payment-${locale}`);
+    await page.keyboard.press('Escape');
     await captureAfterClick(page, page.getByText('Teo Varn'), 'Side gate', `detail-${locale}`);
   });
 }

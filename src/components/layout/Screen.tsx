@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { SyncBanner } from '../feedback/SyncBanner';
 import { ActionBar } from './ActionBar';
@@ -30,6 +30,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isDark } = useTheme();
   const isWide = useIsWide();
   // The tab bar already clears the home bar under a root screen.
   const floatingPosition = {
@@ -45,7 +46,12 @@ export function Screen({
           <>
             {headerActions}
             {primaryAction && isWide && (
-              <Button icon="plus" variant="text" style={styles.headerButton} {...primaryAction} />
+              <Button
+                icon="plus"
+                variant={isDark ? 'filled' : 'text'}
+                style={[styles.headerButton, !isDark && styles.lightHeaderButton]}
+                {...primaryAction}
+              />
             )}
           </>
         }
@@ -64,5 +70,6 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { flex: 1 },
-  headerButton: { minHeight: 44, backgroundColor: colors.card },
+  headerButton: { minHeight: MIN_TOUCH_SIZE },
+  lightHeaderButton: { backgroundColor: colors.card },
 }));

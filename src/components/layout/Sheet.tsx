@@ -75,6 +75,9 @@ export function Sheet({ title, hasUnsavedChanges, footer, children, onClose }: S
           accessibilityRole="none"
           accessibilityLabel=""
           enablePanDownToClose={!hasUnsavedChanges}
+          // Over-drag adds padding under the screen, which a browser scrolls into view when an input takes the focus.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.lg}
           style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}

@@ -66,6 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xl,
   },
   logo: { width: 84, height: 84 },
-  tagline: { marginHorizontal: -spacing.lg },
+  tagline: { marginHorizontal: -spacing.md },
   card: { padding: 20, borderRadius: radius.sheet },
 }));

@@ -5,12 +5,11 @@ import { useDeleteCategoryMutation, type Category } from '@/common/api/staffApi.
 import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
-import { useConfirm } from '@/src/components/feedback/ConfirmProvider';
 import { showToast } from '@/src/components/feedback/toast';
 import { IconButton } from '@/src/components/IconButton';
 import { Row } from '@/src/components/layout/Row';
 import { useActionMenu } from '@/src/hooks/useActionMenu';
-import { useSubmit } from '@/src/hooks/useSubmit';
+import { useConfirmedSubmit } from '@/src/hooks/useConfirmedSubmit';
 import { createStyles, radius, spacing } from '@/src/theme';
 import { openNewItem } from '../utils/menuNavigation';
 
@@ -24,25 +23,24 @@ interface CategoryHeaderProps {
 export function CategoryHeader({ category, itemCount, onRename }: CategoryHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const confirm = useConfirm();
   const showActionMenu = useActionMenu();
   const [deleteCategory] = useDeleteCategoryMutation();
   const { id: categoryId, name } = category;
   const addItemAction = { label: t('menu.item.add'), onPress: () => openNewItem(categoryId) };
 
-  const deletion = useSubmit(async () => {
-    const isConfirmed = await confirm({
+  const deletion = useConfirmedSubmit(
+    {
       title: t('menu.deleteTitle', { name }),
       message:
         itemCount > 0 ? t('menu.category.deleteMessage', { count: itemCount }) : t('menu.category.deleteEmptyMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await deleteCategory({ categoryId }).unwrap();
       showToast(t('menu.deleted', { name }));
-    }
-  });
+    },
+  );
 
   function showCategoryActions(): void {
     showActionMenu(

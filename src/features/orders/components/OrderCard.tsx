@@ -41,8 +41,10 @@ export const OrderCard = memo(function OrderCard({ order, onOpenSheet, onAdvance
               {number}
             </AppText>
             <Column style={styles.customer}>
-              <Row gap="xs">
-                <Icon name={MODE_ICONS[order.mode]} size={16} />
+              <Row gap="xs" align="flex-start">
+                <View style={styles.modeIcon}>
+                  <Icon name={MODE_ICONS[order.mode]} size={16} />
+                </View>
                 <AppText grow variant="label" numberOfLines={2}>
                   {getModeLabel(t, order)}
                   {distanceMeters !== null && ` · ${formatDistance(distanceMeters).replace(' ', NO_BREAK_SPACE)}`}
@@ -110,6 +112,7 @@ const useStyles = createStyles(({ colors }) => ({
   summary: { gap: 10 },
   heading: { rowGap: spacing.xs },
   customer: { flex: 1, minWidth: 80 },
+  modeIcon: { paddingTop: 2 },
   number: { marginRight: spacing.xs, fontSize: 26, fontWeight: '800' },
   lines: {
     gap: spacing.xs,

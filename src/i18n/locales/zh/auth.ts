@@ -22,7 +22,7 @@ export const auth: typeof en.auth = {
   joinStore: '使用邀请码加入',
   signOutTitle: '退出 Dishbell？',
   signOutMessage: '此设备将不再显示新订单，门店数据不会丢失。',
-  signOutWithoutStoreMessage: '你可以随时用邮箱重新登录。',
+  signOutWithoutStoreMessage: '您可以随时用邮箱重新登录。',
 };
 
 export const authErrors: typeof en.authErrors = {
