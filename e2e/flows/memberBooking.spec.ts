@@ -42,3 +42,26 @@ test('the header is not sticky in a viewport of height 300', async ({ request, o
 
   await expect(page.getByRole('banner')).not.toBeInViewport();
 });
+
+test('the note persists across a visit to the menu', async ({ request, openMemberPage }) => {
+  const page = await openMemberPage((await createOrderingFixture(request)).store, undefined, '/book');
+  await page.getByLabel('Note (optional)').fill('By the window');
+  await page.getByRole('link', { name: 'Menu' }).click();
+  await page.getByText('Pork dumplings').waitFor();
+
+  await page.getByRole('link', { name: 'Book' }).click();
+
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('By the window');
+});
+
+test('the next form starts without the note of the created reservation', async ({ request, openMemberPage }) => {
+  const { store, memberClient } = await createOrderingFixture(request);
+  const page = await openMemberPage(store, memberClient, '/book');
+  await page.getByRole('radio', { name: '7:00 PM' }).check();
+  await page.getByLabel('Note (optional)').fill('By the window');
+  await clickButton(page, 'Book');
+
+  await clickButton(page, 'Book another table');
+
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('');
+});

@@ -72,7 +72,8 @@
 
 @keyframes slide-in {
   from {
-    translate: 0 100%;
+    opacity: 0;
+    translate: 0 96px;
   }
 }
 @keyframes fade-in {

@@ -15,10 +15,11 @@ import { i18n } from '../i18n';
 import { cartSlice } from './cartSlice';
 import { checkoutSlice } from './checkoutSlice';
 import { reloadStoredState } from './reloadStoredState';
+import { reservationDraftSlice } from './reservationDraftSlice';
 import { endSession, sessionSlice, startSession } from './sessionSlice';
 import { getStorageKey, readStoredValue, storeSlug, writeStoredValue } from './storage';
 
-const rootReducer = combineSlices(sessionSlice, cartSlice, checkoutSlice, memberApi);
+const rootReducer = combineSlices(sessionSlice, cartSlice, checkoutSlice, reservationDraftSlice, memberApi);
 
 type RootState = ReturnType<typeof rootReducer>;
 

@@ -23,6 +23,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { useStorefront } from '../../hooks/useStorefront';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useAppDispatch, useAppSelector } from '../../state/reduxStore';
+import { updateReservationDraft } from '../../state/reservationDraftSlice';
 import { DatePicker } from './DatePicker';
 import { TimePicker } from './TimePicker';
 
@@ -36,10 +38,10 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
   const storefront = useStorefront();
   const { formatDateTime } = useFormatters();
   const isSignedIn = useIsSignedIn();
-  const [partySize, setPartySize] = useState(2);
+  const dispatch = useAppDispatch();
+  const { partySize, note } = useAppSelector((state) => state.reservationDraft);
   const [businessDate, setBusinessDate] = useState<string>();
   const [startsAt, setStartsAt] = useState<string>();
-  const [note, setNote] = useState('');
   const [isValidationShown, setIsValidationShown] = useState(false);
   const [isRegistering, setIsRegistering] = useState(false);
   const [createReservation, { originalArgs }] = useCreateReservationMutation();
@@ -99,7 +101,7 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
                 value={partySize}
                 min={1}
                 max={availability.maxPartySize}
-                onChange={setPartySize}
+                onChange={(value) => dispatch(updateReservationDraft({ partySize: value }))}
               />
             }
           />
@@ -131,7 +133,7 @@ export function ReservationForm({ onCreated, onClose }: ReservationFormProps): R
             placeholder={t('reservations.notePlaceholder')}
             maxLength={200}
             value={note}
-            onChangeText={setNote}
+            onChangeText={(text) => dispatch(updateReservationDraft({ note: text }))}
           />
         </Card>
       </>
