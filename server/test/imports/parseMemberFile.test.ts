@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { parseMemberFile } from '../../src/modules/imports/parsing/parseMemberFile.js';
+import { deserializeBatch } from '../../src/modules/imports/parsing/SerializedList.js';
 import { buildWorkbook } from '../support/workbooks.js';
 
 const HEADER = ['Name', 'Phone', 'Points', 'Balance', 'Birthday'];
@@ -8,7 +9,7 @@ const FILE = 'Name,Phone,Points,Balance,Birthday\nZoë Lind,202 555 0143,58,12.5
 async function parseFile(content, options = {}) {
   const region = { countryCode: 'US', currencyCode: 'USD', currencyDigits: 2 };
   const parsedFile = await parseMemberFile({ file: Buffer.from(content), options, language: 'en' }, region);
-  return { ...parsedFile, members: parsedFile.serializedBatches.flatMap((batch) => JSON.parse(batch)) };
+  return { ...parsedFile, members: parsedFile.serializedBatches.flatMap(deserializeBatch) };
 }
 
 it.each([
@@ -43,7 +44,7 @@ it.each([
 
 it.each([
   ['Teo,1.38E+10,', 'phone_scientific', '1.38E+10'],
-  ['Teo,,', 'value_missing', ''],
+  ['Teo,,', 'value_missing', 'Teo'],
   ['Teo,555,', 'phone_invalid', '555'],
   ['Teo,(202) 555-0143,', 'duplicate', '(202) 555-0143'],
   ['Teo,2025550177,1.234', 'number_ambiguous', '1.234'],
@@ -53,6 +54,16 @@ it.each([
   const { issueGroups } = await parseFile(`Name,Phone,Balance\nZoë,2025550143,5\n\n${row}`);
 
   expect(issueGroups).toMatchObject([{ reason, rows: [{ rowNumber: 4, value }] }]);
+});
+
+it('reads quoted line breaks and multibyte text across the chunks of a large CRLF file', async () => {
+  const rows = Array.from({ length: 6000 }, (_, index) => `"王\r\n""小""\r\n明",${4_152_000_000 + index}`);
+
+  const { members } = await parseFile(['Name,Phone', ...rows].join('\r\n'));
+
+  expect(members.map(({ rowNumber, name }) => [rowNumber, name])).toEqual(
+    rows.map((_, index) => [index + 2, '王 "小" 明']),
+  );
 });
 
 it('lists the first 1,000 rows of a reason and counts the rest', async () => {

@@ -7,7 +7,7 @@ const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 async function readRows(rowsXml, partOverrides = {}) {
   const sheetXml = `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`;
   const [sheet] = await readWorkbook(buildWorkbook({ Members: [] }, { [SHEET_PATH]: sheetXml, ...partOverrides }));
-  return sheet.rows;
+  return [...sheet.rows];
 }
 
 async function readCell(cellXml, partOverrides = {}) {

@@ -21,6 +21,7 @@ import { createFingerprints, findFingerprints, insertFingerprints, type Fingerpr
 import { addIssue, sortIssueGroups, type Issue } from './parsing/issues.js';
 import { SAMPLE_COUNT } from './parsing/limits.js';
 import type { ImportedMember } from './parsing/parseMemberFile.js';
+import { deserializeBatch, type SerializedBatch } from './parsing/SerializedList.js';
 import type { ImportUpload } from './parsing/table.js';
 import { withParsedFile } from './withParsedFile.js';
 
@@ -37,9 +38,11 @@ interface BatchChanges {
   openingAmounts: OpeningAmounts[];
 }
 
-function deserializeBatch(storeId: string, serializedBatch: string): ImportRow[] {
-  const members: ImportedMember[] = JSON.parse(serializedBatch);
-  return members.map((member) => ({ ...member, fingerprints: createFingerprints(storeId, member) }));
+function readBatch(storeId: string, serializedBatch: SerializedBatch): ImportRow[] {
+  return deserializeBatch<ImportedMember>(serializedBatch).map((member) => ({
+    ...member,
+    fingerprints: createFingerprints(storeId, member),
+  }));
 }
 
 function listFingerprints(rows: ImportRow[]): string[] {
@@ -162,7 +165,7 @@ export function previewMemberImport(
     const totals = { ...EMPTY_RESULT };
     const sampleMembers: ImportedMember[] = [];
     for (const serializedBatch of serializedBatches) {
-      const plan = await planBatch(context.database, store.id, deserializeBatch(store.id, serializedBatch));
+      const plan = await planBatch(context.database, store.id, readBatch(store.id, serializedBatch));
       addToTotals(totals, plan);
       plan.issues.forEach((issue) => addIssue(issueGroups, issue));
       sampleMembers.push(...plan.newMembers.slice(0, SAMPLE_COUNT - sampleMembers.length));
@@ -192,7 +195,7 @@ export function importMembers(
       };
       const totals = { ...EMPTY_RESULT };
       for (const serializedBatch of serializedBatches) {
-        addToTotals(totals, await writeBatch(transaction, metadata, deserializeBatch(store.id, serializedBatch)));
+        addToTotals(totals, await writeBatch(transaction, metadata, readBatch(store.id, serializedBatch)));
       }
       if (totals.addedCount >= MIN_ADDED_COUNT_TO_ANALYZE) {
         await analyzeMemberTables(transaction);

@@ -9,7 +9,7 @@ import type { ImportUpload, StoreRegion } from './parsing/table.js';
 const PARSE_TIMEOUT_MS = 60_000;
 const MAX_QUEUED_COUNT = 20;
 const MAX_QUEUED_BYTES = 2 * MAX_FILE_BYTES;
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 4 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 64, maxYoungGenerationSizeMb: 4 };
 const RESOURCE_ERROR_CODES: unknown[] = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
 const runExclusively = pLimit(1);

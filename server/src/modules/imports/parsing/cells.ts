@@ -1,5 +1,6 @@
 import { unescapeFormula } from '../../../domain/csvConventions.js';
 import type { IssueReason } from '../imports.schemas.js';
+import type { SerializedList } from './SerializedList.js';
 
 /** Only a workbook has numeric cells, whose value does not depend on a decimal mark. An empty cell is ''. */
 export type Cell = string | number;
@@ -13,7 +14,7 @@ export interface SheetRow {
 /** `rows` omits empty rows. */
 export interface Sheet {
   name: string;
-  rows: SheetRow[];
+  rows: SerializedList<SheetRow>;
 }
 
 export type Parsed<Value> = { value: Value } | { reason: IssueReason };

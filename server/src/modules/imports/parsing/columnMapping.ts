@@ -1,6 +1,6 @@
 import type { ColumnMapping, ImportField } from '../imports.schemas.js';
 import { countFilledCells, findMaxBy, foldText, type Cell, type SheetRow } from './cells.js';
-import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from './limits.js';
+import { MAX_COLUMN_COUNT } from './limits.js';
 
 export interface FieldDefinition {
   field: ImportField;
@@ -46,8 +46,7 @@ function isNumeric(cell: Cell): boolean {
 }
 
 /** The row with the most known headers, or else the widest row above the first number. Undefined if there is neither. */
-export function findHeaderRow(rows: SheetRow[], definitions: FieldDefinition[]): SheetRow | undefined {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+export function findHeaderRow(candidates: SheetRow[], definitions: FieldDefinition[]): SheetRow | undefined {
   const bestMatch = findMaxBy(candidates, ({ cells }) => countKnownHeaders(cells, definitions));
   if (bestMatch && countKnownHeaders(bestMatch.cells, definitions) >= 2) {
     return bestMatch;

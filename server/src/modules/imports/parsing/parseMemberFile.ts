@@ -7,6 +7,7 @@ import { detectDateOrder, parseBirthday } from './parseBirthday.js';
 import { detectDecimalMark, parseAmount, parsePoints } from './parseNumbers.js';
 import { parseName, parsePhoneCell } from './parseText.js';
 import { readTable } from './readTable.js';
+import { SerializedList, type SerializedBatch } from './SerializedList.js';
 import {
   getCell,
   inferFormat,
@@ -17,7 +18,6 @@ import {
   type Table,
 } from './table.js';
 
-const BATCH_SIZE = 500;
 const DEFAULT_NAMES: Record<Language, string> = { en: 'Member', es: 'Socio', zh: '会员' };
 
 export interface ImportedMember {
@@ -32,8 +32,8 @@ export interface ImportedMember {
 export interface ParsedMemberFile {
   layout: ImportLayout;
   issueGroups: IssueGroup[];
-  /** JSON arrays of ImportedMember, so that the main thread deserializes one batch at a time. Phones are unique. */
-  serializedBatches: string[];
+  /** Batches of ImportedMember, with unique phones. */
+  serializedBatches: SerializedBatch[];
 }
 
 interface MemberFormat {
@@ -76,20 +76,15 @@ export async function parseMemberFile(
     dateOrder: options.dateOrder ?? inferFormat(table, ['birthday'], detectDateOrder),
   };
   const phones = new Set<string>();
-  const serializedBatches: string[] = [];
-  while (table.rows.length > 0) {
-    const batch: ImportedMember[] = [];
-    // Removing the rows frees their memory while the batches grow.
-    for (const row of table.rows.splice(0, BATCH_SIZE)) {
-      const member = readMember(table, row, format);
-      if (member && phones.has(member.phone)) {
-        reportCell(table, row, 'phone', 'duplicate');
-      } else if (member) {
-        phones.add(member.phone);
-        batch.push(member);
-      }
+  const members = new SerializedList<ImportedMember>();
+  for (const row of table.rows) {
+    const member = readMember(table, row, format);
+    if (member && phones.has(member.phone)) {
+      reportCell(table, row, 'phone', 'duplicate');
+    } else if (member) {
+      phones.add(member.phone);
+      members.push(member);
     }
-    serializedBatches.push(JSON.stringify(batch));
   }
-  return { layout: table.layout, issueGroups: table.issueGroups, serializedBatches };
+  return { layout: table.layout, issueGroups: table.issueGroups, serializedBatches: members.getBatches() };
 }

@@ -42,4 +42,11 @@ async function handleRequest(request: ParseRequest): Promise<ParseResponse> {
   }
 }
 
-parentPort?.postMessage(await handleRequest(workerData));
+function listTransferables(response: ParseResponse): ArrayBuffer[] {
+  return 'parsedFile' in response && 'serializedBatches' in response.parsedFile
+    ? response.parsedFile.serializedBatches.map(({ buffer }) => buffer)
+    : [];
+}
+
+const response = await handleRequest(workerData);
+parentPort?.postMessage(response, listTransferables(response));

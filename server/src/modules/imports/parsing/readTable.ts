@@ -19,19 +19,46 @@ async function readWorkbookSheets(file: Uint8Array): Promise<Sheet[]> {
   return readWorkbook(file);
 }
 
-function countColumns(rows: SheetRow[]): number {
-  return rows.reduce((columnCount, { cells }) => Math.max(columnCount, cells.length), 0);
+function filterRows(rows: Iterable<SheetRow>, predicate: (row: SheetRow) => boolean): Iterable<SheetRow> {
+  return {
+    *[Symbol.iterator]() {
+      for (const row of rows) {
+        if (predicate(row)) {
+          yield row;
+        }
+      }
+    },
+  };
+}
+
+function listFirstRows(rows: Iterable<SheetRow>): SheetRow[] {
+  const firstRows: SheetRow[] = [];
+  for (const row of rows) {
+    if (firstRows.push(row) === HEADER_SEARCH_ROW_COUNT) {
+      break;
+    }
+  }
+  return firstRows;
+}
+
+function measureRows(rows: Iterable<SheetRow>): { rowCount: number; minLength: number; maxLength: number } {
+  const size = { rowCount: 0, minLength: Infinity, maxLength: 0 };
+  for (const { cells } of rows) {
+    size.rowCount += 1;
+    size.minLength = Math.min(size.minLength, cells.length);
+    size.maxLength = Math.max(size.maxLength, cells.length);
+  }
+  return size;
 }
 
 function findBestSheet(sheets: Sheet[], definitions: FieldDefinition[]): Sheet | undefined {
   return findMaxBy(
     sheets.filter(({ rows }) => rows.length > 0),
-    ({ rows }) => countKnownHeaders(findHeaderRow(rows, definitions)?.cells ?? [], definitions),
+    ({ rows }) => countKnownHeaders(findHeaderRow(listFirstRows(rows), definitions)?.cells ?? [], definitions),
   );
 }
 
-function describeColumns(headerCells: Cell[], rows: SheetRow[], columnCount: number): ImportLayout['columns'] {
-  const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+function describeColumns(headerCells: Cell[], firstRows: SheetRow[], columnCount: number): ImportLayout['columns'] {
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => ({
     header: toDisplayValue(headerCells[index] ?? ''),
     sampleValues: firstRows
@@ -42,17 +69,14 @@ function describeColumns(headerCells: Cell[], rows: SheetRow[], columnCount: num
 }
 
 /** An unquoted delimiter, as in 8,50, shifts the rest of a CSV row into the wrong columns. */
-function removeShiftedRows(table: Table, headerLength: number): void {
+function removeShiftedRows(table: Table, headerLength: number, minRowLength: number): void {
   // Some programs end every data row with a delimiter.
-  const minRowLength = table.rows.reduce((length, { cells }) => Math.min(length, cells.length), Infinity);
-  table.rows = table.rows.filter(({ rowNumber, cells }) => {
-    const isShifted =
-      cells.length > Math.max(headerLength, minRowLength) || countFilledCells(cells.slice(headerLength)) > 0;
-    if (isShifted) {
-      addIssue(table.issueGroups, { reason: 'extra_cells', field: null, rowNumber, value: cells.join(' | ') });
-    }
-    return !isShifted;
-  });
+  const isShifted = ({ cells }: SheetRow): boolean =>
+    cells.length > Math.max(headerLength, minRowLength) || countFilledCells(cells.slice(headerLength)) > 0;
+  for (const { rowNumber, cells } of filterRows(table.rows, isShifted)) {
+    addIssue(table.issueGroups, { reason: 'extra_cells', field: null, rowNumber, value: cells.join(' | ') });
+  }
+  table.rows = filterRows(table.rows, (row) => !isShifted(row));
 }
 
 /** Finds the sheet, header and columns of a CSV or xlsx file. `rows` is empty while a required field has no column. */
@@ -63,36 +87,36 @@ export async function readTable(
 ): Promise<Table> {
   const { sheetIndex, dateOrder, decimalMark, ...requestedMapping } = options;
   const isWorkbook = isZipArchive(file);
-  const sheets = isWorkbook ? await readWorkbookSheets(file) : [readCsv(file, definitions)];
+  const sheets = isWorkbook ? await readWorkbookSheets(file) : [await readCsv(file, definitions)];
   const sheet = sheetIndex === undefined ? findBestSheet(sheets, definitions) : sheets[sheetIndex];
-  const headerRow = findHeaderRow(sheet?.rows ?? [], definitions);
-  const rows = sheet?.rows.filter(({ rowNumber }) => rowNumber > (headerRow?.rowNumber ?? 0)) ?? [];
-  if (!sheet || rows.length === 0) {
+  const headerRow = findHeaderRow(listFirstRows(sheet?.rows ?? []), definitions);
+  const rows = filterRows(sheet?.rows ?? [], ({ rowNumber }) => rowNumber > (headerRow?.rowNumber ?? 0));
+  const { rowCount, minLength, maxLength } = measureRows(rows);
+  if (!sheet || rowCount === 0) {
     throw new DomainError('IMPORT_FILE_EMPTY', 'sheet has no data rows');
   }
-  requireRowCountWithinLimit(rows.length);
+  requireRowCountWithinLimit(rowCount);
 
   const headerCells = headerRow?.cells ?? [];
-  // A workbook omits empty cells, so its header can be shorter than its rows.
-  const columnCount = isWorkbook
-    ? countColumns(sheet.rows)
-    : headerCells.length || countColumns(rows.slice(0, HEADER_SEARCH_ROW_COUNT));
+  // A workbook omits empty cells, so its header can be shorter than its rows. A longer CSV row is shifted.
+  const isCsvWithHeader = !isWorkbook && headerRow !== undefined;
+  const columnCount = isCsvWithHeader ? headerCells.length : Math.max(headerCells.length, maxLength);
   const mapping = Object.keys(requestedMapping).length > 0 ? requestedMapping : detectMapping(headerCells, definitions);
   const fields = definitions.map(({ field, isRequired = false }) => ({ field, isRequired }));
   const table: Table = {
     layout: {
       sheetNames: sheets.map(({ name }) => name),
       sheetIndex: sheets.indexOf(sheet),
-      rowCount: rows.length,
-      columns: describeColumns(headerCells, rows, columnCount),
+      rowCount,
+      columns: describeColumns(headerCells, listFirstRows(rows), columnCount),
       fields,
       mapping,
     },
     rows: fields.some(({ field, isRequired }) => isRequired && mapping[field] === undefined) ? [] : rows,
     issueGroups: [],
   };
-  if (headerRow && !isWorkbook) {
-    removeShiftedRows(table, headerCells.length);
+  if (isCsvWithHeader) {
+    removeShiftedRows(table, headerCells.length, minLength);
   }
   return table;
 }

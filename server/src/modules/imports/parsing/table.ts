@@ -18,7 +18,8 @@ export interface ImportUpload {
 
 export interface Table {
   layout: ImportLayout;
-  rows: SheetRow[];
+  /** Can be iterated repeatedly. */
+  rows: Iterable<SheetRow>;
   issueGroups: IssueGroup[];
 }
 
@@ -27,8 +28,11 @@ export function getCell({ layout }: Table, row: SheetRow, field: ImportField): C
   return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
 }
 
+/** An empty cell would not identify its row, so the row's name is reported instead. */
 export function reportCell(table: Table, row: SheetRow, field: ImportField, reason: IssueReason): void {
-  addIssue(table.issueGroups, { reason, field, rowNumber: row.rowNumber, value: getCell(table, row, field) });
+  const cell = getCell(table, row, field);
+  const value = cell === '' ? getCell(table, row, 'name') : cell;
+  addIssue(table.issueGroups, { reason, field, rowNumber: row.rowNumber, value });
 }
 
 /** Returns the parsed value, or reports the cell and returns undefined. */

@@ -30,7 +30,8 @@ export async function readSharedStrings(archive: Archive, path: string): Promise
   const sharedStrings: string[] = [];
   await readElements(archive, path, ({ name, text }) => {
     if (name === 'si') {
-      sharedStrings.push(cleanText(decodeText(text)));
+      // `text` is a slice of an XML chunk, and would keep the whole chunk in memory unless it is copied.
+      sharedStrings.push(structuredClone(cleanText(decodeText(text))));
     }
   });
   return sharedStrings;
@@ -57,7 +58,7 @@ export async function readDateStyles(archive: Archive, path: string): Promise<bo
 
 function toNumericCell({ attributes, text }: XmlElement, { isDateStyle, epochTimestamp }: CellContext): Cell {
   const value = Number(text);
-  if (Number.isNaN(value)) {
+  if (!Number.isFinite(value)) {
     throw new Error(`cell ${attributes.r} is not numeric`);
   }
   const date = isDateStyle[Number(attributes.s)] && new Date(epochTimestamp + Math.floor(value * DAY_MS));

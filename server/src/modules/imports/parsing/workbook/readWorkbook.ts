@@ -2,6 +2,7 @@ import { posix } from 'node:path';
 import { DomainError } from '../../../../domain/errors/DomainError.js';
 import type { Cell, Sheet, SheetRow } from '../cells.js';
 import { requireCellCountWithinLimit } from '../limits.js';
+import { SerializedList } from '../SerializedList.js';
 import { openArchive, readElements, type Archive } from './archive.js';
 import { decodeText, readDateStyles, readSharedStrings, toCell, type CellContext } from './cellValues.js';
 
@@ -89,7 +90,7 @@ async function readSheets(archive: Archive): Promise<Sheet[]> {
   const sheets: Sheet[] = [];
   let cellCount = 0;
   for (const { name, path } of index.sheets) {
-    const rows: SheetRow[] = [];
+    const rows = new SerializedList<SheetRow>();
     await readRows(archive, path, index.context, (row) => {
       cellCount += row.cells.length;
       requireCellCountWithinLimit(cellCount);
