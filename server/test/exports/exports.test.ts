@@ -152,9 +152,9 @@ it('masks phones in the orders export without members.view', async () => {
   expect(await exportRecords(staffClient, 'exportOrders')).toMatchObject([{ Phone: `•••• ${member.phone.slice(-4)}` }]);
 });
 
-it('exports each of 500 members once across batches', async () => {
+it('exports each of 2,000 members once across batches', async () => {
   const { ownerClient } = await createStore();
-  const phones = Array.from({ length: 500 }, (_, index) => `'+1${4_152_000_000 + index}`);
+  const phones = Array.from({ length: 2000 }, (_, index) => `'+1${4_152_000_000 + index}`);
   await ownerClient.callOperation('importMembers', { file: Buffer.from(['Phone', ...phones].join('\n')) });
 
   expect((await exportRecords(ownerClient, 'exportMembers')).map((record) => record.Phone)).toEqual(phones);

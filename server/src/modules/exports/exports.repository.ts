@@ -17,6 +17,8 @@ import { isStoreMember } from '../members/members.repository.js';
 
 // Small batches are collected in the young generation, which keeps resident memory flat.
 const BATCH_SIZE = 100;
+// A member's row is about a tenth of an order with its lines.
+const MEMBER_BATCH_SIZE = 1000;
 
 export type ExportedMember = Pick<
   MemberRow,
@@ -38,23 +40,26 @@ export interface ExportedLedgerEntry {
 }
 
 /** Keyset pagination. No connection is held between batches, so a slow download cannot exhaust the pool. */
-async function* readBatches<Row>(readAfter: (lastRow: Row | undefined) => Promise<Row[]>): AsyncGenerator<Row[]> {
+async function* readBatches<Row>(
+  batchSize: number,
+  readAfter: (lastRow: Row | undefined) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
   let rows = await readAfter(undefined);
   while (rows.length > 0) {
     yield rows;
-    rows = rows.length < BATCH_SIZE ? [] : await readAfter(rows.at(-1));
+    rows = rows.length < batchSize ? [] : await readAfter(rows.at(-1));
   }
 }
 
 export function readMemberBatches(executor: Executor, storeId: string): AsyncGenerator<ExportedMember[]> {
   const { name, phone, points, balance, birthday, notificationsEnabled, registeredAt, lastVisitAt } = members;
-  return readBatches<ExportedMember>((last) =>
+  return readBatches<ExportedMember>(MEMBER_BATCH_SIZE, (last) =>
     executor
       .select({ name, phone, points, balance, birthday, notificationsEnabled, registeredAt, lastVisitAt })
       .from(members)
       .where(and(isStoreMember(storeId), last && gt(phone, last.phone)))
       .orderBy(phone)
-      .limit(BATCH_SIZE),
+      .limit(MEMBER_BATCH_SIZE),
   );
 }
 
@@ -74,7 +79,7 @@ export async function* readOrderBatches(
   storeId: string,
   { startDate, endDate }: DateRange,
 ): AsyncGenerator<ExportedOrder[]> {
-  const batches = readBatches<Omit<ExportedOrder, 'lines'>>((last) =>
+  const batches = readBatches<Omit<ExportedOrder, 'lines'>>(BATCH_SIZE, (last) =>
     executor
       .select({ order: orders, memberName: members.name, memberPhone: members.phone, staffName: staff.displayName })
       .from(orders)
@@ -105,7 +110,7 @@ export function readLedgerBatches(
   filter: LedgerFilter,
 ): AsyncGenerator<ExportedLedgerEntry[]> {
   const { businessDate, sequenceNumber } = ledgerEntries;
-  return readBatches<ExportedLedgerEntry>((last) =>
+  return readBatches<ExportedLedgerEntry>(BATCH_SIZE, (last) =>
     executor
       .select({ entry: ledgerEntries, orderNumber: orders.number, staffName: staff.displayName })
       .from(ledgerEntries)
