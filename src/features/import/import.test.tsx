@@ -52,6 +52,35 @@ it('shows the result after confirmation', async () => {
   expect(screen.getByText('Import complete')).toBeOnTheScreen();
 });
 
+it('repeats the count of skipped rows in the result', async () => {
+  await openPreview();
+
+  await pressButton('Import 2 members');
+
+  expect(screen.getByText('Rows skipped')).toBeOnTheScreen();
+});
+
+it('names the filled columns that no field uses', async () => {
+  const columns = [...LAYOUT.columns, { header: 'Prepaid', sampleValues: ['12'] }, { header: 'Fax', sampleValues: [] }];
+  mockApi({ previewMemberImport: buildPreview({ layout: { ...LAYOUT, columns } }) });
+  await renderApp('/import/members');
+
+  await pressButton('Choose file');
+
+  expect(screen.getByText("Columns that won't be imported")).toBeOnTheScreen();
+  expect(screen.getByText('Prepaid')).toBeOnTheScreen();
+});
+
+it('reads a corrected file from a preview with skipped rows', async () => {
+  mockIssue('phone_invalid', 'phone', '555');
+  await openPreview();
+  getDocumentAsync.mockResolvedValue({ assets: [{ ...ASSET, name: 'corrected.csv' }] });
+
+  await pressButton('Choose another file');
+
+  expect(screen.getByText('corrected.csv · 3 rows')).toBeOnTheScreen();
+});
+
 it('lists a skipped row with its number, value and remedy', async () => {
   mockIssue('phone_scientific', 'phone', '1.38E+10');
 

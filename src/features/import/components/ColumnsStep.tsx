@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportField } from '@/common/api/staffApi.generated';
+import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { SelectField } from '@/src/components/form/SelectField';
@@ -23,13 +24,17 @@ export function ColumnsStep({ kind, wizard, draft }: StepProps & { draft: Import
   const missingFields = layout.fields
     .filter(({ field, isRequired }) => isRequired && mapping[field] === undefined)
     .map(({ field }) => field);
+  const columnLabels = layout.columns.map(
+    ({ header, sampleValues }, index) =>
+      header || [t('imports.columnNumber', { number: index + 1 }), ...sampleValues.slice(0, 1)].join(' · '),
+  );
   const columnOptions = [
     { value: NO_COLUMN, label: t('imports.noColumn') },
-    ...layout.columns.map(({ header, sampleValues }, index) => ({
-      value: String(index),
-      label: header || [t('imports.columnNumber', { number: index + 1 }), ...sampleValues.slice(0, 1)].join(' · '),
-    })),
+    ...columnLabels.map((label, index) => ({ value: String(index), label })),
   ];
+  const unmappedLabels = columnLabels.filter(
+    (_label, index) => layout.columns[index]?.sampleValues.length && !Object.values(mapping).includes(index),
+  );
 
   /** A column belongs to one field, so choosing it clears its previous field. */
   function selectColumn(field: ImportField, value: string): void {
@@ -60,6 +65,13 @@ export function ColumnsStep({ kind, wizard, draft }: StepProps & { draft: Import
             value={String(layout.sheetIndex)}
             onChange={(value) => wizard.loadPreview({ ...draft, settings: { sheetIndex: Number(value) } })}
           />
+        </Card>
+      )}
+      {unmappedLabels.length > 0 && (
+        <Card title={t('imports.unmappedColumns')} stripeTone="neutral">
+          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+            {unmappedLabels.join(', ')}
+          </AppText>
         </Card>
       )}
       <Card>

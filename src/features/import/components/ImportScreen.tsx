@@ -13,11 +13,11 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
   // Android's back button and the iOS back gesture return to the previous step.
   usePreventRemove(draft !== undefined && !result && !isPreviewing && !isCommitting, wizard.showPreviousStep);
 
-  if (result) {
-    return <ResultScreen kind={kind} result={result} />;
-  }
   if (!draft) {
     return <FileStep kind={kind} wizard={wizard} />;
+  }
+  if (result) {
+    return <ResultScreen kind={kind} result={result} skippedRowCount={draft.preview.skippedRowCount} />;
   }
   return draft.stepName === 'columns' ? (
     <ColumnsStep kind={kind} wizard={wizard} draft={draft} />

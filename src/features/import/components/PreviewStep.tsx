@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/src/components/Button';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
 import { ValueRow } from '@/src/components/ValueRow';
 import { useFormatters } from '@/src/hooks/useFormatters';
@@ -33,21 +34,24 @@ export function PreviewStep({ kind, wizard, draft }: StepProps & { draft: Import
         settings={settings}
         onChange={(changes) => wizard.loadPreview({ ...draft, settings: { ...settings, ...changes } })}
       />
-      <TotalsCard kind={kind} totals={preview}>
+      <TotalsCard kind={kind} totals={preview} skippedRowCount={preview.skippedRowCount}>
         {'addedCategoryCount' in preview && (
           <ValueRow label={t('imports.totals.addedCategoryCount')} value={formatNumber(preview.addedCategoryCount)} />
         )}
-        <ValueRow
-          label={t('imports.totals.skippedRowCount')}
-          value={formatNumber(preview.skippedRowCount)}
-          color={preview.skippedRowCount > 0 ? 'warning' : undefined}
-        />
       </TotalsCard>
       {preview.addedCount > 0 && <SampleList preview={preview} />}
       {preview.issueGroups.length > 0 && <SectionTitle title={t('imports.issuesTitle')} />}
       {preview.issueGroups.map((group) => (
         <IssueCard key={`${group.reason}.${group.field}`} group={group} />
       ))}
+      {changeCount > 0 && preview.issueGroups.length > 0 && (
+        <Button
+          variant="text"
+          label={t('imports.chooseOtherFile')}
+          disabled={wizard.isPreviewing || wizard.isCommitting}
+          onPress={wizard.pickFile}
+        />
+      )}
     </StepScreen>
   );
 }

@@ -9,7 +9,13 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import type { ImportKind } from '../utils/importApi';
 import { TotalsCard } from './TotalsCard';
 
-export function ResultScreen({ kind, result }: { kind: ImportKind; result: ImportResult }): ReactNode {
+interface ResultScreenProps {
+  kind: ImportKind;
+  result: ImportResult;
+  skippedRowCount: number;
+}
+
+export function ResultScreen({ kind, result, skippedRowCount }: ResultScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen
@@ -23,7 +29,7 @@ export function ResultScreen({ kind, result }: { kind: ImportKind; result: Impor
           title={t('imports.resultTitle')}
           message={t(`imports.${kind}.resultMessage`)}
         />
-        <TotalsCard kind={kind} totals={result} />
+        <TotalsCard kind={kind} totals={result} skippedRowCount={skippedRowCount} />
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { formatBirthday } from '@/common/birthdays';
 import { AppText } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
 import { IconTile } from '@/src/components/IconTile';
+import { Column } from '@/src/components/layout/Column';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
 import { ListCard } from '@/src/components/ListCard';
 import { ListRow } from '@/src/components/ListRow';
@@ -16,9 +17,8 @@ export function SampleList({ preview }: { preview: ImportPreview }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatMoney, formatPhone } = useFormatters();
 
-  function describeMember({ phone, points, birthday }: MemberImportPreview['sampleMembers'][number]): string {
-    const birthdayText = birthday && formatBirthday(birthday, i18n.language);
-    return `${formatPhone(phone)}\n${[t('common.points', { count: points }), birthdayText].filter(Boolean).join(' · ')}`;
+  function describeMember({ phone, birthday }: MemberImportPreview['sampleMembers'][number]): string {
+    return birthday ? `${formatPhone(phone)}\n${formatBirthday(birthday, i18n.language)}` : formatPhone(phone);
   }
 
   return (
@@ -32,7 +32,14 @@ export function SampleList({ preview }: { preview: ImportPreview }): ReactNode {
                 title={member.name}
                 subtitle={describeMember(member)}
                 leading={<Avatar name={member.name} />}
-                trailing={<AppText variant="amount">{formatMoney(member.balance)}</AppText>}
+                trailing={
+                  <Column align="flex-end">
+                    <AppText variant="amount">{formatMoney(member.balance)}</AppText>
+                    <AppText variant="caption" color="textSecondary">
+                      {t('common.points', { count: member.points })}
+                    </AppText>
+                  </Column>
+                }
               />
             ))
           : preview.sampleItems.map((item, index) => (

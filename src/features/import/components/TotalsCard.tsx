@@ -10,10 +10,11 @@ import type { ImportKind } from '../utils/importApi';
 interface TotalsCardProps {
   kind: ImportKind;
   totals: ImportResult;
+  skippedRowCount: number;
   children?: ReactNode;
 }
 
-export function TotalsCard({ kind, totals, children }: TotalsCardProps): ReactNode {
+export function TotalsCard({ kind, totals, skippedRowCount, children }: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   return (
@@ -29,6 +30,9 @@ export function TotalsCard({ kind, totals, children }: TotalsCardProps): ReactNo
         </>
       )}
       {children}
+      {skippedRowCount > 0 && (
+        <ValueRow label={t('imports.totals.skippedRowCount')} value={formatNumber(skippedRowCount)} color="warning" />
+      )}
       {totals.updatedCount > 0 && totals.balance > 0 && (
         <AppText variant="detail" color="textSecondary">
           {t('imports.totals.signOutNote')}

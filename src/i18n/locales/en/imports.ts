@@ -44,6 +44,7 @@ export const imports = {
   noColumn: 'Not in this file',
   columnNumber: 'Column {{number}}',
   columnRequired: 'Choose the column that holds this',
+  unmappedColumns: "Columns that won't be imported",
   moreFields: 'Show more fields',
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
@@ -59,7 +60,7 @@ export const imports = {
   totals: {
     updatedCount: 'Existing members credited',
     balance: 'Total of balances',
-    points: 'Total of whole points',
+    points: 'Points, rounded down',
     addedCategoryCount: 'New categories',
     skippedRowCount: 'Rows skipped',
     signOutNote:

@@ -47,6 +47,7 @@ export const imports: typeof en.imports = {
   noColumn: 'No está en el archivo',
   columnNumber: 'Columna {{number}}',
   columnRequired: 'Elige la columna que lo contiene',
+  unmappedColumns: 'Columnas que no se importarán',
   moreFields: 'Mostrar más campos',
   rowCount_one: '{{count, number}} fila',
   rowCount_other: '{{count, number}} filas',
@@ -62,7 +63,7 @@ export const imports: typeof en.imports = {
   totals: {
     updatedCount: 'Socios actuales con abono',
     balance: 'Total de saldos',
-    points: 'Total de puntos enteros',
+    points: 'Puntos, sin decimales',
     addedCategoryCount: 'Categorías nuevas',
     skippedRowCount: 'Filas omitidas',
     signOutNote: 'Si un socio actual recibe saldo, se cierran sus sesiones y se borra su PIN para proteger el dinero.',

@@ -42,6 +42,7 @@ export const imports: typeof en.imports = {
   noColumn: '文件中没有',
   columnNumber: '第 {{number}} 列',
   columnRequired: '请选择对应的列',
+  unmappedColumns: '不会导入的列',
   moreFields: '显示更多字段',
   rowCount_one: '{{count, number}} 行',
   rowCount_other: '{{count, number}} 行',
