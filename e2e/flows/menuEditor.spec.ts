@@ -118,3 +118,16 @@ test('the chip bar scrolls to a new category', async ({ request, openStaffApp })
 
   await expect(page.getByRole('radio', { name: 'Desserts' })).toBeInViewport();
 });
+
+test('the chip bar does not scroll for a visible chip', async ({ request, openStaffApp }) => {
+  const { ownerClient } = await createStore(request);
+  for (const name of ['Soups', 'Rice', 'Hand-pulled noodles', 'Cold starters']) {
+    await ownerClient.callOperation('createCategory', { body: { name } });
+  }
+  const page = await openStaffApp(ownerClient, '/menu');
+
+  await page.getByRole('radio', { name: 'Rice' }).click();
+  await page.getByRole('heading', { name: 'Soups' }).waitFor({ state: 'detached' });
+
+  await expect(page.getByRole('radio', { name: 'All' })).toBeInViewport({ ratio: 1 });
+});

@@ -1,11 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, View, type LayoutRectangle, type ViewProps } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** Keeps the previous chip partly visible in a ChipBar. */
-const SELECTED_CHIP_INSET = 96;
 
 export interface Option<Value> {
   value: Value;
@@ -60,18 +57,26 @@ export function Chips<Value extends string | number>({ options, value, onChange 
   );
 }
 
-/** Chips in a scrolling bar, for a Screen's `toolbar`. The bar scrolls to the selected chip. */
+/** Centers a chip that is not fully visible. `layout` is relative to the first chip. */
+function revealChip(scrollView: ScrollView | null, layout: LayoutRectangle | undefined): void {
+  const viewport = scrollView?.getNativeScrollRef();
+  if (!scrollView || !viewport || !layout) {
+    return;
+  }
+  const left = spacing.lg + layout.x;
+  const spareWidth = viewport.clientWidth - layout.width;
+  if (left < viewport.scrollLeft || left > viewport.scrollLeft + spareWidth) {
+    scrollView.scrollTo({ x: Math.max(0, left - spareWidth / 2) });
+  }
+}
+
+/** Chips in a scrolling bar, for a Screen's `toolbar`. The bar keeps the selected chip visible. */
 export function ChipBar<Value extends string | number>({ options, value, onChange }: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Record<string | number, number>>({});
-  const selectedOffset = value === undefined ? undefined : chipOffsets[value];
-
-  useEffect(() => {
-    if (selectedOffset !== undefined) {
-      scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
-    }
-  }, [selectedOffset]);
+  const [chipLayouts, setChipLayouts] = useState<Record<string | number, LayoutRectangle>>({});
+  const selectedLayout = value === undefined ? undefined : chipLayouts[value];
+  useEffect(() => revealChip(scrollViewRef.current, selectedLayout), [selectedLayout]);
 
   return (
     <View style={styles.bar}>
@@ -90,7 +95,7 @@ export function ChipBar<Value extends string | number>({ options, value, onChang
               isSelected={option.value === value}
               numberOfLines={1}
               onLayout={({ nativeEvent: { layout } }) =>
-                setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+                setChipLayouts((layouts) => ({ ...layouts, [option.value]: layout }))
               }
               onPress={() => onChange(option.value)}
             />
