@@ -12,7 +12,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Touchable } from '../Touchable';
 import { MODE_ICONS, STATUS_APPEARANCE } from './orderAppearance';
-import { formatOrderTime, getCustomerName, getModeLabel } from './orderLabels';
+import { formatOrderTime, getCustomerName, getModeLabel, getStatusLabel } from './orderLabels';
 import { getPaymentState, PAYMENT_STATE_APPEARANCE } from './paymentState';
 
 interface OrderRowProps {
@@ -29,7 +29,7 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps): ReactNo
   const { label, tone } =
     order.status === 'completed' && paymentState !== null && paymentState !== 'paid'
       ? { label: t(`orders.${paymentState}`), ...PAYMENT_STATE_APPEARANCE[paymentState] }
-      : { label: t(`common.orderStatuses.${order.status}`), ...STATUS_APPEARANCE[order.status] };
+      : { label: getStatusLabel(t, order), ...STATUS_APPEARANCE[order.status] };
 
   return (
     <Touchable style={styles.row} onPress={onPress ?? (() => router.push(`/orders/${order.id}`))}>

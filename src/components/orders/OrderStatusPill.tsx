@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderStatus } from '@/common/api/staffApi.generated';
+import type { Order } from '@/common/api/staffApi.generated';
 import { Pill } from '../Pill';
 import { STATUS_APPEARANCE } from './orderAppearance';
+import { getStatusLabel } from './orderLabels';
 
-export function OrderStatusPill({ status }: { status: OrderStatus }): ReactNode {
+export function OrderStatusPill({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  return <Pill label={t(`common.orderStatuses.${status}`)} {...STATUS_APPEARANCE[status]} />;
+  return <Pill label={getStatusLabel(t, order)} {...STATUS_APPEARANCE[order.status]} />;
 }

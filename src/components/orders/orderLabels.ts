@@ -17,3 +17,10 @@ export function getCustomerName(t: TFunction, { memberName }: Order): string {
 export function formatOrderTime(order: Order, { formatRelativeDate, formatTime }: StaffFormatters): string {
   return `${formatRelativeDate(order.businessDate)} ${formatTime(order.scheduledFor ?? order.createdAt)}`;
 }
+
+/** The kitchen may start a scheduled order hours after it is accepted, so that order is not labelled as preparing. */
+export function getStatusLabel(t: TFunction, { status, scheduledFor }: Order): string {
+  return status === 'accepted' && scheduledFor !== null
+    ? t('orders.history.accepted')
+    : t(`common.orderStatuses.${status}`);
+}

@@ -38,6 +38,12 @@ describe('summary', () => {
     expect(screen.getByText('Scheduled: Tomorrow 6:30 PM')).toBeOnTheScreen();
   });
 
+  it('labels an accepted order with a scheduled time as Accepted', async () => {
+    await renderDetail({ status: 'accepted', scheduledFor: '2027-02-02T23:30:00Z', events: [] });
+
+    expect(screen.getByText('Accepted')).toBeOnTheScreen();
+  });
+
   it('does not label a cancelled order as Unpaid', async () => {
     await renderDetail({ status: 'cancelled', paid: false });
 

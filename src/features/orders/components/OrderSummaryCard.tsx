@@ -45,7 +45,7 @@ export function OrderSummaryCard({ order, onOpenSheet }: OrderSummaryCardProps):
         </AppText>
         <Row wrap style={styles.pills}>
           <PulseOnChange value={order.status}>
-            <OrderStatusPill status={order.status} />
+            <OrderStatusPill order={order} />
           </PulseOnChange>
           {paymentState && <Pill label={t(`orders.${paymentState}`)} {...PAYMENT_STATE_APPEARANCE[paymentState]} />}
           {order.isWaitingToSync && <WaitingToSyncPill />}
