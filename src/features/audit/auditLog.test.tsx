@@ -26,6 +26,8 @@ function renderAuditEntry(overrides) {
 it.each([
   [{ deliveryFee: 300 }, { deliveryFee: 450 }, 'Delivery fee: $3.00 → $4.50'],
   [{ countryCode: 'US' }, { countryCode: 'CA' }, 'Country: United States → Canada'],
+  [{ openingHours: ['5 00:00-00:00'] }, { openingHours: [] }, 'Friday: Open 24 hours → Closed'],
+  [{ openingHours: [] }, { openingHours: ['5 18:00-02:00'] }, 'Friday: Closed → 6:00 PM – 2:00 AM'],
   [{ autoAccept: false }, { autoAccept: true }, 'Auto-accept: No → Yes'],
   [{ permissions: [] }, { permissions: ['reports.view'] }, 'Permissions: None → Reports'],
   [{ modes: ['pickup'] }, { modes: ['pickup', 'dine_in'] }, 'Ways to order: Pickup → Pickup, Dine-in'],

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { AuditEntry, AuditValues } from '@/common/api/staffApi.generated';
 import { formatBirthday } from '@/common/birthdays';
-import { formatClockTime, formatOrderNumber, formatWeekday } from '@/common/formatters';
+import { formatClockTime, formatOrderNumber } from '@/common/formatters';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { audit as englishAudit } from '@/src/i18n/locales/en/audit';
 import { isPermission, PERMISSION_KEYS } from '@/src/i18n/permissionKeys';
 import { getCountryName, getTimeZoneLabel } from '@/src/i18n/regionNames';
+import { listOpeningHoursChanges, type AuditChange } from '../utils/listOpeningHoursChanges';
 
 type AuditField = keyof typeof englishAudit.fields;
-
-interface AuditChange {
-  label: string;
-  oldText: string | null;
-  newText: string | null;
-}
 
 const AMOUNT_FIELDS: AuditField[] = [
   'amount',
@@ -53,8 +48,6 @@ export function useAuditChanges({ oldValues, newValues }: AuditEntry): AuditChan
         return formatBirthday(text, i18n.language);
       case 'businessDayStartTime':
         return formatClockTime(text, i18n.language);
-      case 'openingHours':
-        return text.replace(/^\d/, (weekday) => formatWeekday(Number(weekday), i18n.language, 'short'));
       case 'countryCode':
         return getCountryName(text, i18n.language);
       case 'timeZone':
@@ -82,6 +75,9 @@ export function useAuditChanges({ oldValues, newValues }: AuditEntry): AuditChan
 
   const fields = Object.keys(englishAudit.fields).filter(isAuditField);
   return fields.flatMap((field) => {
+    if (field === 'openingHours') {
+      return listOpeningHoursChanges(t, i18n.language, oldValues, newValues);
+    }
     const oldText = formatValue(field, oldValues?.[field]);
     const newText = formatValue(field, newValues?.[field]);
     if (oldText === newText) {
