@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Pressable } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions, Pressable } from 'react-native';
 import { disconnectNetwork } from '@/src/test/deviceEvents';
 import { fillField, pressButton } from '@/src/test/interactions';
 import { buildMemberDetail, buildPage } from '@/src/test/memberBuilders';
@@ -117,4 +117,33 @@ it('explains a direct link to a role without members.view', async () => {
   await renderMembers({}, { permissions: ['orders.manage'] });
 
   expect(await screen.findByText("Your role can't open this")).toBeOnTheScreen();
+});
+
+describe('wide layout', () => {
+  const initialWindow = Dimensions.get('window');
+  const setWindowWidth = (width) => act(() => Dimensions.set({ window: { ...initialWindow, width } }));
+  beforeEach(() => setWindowWidth(1133));
+  afterEach(() => setWindowWidth(initialWindow.width));
+
+  it('keeps a typed top-up when the window becomes narrow', async () => {
+    await renderMembers();
+    await pressButton(/Mara Quill/);
+    await pressButton('Top up');
+    await fillField('Amount', '100');
+
+    setWindowWidth(744);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('100');
+  });
+
+  it('omits the detail pane in a store without members', async () => {
+    await renderMembers({
+      searchMembers: buildPage(),
+      getMemberTotals: { memberCount: 0, newMemberCount: 0, balanceTotal: 0 },
+    });
+
+    await screen.findByText('No members yet');
+
+    expect(screen.queryByText('Choose a member')).toBeNull();
+  });
 });

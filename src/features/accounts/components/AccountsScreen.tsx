@@ -16,7 +16,7 @@ import { isFilterActive, useLedger, type LedgerFilter } from '../hooks/useLedger
 import { LedgerEntryFormSheet } from './LedgerEntryFormSheet';
 import { LedgerEntryRow } from './LedgerEntryRow';
 import { LedgerEntrySheet } from './LedgerEntrySheet';
-import { LedgerFilterBar, LedgerFilterCard } from './LedgerFilters';
+import { LedgerFilterBar, LedgerFilterCard, LedgerFilterSheet } from './LedgerFilters';
 import { LedgerTotalsCard } from './LedgerTotalsCard';
 import { QueuedEntries } from './QueuedEntries';
 
@@ -25,7 +25,7 @@ export function AccountsScreen(): ReactNode {
   const isWide = useIsWide();
   const [selection, setSelection] = useState<PeriodSelection>({ periodType: 'month' });
   const [filter, setFilter] = useState<LedgerFilter>({});
-  const [isAddingExpense, setIsAddingExpense] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'newExpense' | 'filters' | null>(null);
   const [selectedEntry, setSelectedEntry] = useState<LedgerEntry | null>(null);
   const ledger = useLedger({ ...selection, ...filter });
   const { queuedEntries } = useQueuedLedgerEntries();
@@ -49,7 +49,7 @@ export function AccountsScreen(): ReactNode {
       title={t('accounts.title')}
       selection={selection}
       period={ledger.data?.period}
-      primaryAction={{ label: t('accounts.addExpense'), onPress: () => setIsAddingExpense(true) }}
+      primaryAction={{ label: t('accounts.addExpense'), onPress: () => setOpenSheet('newExpense') }}
       onSelect={setSelection}
     >
       <View style={styles.panes}>
@@ -62,7 +62,9 @@ export function AccountsScreen(): ReactNode {
           </View>
         )}
         <Column grow>
-          {hasFilters && !isWide && <LedgerFilterBar filter={filter} onChange={setFilter} />}
+          {hasFilters && !isWide && (
+            <LedgerFilterBar filter={filter} onChange={setFilter} onOpenSheet={() => setOpenSheet('filters')} />
+          )}
           {!ledger.data && queuedSection && <ScrollContent>{queuedSection}</ScrollContent>}
           <QueryState query={ledger}>
             {({ period, totals, entries }) => (
@@ -88,7 +90,10 @@ export function AccountsScreen(): ReactNode {
           </QueryState>
         </Column>
       </View>
-      {isAddingExpense && <LedgerEntryFormSheet onClose={() => setIsAddingExpense(false)} />}
+      {openSheet === 'newExpense' && <LedgerEntryFormSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'filters' && (
+        <LedgerFilterSheet filter={filter} onChange={setFilter} onClose={() => setOpenSheet(null)} />
+      )}
       {selectedEntry && <LedgerEntrySheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />}
     </PeriodScreen>
   );

@@ -76,7 +76,7 @@ function CategoryAndMethodFields({ filter, onChange }: FilterProps): ReactNode {
   );
 }
 
-function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactNode {
+export function LedgerFilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(filter);
 
@@ -102,9 +102,8 @@ function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): v
 }
 
 /** The phone layout's filters: the kind, and a button to the others. */
-export function LedgerFilterBar({ filter, onChange }: FilterProps): ReactNode {
+export function LedgerFilterBar({ filter, onChange, onOpenSheet }: FilterProps & { onOpenSheet(): void }): ReactNode {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { category, paymentMethod } = filter;
   return (
     <Column style={styles.bar}>
@@ -112,12 +111,7 @@ export function LedgerFilterBar({ filter, onChange }: FilterProps): ReactNode {
         <Column grow>
           <KindChips filter={filter} onChange={onChange} />
         </Column>
-        <IconButton
-          icon="filter-variant"
-          color="primary"
-          label={t('accounts.filters')}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <IconButton icon="filter-variant" color="primary" label={t('accounts.filters')} onPress={onOpenSheet} />
       </Row>
       {(category ?? paymentMethod) && (
         <Row wrap style={styles.pills}>
@@ -127,7 +121,6 @@ export function LedgerFilterBar({ filter, onChange }: FilterProps): ReactNode {
           )}
         </Row>
       )}
-      {isSheetOpen && <FilterSheet filter={filter} onChange={onChange} onClose={() => setIsSheetOpen(false)} />}
     </Column>
   );
 }

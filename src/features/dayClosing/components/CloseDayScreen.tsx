@@ -82,7 +82,7 @@ export function CloseDayScreen(): ReactNode {
       {isHistoryShown ? (
         <DayClosingList onShowToday={() => showSection('today')} />
       ) : (
-        <QueryState query={summaryQuery} skeleton="cardGrid">
+        <QueryState query={summaryQuery} skeleton="cards">
           {(summary) => (
             <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={summaryQuery.refetch}>
               <DayWarnings summary={summary} onShowYesterday={() => showSection('yesterday')} />

@@ -4,16 +4,18 @@ import { useListCouponTemplatesQuery, type CouponTemplate } from '@/common/api/s
 import type { ButtonProps } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState } from '@/src/components/feedback/QueryState';
-import { CardGrid } from '@/src/components/layout/CardGrid';
+import { CardGrid, useColumnCount } from '@/src/components/layout/CardGrid';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { TWO_COLUMN_MAX_WIDTH } from '@/src/components/layout/TwoColumns';
 import { usePolling } from '@/src/hooks/usePolling';
 import { CouponTemplateCard } from './CouponTemplateCard';
 import { CouponTemplateSheet } from './CouponTemplateSheet';
 import { IssueCouponsSheet } from './IssueCouponsSheet';
 
+const MIN_COLUMN_WIDTH = 340;
+
 export function CouponTemplateList({ createAction }: { createAction: ButtonProps }): ReactNode {
   const { t } = useTranslation();
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
   const templatesQuery = useListCouponTemplatesQuery(undefined, usePolling());
   const [sheet, setSheet] = useState<{ type: 'edit' | 'issue'; template: CouponTemplate }>();
   const closeSheet = (): void => setSheet(undefined);
@@ -21,7 +23,7 @@ export function CouponTemplateList({ createAction }: { createAction: ButtonProps
     <>
       <QueryState query={templatesQuery} skeleton="cardGrid">
         {(templates) => (
-          <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={templatesQuery.refetch}>
+          <ScrollContent maxWidth="100%" onRefresh={templatesQuery.refetch}>
             {templates.length === 0 && (
               <EmptyState
                 icon="ticket-percent-outline"
@@ -30,7 +32,7 @@ export function CouponTemplateList({ createAction }: { createAction: ButtonProps
                 action={createAction}
               />
             )}
-            <CardGrid>
+            <CardGrid columnCount={columnCount}>
               {templates.map((template) => (
                 <CouponTemplateCard
                   key={template.id}

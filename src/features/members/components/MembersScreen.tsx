@@ -48,12 +48,15 @@ export function MembersScreen(): ReactNode {
 
   const detail =
     selectedMemberId === undefined ? (
-      <EmptyState
-        icon="card-account-details-outline"
-        tone="neutral"
-        title={t('members.chooseTitle')}
-        message={t('members.chooseMessage')}
-      />
+      isWide &&
+      totals?.memberCount !== 0 && (
+        <EmptyState
+          icon="card-account-details-outline"
+          tone="neutral"
+          title={t('members.chooseTitle')}
+          message={t('members.chooseMessage')}
+        />
+      )
     ) : (
       <MemberDetailPane
         key={selectedMemberId}
@@ -86,7 +89,7 @@ export function MembersScreen(): ReactNode {
         list={
           <MemberList totals={totals} selectedMemberId={isWide ? selectedMemberId : undefined} onSelect={openMember} />
         }
-        detail={isWide && (selectedMemberId !== undefined || totals?.memberCount !== 0) && detail}
+        detail={detail}
       />
       {openSheet === 'add' && <MemberFormSheet onCreated={openMember} onClose={closeSheet} />}
       {openSheet === 'scan' && (

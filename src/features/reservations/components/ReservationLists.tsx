@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useListReservationsQuery, type Reservation, type ReservationStatus } from '@/common/api/staffApi.generated';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { QueryState, type QueryResult } from '@/src/components/feedback/QueryState';
-import { CardGrid } from '@/src/components/layout/CardGrid';
+import { CardGrid, useColumnCount } from '@/src/components/layout/CardGrid';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { SectionTitle } from '@/src/components/layout/SectionTitle';
-import { TWO_COLUMN_MAX_WIDTH } from '@/src/components/layout/TwoColumns';
 import { usePolling } from '@/src/hooks/usePolling';
 import { useDayLabel } from '../hooks/useDayLabel';
 import { ReservationCard } from './ReservationCard';
 
+const MIN_COLUMN_WIDTH = 340;
 const SEAT_HOLDING_STATUSES: ReservationStatus[] = ['pending', 'confirmed', 'seated'];
 
 function DayTotals({ reservations }: { reservations: Reservation[] }): ReactNode {
@@ -25,8 +25,9 @@ function DayTotals({ reservations }: { reservations: Reservation[] }): ReactNode
 }
 
 function ReservationGrid({ reservations }: { reservations: Reservation[] }): ReactNode {
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
   return (
-    <CardGrid>
+    <CardGrid columnCount={columnCount}>
       {reservations.map((reservation) => (
         <ReservationCard key={reservation.id} reservation={reservation} />
       ))}
@@ -40,7 +41,7 @@ export function DayReservationList({ businessDate, header }: { businessDate: str
   return (
     <QueryState query={reservationsQuery} skeleton="cardGrid">
       {(reservations) => (
-        <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={reservationsQuery.refetch}>
+        <ScrollContent maxWidth="100%" onRefresh={reservationsQuery.refetch}>
           {header}
           {reservations.length > 0 ? (
             <DayTotals reservations={reservations} />
@@ -64,7 +65,7 @@ export function PendingReservationList({ query }: { query: QueryResult<Reservati
   return (
     <QueryState query={query} skeleton="cardGrid">
       {(reservations) => (
-        <ScrollContent maxWidth={TWO_COLUMN_MAX_WIDTH} onRefresh={query.refetch}>
+        <ScrollContent maxWidth="100%" onRefresh={query.refetch}>
           {reservations.length === 0 && (
             <EmptyState
               icon="calendar-check-outline"
