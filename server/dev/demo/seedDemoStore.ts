@@ -10,7 +10,7 @@ import { seedLedger } from './seedLedger.js';
 import { seedMarketing } from './seedMarketing.js';
 import { seedMembers } from './seedMembers.js';
 import { seedMenu } from './seedMenu.js';
-import { seedOrders } from './seedOrders.js';
+import { loadOrderingStore, seedPastOrders, seedRecentOrders } from './seedOrders.js';
 import { seedReservations } from './seedReservations.js';
 import { seedStaff } from './seedStaff.js';
 import { seedStore } from './seedStore.js';
@@ -37,7 +37,10 @@ export async function seedDemoStore(appContext: AppContext): Promise<void> {
   await seedDiningTables(context, demoStore);
   await seedBalances(context, demoStore);
   await seedMarketing(context, demoStore);
-  await seedOrders(context, demoStore);
+  const orderingStore = await loadOrderingStore(context, demoStore);
+  await seedPastOrders(context, orderingStore);
   await seedReservations(context, demoStore);
   await seedLedger(context, demoStore);
+  // The audit log lists entries in the sequence of their insertion, so the latest ones are seeded last.
+  await seedRecentOrders(context, orderingStore);
 }

@@ -81,27 +81,32 @@ async function seedExceptionalOrders(context: DemoContext, demoStore: DemoOrderi
   );
 }
 
-export async function seedOrders(context: DemoContext, baseStore: DemoStore): Promise<void> {
-  const now = context.seededAt.getTime();
+export async function loadOrderingStore(context: DemoContext, demoStore: DemoStore): Promise<DemoOrderingStore> {
   const getStaffId = async (email: string): Promise<string> => (await signInDemoStaff(context, email)).staff.id;
-  const demoStore: DemoOrderingStore = {
-    ...baseStore,
-    diningTables: await listDiningTables(context.database, baseStore.owner.store.id),
+  return {
+    ...demoStore,
+    diningTables: await listDiningTables(context.database, demoStore.owner.store.id),
     staffIds: {
       cashier: await getStaffId(TEST_LOGINS.Cashier),
       kitchen: await getStaffId(TEST_LOGINS.Kitchen),
       rider: await getStaffId(TEST_LOGINS.Rider),
     },
   };
+}
+
+export async function seedPastOrders(context: DemoContext, demoStore: DemoOrderingStore): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
-    for (const demoOrder of listPastDemoOrders(demoStore, now)) {
+    for (const demoOrder of listPastDemoOrders(demoStore, context.seededAt.getTime())) {
       const coupon = await findUsableCoupon(transaction, demoStore, demoOrder);
       await seedOrder(context, transaction, demoStore, { ...demoOrder, coupon });
     }
   });
+}
+
+export async function seedRecentOrders(context: DemoContext, demoStore: DemoOrderingStore): Promise<void> {
   await seedExceptionalOrders(context, demoStore);
   await runTransaction(context.database, async (transaction) => {
-    for (const demoOrder of listOpenDemoOrders(now)) {
+    for (const demoOrder of listOpenDemoOrders(context.seededAt.getTime())) {
       await seedOrder(context, transaction, demoStore, demoOrder);
     }
   });
