@@ -74,7 +74,10 @@ for (const { path, button, action, text } of EXPORTS) {
 test('the ledger export downloads a CSV file', async ({ request, openStaffApp }) => {
   const page = await openStaffApp((await createStoreWithIncome(request)).ownerClient, '/accounts');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByText('Export these entries').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export these entries' }).click(),
+  ]);
 
   expect(await readFile(await download.path(), 'utf8')).toContain(',Sales,');
 });
