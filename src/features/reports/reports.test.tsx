@@ -55,6 +55,14 @@ it('compares revenue with last week', async () => {
   expect(screen.getByLabelText('Up 8% vs last week')).toBeOnTheScreen();
 });
 
+it('says that today is compared with all of yesterday', async () => {
+  mockApi({ getReport: { ...REPORT, period: { ...REPORT.period, periodType: 'day' } } });
+
+  await renderApp('/reports');
+
+  expect(await screen.findByLabelText('Up 8% vs all yesterday')).toBeOnTheScreen();
+});
+
 it("gives a screen reader the chart's values", async () => {
   await renderReports();
 

@@ -20,10 +20,18 @@ interface ChangeIndicatorProps {
   current: number;
   previous: number;
   comparisonLabel: string;
+  /** Today is compared with a whole day, so a lower figure is not yet a decline. */
+  includesToday: boolean;
   formatValue(value: number): string;
 }
 
-function ChangeIndicator({ current, previous, comparisonLabel, formatValue }: ChangeIndicatorProps): ReactNode {
+function ChangeIndicator({
+  current,
+  previous,
+  comparisonLabel,
+  includesToday,
+  formatValue,
+}: ChangeIndicatorProps): ReactNode {
   const { t } = useTranslation();
   if (current === previous) {
     return (
@@ -38,7 +46,8 @@ function ChangeIndicator({ current, previous, comparisonLabel, formatValue }: Ch
       ? formatValue(Math.abs(current - previous))
       : t('reports.percent', { value: Math.abs(percent) });
   const direction = current > previous ? 'up' : 'down';
-  const tone = current > previous ? 'success' : 'error';
+  const decreaseTone = includesToday ? 'neutral' : 'error';
+  const tone = current > previous ? 'success' : decreaseTone;
   return (
     <Row
       wrap
@@ -87,6 +96,7 @@ export function TotalTiles({ report: { period, totals, comparison } }: { report:
             current={totals[key]}
             previous={comparison.totals[key]}
             comparisonLabel={comparisonLabel}
+            includesToday={period.includesToday}
             formatValue={formatValue}
           />
         </Card>

@@ -1,6 +1,6 @@
 export const reports = {
   totals: { revenue: 'Revenue', profit: 'Profit', orderCount: 'Orders', newMemberCount: 'New members' },
-  comparedWith: { day: 'vs yesterday', week: 'vs last week', month: 'vs last month', custom: 'vs previous' },
+  comparedWith: { day: 'vs all yesterday', week: 'vs last week', month: 'vs last month', custom: 'vs previous' },
   comparisonRange: 'Compared with {{range}}',
   up: 'Up {{change}}',
   down: 'Down {{change}}',

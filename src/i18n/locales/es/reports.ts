@@ -2,7 +2,7 @@ import type * as en from '../en/reports';
 
 export const reports: typeof en.reports = {
   totals: { revenue: 'Ingresos', profit: 'Beneficio', orderCount: 'Pedidos', newMemberCount: 'Socios nuevos' },
-  comparedWith: { day: 'vs. ayer', week: 'vs. sem. pasada', month: 'vs. mes pasado', custom: 'vs. anterior' },
+  comparedWith: { day: 'vs. todo ayer', week: 'vs. sem. pasada', month: 'vs. mes pasado', custom: 'vs. anterior' },
   comparisonRange: 'Comparado con {{range}}',
   up: 'Sube {{change}}',
   down: 'Baja {{change}}',

@@ -2,7 +2,7 @@ import type * as en from '../en/reports';
 
 export const reports: typeof en.reports = {
   totals: { revenue: '营业额', profit: '利润', orderCount: '订单', newMemberCount: '新会员' },
-  comparedWith: { day: '较昨日', week: '较上周', month: '较上月', custom: '较上期' },
+  comparedWith: { day: '较昨日全天', week: '较上周', month: '较上月', custom: '较上期' },
   comparisonRange: '对比时段：{{range}}',
   up: '上升 {{change}}',
   down: '下降 {{change}}',
