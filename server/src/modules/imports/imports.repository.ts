@@ -1,10 +1,17 @@
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { auditEntries, categories, items, members, type CategoryRow } from '../../database/schema/index.js';
+import {
+  auditEntries,
+  balanceTransactions,
+  categories,
+  items,
+  members,
+  pointTransactions,
+  type CategoryRow,
+} from '../../database/schema/index.js';
 import type { Transaction } from '../../database/transaction.js';
 import type { AuditValues } from '../../domain/audit.js';
 import type { Language } from '../../domain/languages.js';
-import { isStoreMember } from '../members/members.repository.js';
 import type { ImportedMember } from './parsing/parseMemberFile.js';
 
 const ITEM_BATCH_SIZE = 200;
@@ -55,32 +62,53 @@ export async function lockMembers(transaction: Transaction, memberIds: string[])
     .for('no key update');
 }
 
-/** One lookup in members_phone_unique per phone. The ordered range excludes the trigram index, which also serves `=`. */
+/**
+ * One lookup in members_phone_unique per phone. The statistics lack the members of an import in progress, so with
+ * `store_id = storeId` the planner would expect one row, pick any index on the store and scan it for each phone.
+ * It cannot estimate a bound from a subquery, and only members_phone_unique has this sort order.
+ */
 function matchPhones(storeId: string, phones: string[]): SQL {
   return sql`${members.id} = any(array(
-    select (
-      select id from members
-      where ${isStoreMember(storeId)} and phone between requested.phone and requested.phone
-      order by phone limit 1
-    )
-    from unnest(${sql.param(phones)}::text[]) as requested (phone)
+    select nearest.id
+    from unnest(${sql.param(phones)}::text[]) as requested (phone),
+    lateral (
+      select id, store_id, phone from members
+      where deleted_at is null and (store_id, phone) >= ((select ${storeId}::uuid), requested.phone)
+      order by store_id, phone limit 1
+    ) as nearest
+    where nearest.store_id = ${storeId} and nearest.phone = requested.phone
   ))`;
 }
 
-export function listMembersByPhone(executor: Executor, storeId: string, phones: string[]): Promise<ExistingMember[]> {
-  return executor
-    .select({
-      id: members.id,
-      phone: members.phone,
-      points: members.points,
-      balance: members.balance,
-      hasHistory: {
-        points: sql<boolean>`(select 1 from point_transactions where member_id = members.id limit 1) is not null`,
-        balance: sql<boolean>`(select 1 from balance_transactions where member_id = members.id limit 1) is not null`,
-      },
-    })
+/** One query for all of `memberIds`, because a subquery per member can be planned as a table scan per member. */
+async function findIdsWithHistory(
+  executor: Executor,
+  table: typeof pointTransactions | typeof balanceTransactions,
+  memberIds: string[],
+): Promise<Set<string>> {
+  const rows = await executor
+    .selectDistinct({ memberId: table.memberId })
+    .from(table)
+    .where(inArray(table.memberId, memberIds));
+  return new Set(rows.map(({ memberId }) => memberId));
+}
+
+export async function listMembersByPhone(
+  executor: Executor,
+  storeId: string,
+  phones: string[],
+): Promise<ExistingMember[]> {
+  const rows = await executor
+    .select({ id: members.id, phone: members.phone, points: members.points, balance: members.balance })
     .from(members)
     .where(matchPhones(storeId, phones));
+  const memberIds = rows.map(({ id }) => id);
+  const idsWithPoints = await findIdsWithHistory(executor, pointTransactions, memberIds);
+  const idsWithBalance = await findIdsWithHistory(executor, balanceTransactions, memberIds);
+  return rows.map((row) => ({
+    ...row,
+    hasHistory: { points: idsWithPoints.has(row.id), balance: idsWithBalance.has(row.id) },
+  }));
 }
 
 /** CTEs that write a transaction for each positive amount in the preceding CTE `opening (id, points, balance)`. */
