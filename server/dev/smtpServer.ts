@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { getListeningPort } from '../src/http/getListeningPort.js';
 
 export interface LocalSmtpServer {
   url: string;
@@ -26,7 +26,7 @@ export async function startLocalSmtpServer(): Promise<LocalSmtpServer> {
   const socketServer = smtpServer.listen(0, '127.0.0.1');
   await once(socketServer, 'listening');
   const localServer: LocalSmtpServer = {
-    url: `smtp://127.0.0.1:${(socketServer.address() as AddressInfo).port}`,
+    url: `smtp://127.0.0.1:${getListeningPort(socketServer)}`,
     isAvailable: true,
     getLatestSignInCode: () => /^Subject: (\d{6})/m.exec(latestMessage)?.[1],
     stop: () => smtpServer.close(),

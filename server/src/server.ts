@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { closeContext, type AppContext } from './context.js';
 import { requireMigratedDatabase } from './database/migrations.js';
+import { getListeningPort } from './http/getListeningPort.js';
 import { startJobRunner } from './jobs/runner.js';
 import { startChangeSocketServer } from './modules/changes/changeSocketServer.js';
 
@@ -10,14 +11,6 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 export interface RunningServer {
   port: number;
   stop(): Promise<void>;
-}
-
-function getListeningPort(httpServer: Server): number {
-  const address = httpServer.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error(`expected a TCP address, received ${address}`);
-  }
-  return address.port;
 }
 
 /** Listens for requests and sockets. Stopping lets requests in flight finish, for at most SHUTDOWN_TIMEOUT_MS. */
