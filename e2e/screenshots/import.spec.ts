@@ -1,7 +1,7 @@
 import { createStore, registerMember } from '../support/factories';
 import { test } from '../support/fixtures';
 import { chooseImportFile } from '../support/importWizard';
-import { captureScreen, getDemoOwnerClient } from './capture';
+import { captureActionMenu, captureScreen, getDemoOwnerClient } from './capture';
 
 const MEMBER_FILE = `Name,Mobile,Points,Balance,Birthday
 Mara Quill,202 555 0143,312,12.00,
@@ -61,8 +61,7 @@ test('menu import', async ({ request, openStaffApp }) => {
 
 test('export', async ({ request, openStaffApp }) => {
   const page = await openStaffApp(await getDemoOwnerClient(request), '/reports');
-  await page.getByRole('button', { name: 'Export' }).click();
-  await captureScreen(page, 'import/export-actions');
+  await captureActionMenu(page, 'import/export-actions', page.getByRole('button', { name: 'Export' }));
   await page.route('**/exports/*', () => {});
   await page.goto('/staff/accounts');
   await page.getByRole('button', { name: 'Export' }).click();
