@@ -70,7 +70,9 @@ it('names the inboxes and the ordering page before it deletes a sent and pinned 
 
   const dialog = await openDeleteDialog();
 
-  expect(dialog.getByText(/^It leaves every member's inbox. It comes off your ordering page./)).toBeOnTheScreen();
+  expect(
+    dialog.getByText(/^It's removed from every member's inbox. It comes off your ordering page./),
+  ).toBeOnTheScreen();
 });
 
 it('deletes the announcement after the confirmation', async () => {

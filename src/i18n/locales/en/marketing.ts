@@ -88,7 +88,7 @@ export const marketing = {
     edit: 'Edit announcement',
     editNotice: "The text changes in members' inboxes too. Nobody gets a new notice.",
     deleteTitle: 'Delete this announcement?',
-    deleteSentMessage: "It leaves every member's inbox.",
+    deleteSentMessage: "It's removed from every member's inbox.",
     deletePinnedMessage: 'It comes off your ordering page.',
     deleteMessage: "This can't be undone.",
     deleted: 'Announcement deleted',
